@@ -1,0 +1,30 @@
+import { clamp } from "es-toolkit";
+import { View } from "react-native";
+import { radii, useColors, type ColorName } from "../../theme";
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+  height?: number;
+}
+
+export function ProgressBar({ label, fraction, color = "accent", height = 8 }: ProgressBarProps) {
+  const colors = useColors();
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
+  const bar = { height, borderRadius: radii.pill };
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[bar, { backgroundColor: colors.border }]}
+    >
+      <View style={[bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}

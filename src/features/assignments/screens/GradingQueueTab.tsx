@@ -1,0 +1,3 @@
+export function GradingQueueTab() {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { users, type User } from "@tarang/domain/auth";
+import type { Role } from "@tarang/domain/common";
+import { createRequiredContext } from "../../../lib/createRequiredContext";
+import { useAction, useLiveDocument } from "../../../lib/query";
+import { updateDocument, useServices, type Fields } from "../../../services";
+
+export interface Account {
+  userId: string;
+  role: Role;
+}
+
+/** The signed-in account. It is known without the network. */
+export const [AccountContext, useAccount] = createRequiredContext<Account>("AccountContext");
+
+export function useUser() {
+  return useLiveDocument(users, useAccount().userId);
+}
+
+type UserPatch = Partial<
+  Pick<Fields<User>, "name" | "language" | "pushTokens" | "mutedCategories">
+>;
+
+export function useUpdateUser() {
+  const { database } = useServices();
+  const { userId } = useAccount();
+  return useAction((patch: UserPatch) => database.commit(updateDocument(users, userId, patch)));
+}

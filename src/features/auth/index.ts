@@ -1,0 +1,7 @@
+export { CodeEntry } from "./components/CodeEntry";
+export { ContactField, useContactForm } from "./components/ContactField";
+export { AccountContext, useAccount, useUpdateUser, useUser, type Account } from "./hooks/account";
+export { useAccountSync } from "./hooks/accountSync";
+export { useCapabilities } from "./hooks/capabilities";
+export { useWardLinks } from "./hooks/parentLinks";
+export { useRequestCode } from "./hooks/signIn";

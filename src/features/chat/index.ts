@@ -1,0 +1,7 @@
+export function ChatSync() {
+  return null;
+}
+
+export function useUnreadChatCount(): number {
+  return 0;
+}

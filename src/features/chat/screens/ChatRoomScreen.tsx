@@ -1,0 +1,3 @@
+export function ChatRoomScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewChatScreen() {
+  return null;
+}

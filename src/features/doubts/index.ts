@@ -1,0 +1,3 @@
+export function DoubtSync() {
+  return null;
+}

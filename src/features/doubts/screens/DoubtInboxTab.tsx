@@ -1,0 +1,3 @@
+export function DoubtInboxTab() {
+  return null;
+}

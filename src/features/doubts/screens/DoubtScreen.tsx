@@ -1,0 +1,3 @@
+export function DoubtScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoubtsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FeePlanScreen() {
+  return null;
+}

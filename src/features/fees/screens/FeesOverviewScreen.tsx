@@ -1,0 +1,3 @@
+export function FeesOverviewScreen() {
+  return null;
+}

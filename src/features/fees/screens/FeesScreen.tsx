@@ -1,0 +1,3 @@
+export function FeesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WardFeesScreen() {
+  return null;
+}

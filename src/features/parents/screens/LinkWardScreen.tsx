@@ -1,0 +1,3 @@
+export function LinkWardScreen() {
+  return null;
+}

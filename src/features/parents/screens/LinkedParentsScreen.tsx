@@ -1,0 +1,3 @@
+export function LinkedParentsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WatchProgressSync() {
+  return null;
+}

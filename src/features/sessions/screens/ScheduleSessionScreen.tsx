@@ -1,0 +1,3 @@
+export function ScheduleSessionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MistakePracticeScreen() {
+  return null;
+}

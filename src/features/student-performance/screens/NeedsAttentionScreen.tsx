@@ -1,0 +1,3 @@
+export function NeedsAttentionScreen() {
+  return null;
+}

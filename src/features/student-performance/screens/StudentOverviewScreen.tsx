@@ -1,0 +1,3 @@
+export function StudentOverviewScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { FeesErrorCode } from "@tarang/domain/fees";
+
+export const fees = {};
+
+export const feesErrors: Record<FeesErrorCode, string> = {};

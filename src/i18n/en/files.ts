@@ -1,0 +1,5 @@
+import type { FilesErrorCode } from "@tarang/domain/files";
+
+export const files = {};
+
+export const filesErrors: Record<FilesErrorCode, string> = {};

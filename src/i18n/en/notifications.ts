@@ -1,0 +1,5 @@
+import type { NotificationsErrorCode } from "@tarang/domain/notifications";
+
+export const notifications = {};
+
+export const notificationsErrors: Record<NotificationsErrorCode, string> = {};

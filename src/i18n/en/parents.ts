@@ -1,0 +1,5 @@
+import type { ParentsErrorCode } from "@tarang/domain/parents";
+
+export const parents = {};
+
+export const parentsErrors: Record<ParentsErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type { ProfileErrorCode } from "@tarang/domain/profile";
+
+export const profile = {};
+
+export const profileErrors: Record<ProfileErrorCode, string> = {};

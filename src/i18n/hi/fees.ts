@@ -1,0 +1,5 @@
+import type * as en from "../en/fees";
+
+export const fees: typeof en.fees = {};
+
+export const feesErrors: typeof en.feesErrors = {};

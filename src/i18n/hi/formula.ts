@@ -1,0 +1,3 @@
+import type * as en from "../en/formula";
+
+export const formula: typeof en.formula = {};

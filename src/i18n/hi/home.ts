@@ -1,0 +1,3 @@
+import type * as en from "../en/home";
+
+export const home: typeof en.home = {};

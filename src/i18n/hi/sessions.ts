@@ -1,0 +1,5 @@
+import type * as en from "../en/sessions";
+
+export const sessions: typeof en.sessions = {};
+
+export const sessionsErrors: typeof en.sessionsErrors = {};

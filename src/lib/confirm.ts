@@ -1,0 +1,13 @@
+import { createRequiredContext } from "./createRequiredContext";
+
+export interface ConfirmRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+/** `await confirm(request)` shows a sheet, and resolves once the sheet has gone. */
+export const [ConfirmContext, useConfirm] =
+  createRequiredContext<(request: ConfirmRequest) => Promise<boolean>>("ConfirmContext");

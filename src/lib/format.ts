@@ -1,0 +1,71 @@
+import { LOCALES } from "@tarang/domain/common";
+import { DateTime, Duration } from "luxon";
+import { getLanguage, i18n } from "../i18n";
+import { getServerNow } from "./serverClock";
+
+/** An instant, or a `yyyy-MM-dd` calendar date. */
+type DateValue = Date | string;
+
+function toDateTime(value: DateValue): DateTime {
+  const dateTime = typeof value === "string" ? DateTime.fromISO(value) : DateTime.fromJSDate(value);
+  return dateTime.setLocale(LOCALES[getLanguage()]);
+}
+
+/** `15 Jan`, with the year when it is not the current one. */
+export function formatDate(value: DateValue): string {
+  const dateTime = toDateTime(value);
+  const isThisYear = dateTime.year === getServerNow().getFullYear();
+  return dateTime.toFormat(isThisYear ? "d MMM" : "d MMM yyyy");
+}
+
+/** Any other Luxon pattern, in the user's language. */
+export function formatDatePattern(value: DateValue, pattern: string): string {
+  return toDateTime(value).toFormat(pattern);
+}
+
+/** `Today`, `Tomorrow`, `Yesterday` or `Fri, 15 Jan`. */
+export function formatDay(value: DateValue): string {
+  const today = toDateTime(getServerNow()).startOf("day");
+  const dayOffset = Math.round(toDateTime(value).startOf("day").diff(today, "days").days);
+  if (dayOffset === 0) return i18n.t("time.today");
+  if (dayOffset === 1) return i18n.t("time.tomorrow");
+  if (dayOffset === -1) return i18n.t("time.yesterday");
+  return `${formatDatePattern(value, "ccc")}, ${formatDate(value)}`;
+}
+
+/** `6:00 pm`. */
+export function formatTime(instant: Date): string {
+  return formatDatePattern(instant, "h:mm a").toLowerCase();
+}
+
+/** `Today, 6:00 pm`. */
+export function formatDateTime(instant: Date): string {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
+/** The largest unit of a time span: `8 min`, `2 h` or `3 days`. */
+export function formatTimeSpan(spanMs: number): string {
+  const minutes = Math.max(1, Math.ceil(spanMs / 60_000));
+  if (minutes < 60) return i18n.t("time.minutes", { count: minutes });
+  if (minutes < 24 * 60) return i18n.t("time.hours", { count: Math.floor(minutes / 60) });
+  return i18n.t("time.days", { count: Math.floor(minutes / (24 * 60)) });
+}
+
+/** `Just now`, `2 h ago`, and after a day the date. */
+export function formatTimeAgo(instant: Date): string {
+  const elapsed = Duration.fromMillis(getServerNow().getTime() - instant.getTime());
+  if (elapsed.as("minutes") < 1) return i18n.t("time.justNow");
+  if (elapsed.as("days") >= 1) return formatDay(instant);
+  return i18n.t("time.ago", { span: formatTimeSpan(elapsed.toMillis()) });
+}
+
+/** `41:07` or `1:02:30`. */
+export function formatClock(totalSec: number): string {
+  const duration = Duration.fromMillis(Math.max(0, Math.floor(totalSec)) * 1000);
+  return duration.toFormat(totalSec >= 3600 ? "h:mm:ss" : "m:ss");
+}
+
+/** Joins the parts of a subtitle, and leaves out the absent ones. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -1,0 +1,2 @@
+export * from "./Outbox";
+export * from "./outboxHooks";

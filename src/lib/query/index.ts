@@ -1,0 +1,5 @@
+export * from "./actions";
+export * from "./liveQueries";
+export * from "./queries";
+export * from "./queryClient";
+export * from "./QueryState";

@@ -1,0 +1,117 @@
+import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
+import type { Collection, Entity } from "@tarang/domain/common";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useServices, type ListQuery, type Observer } from "../../services";
+import { getDocumentKey, getListKey } from "./queryKeys";
+import { PAGE_SIZE, type PagedQueryState, type QueryState } from "./QueryState";
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+interface LiveOptions {
+  /** Keeps short-lived data, such as a class's chat, out of the saved cache. */
+  isTransient?: boolean;
+}
+
+type Watch<T> = (observer: Observer<T>) => () => void;
+
+/** Writes a listener's results into the query cache, and subscribes again after a failure. */
+function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: LiveOptions = {}) {
+  const queryClient = useQueryClient();
+  const queryKey = [...key, "live"];
+  const keyHash = hashKey(queryKey);
+  const { data } = useQuery<T>({ queryKey, queryFn: skipToken, meta: { ...options } });
+  const [failure, setFailure] = useState<{ keyHash: string; error: Error } | null>(null);
+  const [restartCount, setRestartCount] = useState(0);
+
+  const subscribe = useEffectEvent((observer: Observer<T>) =>
+    watch?.({
+      onError: observer.onError,
+      onData(value) {
+        queryClient.setQueryData(queryKey, value);
+        observer.onData(value);
+      },
+    }),
+  );
+
+  useEffect(() => {
+    let retryDelayMs = FIRST_RETRY_DELAY_MS;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    const observer: Observer<T> = {
+      onData() {
+        retryDelayMs = FIRST_RETRY_DELAY_MS;
+        setFailure(null);
+      },
+      onError(error) {
+        setFailure({ keyHash, error });
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(() => {
+          unsubscribe?.();
+          unsubscribe = subscribe(observer);
+        }, retryDelayMs);
+        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      },
+    };
+    let unsubscribe = subscribe(observer);
+    return () => {
+      clearTimeout(retryTimer);
+      unsubscribe?.();
+    };
+  }, [keyHash, restartCount]);
+
+  const error = failure?.keyHash === keyHash ? failure.error : null;
+  function refetch() {
+    // A working listener is already current.
+    if (error) setRestartCount((count) => count + 1);
+    return Promise.resolve();
+  }
+  return { data, error, refetch };
+}
+
+/** `data` is null if the document does not exist. A null `id` reads nothing. */
+export function useLiveDocument<T extends Entity>(
+  collection: Collection<T>,
+  id: string | null,
+  options?: LiveOptions,
+): QueryState<T | null> {
+  const { database } = useServices();
+  return useLiveQuery<T | null>(
+    getDocumentKey(collection, id),
+    id === null ? null : (observer) => database.watchDocument(collection, id, observer),
+    options,
+  );
+}
+
+export function useLiveList<T extends Entity>(
+  query: ListQuery<T> | null,
+  options?: LiveOptions,
+): QueryState<T[]> {
+  const { database } = useServices();
+  return useLiveQuery<T[]>(
+    getListKey("list", query),
+    query === null ? null : (observer) => database.watchList(query, observer),
+    options,
+  );
+}
+
+/** A live list whose limit grows by a page on each `loadMore`. */
+export function useLivePagedList<T extends Entity>(
+  query: ListQuery<T> | null,
+  options?: LiveOptions,
+): PagedQueryState<T> {
+  const keyHash = hashKey(getListKey("list", query));
+  const pageSize = query?.limit ?? PAGE_SIZE;
+  const [extension, setExtension] = useState<{ keyHash: string; loadedItems: T[] } | null>(null);
+  const loadedItems = extension?.keyHash === keyHash ? extension.loadedItems : undefined;
+  const limit = (loadedItems?.length ?? 0) + pageSize;
+  const state = useLiveList(query && { ...query, limit }, options);
+  const isPageFull = state.data?.length === limit;
+  return {
+    ...state,
+    data: state.data ?? loadedItems,
+    hasMore: isPageFull || (loadedItems !== undefined && state.data === undefined),
+    loadMore() {
+      if (isPageFull && state.data) setExtension({ keyHash, loadedItems: state.data });
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { TargetParams } from "@tarang/domain/common";
+import type { ScreenRegistry } from "../ScreenRegistry";
+
+export type MaterialParamList = {
+  Material: TargetParams["Material"];
+  UploadMaterial: { batchId?: string };
+  SavedMaterial: undefined;
+};
+
+export const materialScreens: ScreenRegistry<MaterialParamList> = {
+  Material: {
+    roles: ["student", "teacher"],
+    getComponent: () => require("../../features/material/screens/MaterialScreen").MaterialScreen,
+  },
+  UploadMaterial: {
+    roles: ["teacher"],
+    getComponent: () =>
+      require("../../features/material/screens/UploadMaterialScreen").UploadMaterialScreen,
+  },
+  SavedMaterial: {
+    roles: ["student"],
+    getComponent: () =>
+      require("../../features/material/screens/SavedMaterialScreen").SavedMaterialScreen,
+  },
+};

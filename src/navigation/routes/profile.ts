@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from "../ScreenRegistry";
+
+export type ProfileParamList = {};
+
+export const profileScreens: ScreenRegistry<ProfileParamList> = {};

@@ -1,0 +1,3 @@
+export interface FileServices {
+  fileCache: { clear(): Promise<void> };
+}

@@ -1,0 +1,3 @@
+export * from "./backend/Backend";
+export type * from "./Services";
+export * from "./ServicesContext";

@@ -1,0 +1,3 @@
+export interface LiveClassServices {
+  callService?: undefined;
+}

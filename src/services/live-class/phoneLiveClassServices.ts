@@ -1,0 +1,5 @@
+import type { LiveClassServices } from "./LiveClassServices";
+
+export function createPhoneLiveClassServices(): LiveClassServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PaymentServices } from "./PaymentServices";
+
+export function createPhonePaymentServices(): PaymentServices {
+  return {};
+}
