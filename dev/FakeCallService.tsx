@@ -1,0 +1,3 @@
+export function createFakeCallService(_providersUrl: string) {
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import type { FakeSettings } from "./FakeSettings";
+
+export class FakeMediaStore {
+  constructor(readonly settings: FakeSettings) {}
+}

@@ -1,0 +1,6 @@
+import { Router } from "express";
+import type { FakePaymentGateway } from "../FakePaymentGateway";
+
+export function createPaymentRoutes(_fake: FakePaymentGateway): Router {
+  return Router();
+}

@@ -1,0 +1,11 @@
+const { expo } = require("../../app.json");
+
+/** The production config under a name and identifiers of its own, so that both can be installed. */
+const config = JSON.parse(JSON.stringify(expo).replaceAll("./assets/", "../../assets/"));
+
+module.exports = {
+  ...config,
+  name: "Tarang (dev)",
+  ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+  android: { ...config.android, package: `${config.android.package}.dev` },
+};

@@ -1,0 +1,5 @@
+import type { PlaybackServices } from "../../../src/services/playback/PlaybackServices";
+
+export function createPreviewPlaybackServices(): PlaybackServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SeedStep } from "./demoClass";
+
+export const seedAnnouncements: SeedStep = () => Promise.resolve();

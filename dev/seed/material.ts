@@ -1,0 +1,3 @@
+import type { SeedStep } from "./demoClass";
+
+export const seedMaterial: SeedStep = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { SeedStep } from "./demoClass";
+
+export const seedRecordings: SeedStep = () => Promise.resolve();

@@ -1,0 +1,21 @@
+import { doc, updateDoc } from "firebase/firestore";
+import { access } from "../access/auth";
+import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import { STUDENT } from "../support/factories";
+
+const rules = setUpRules();
+
+describeCollectionAccess(rules, access);
+
+test.each([
+  ["role", { role: "teacher" }],
+  ["contact", { phone: "+919876543210" }],
+  ["creation time", { createdAt: new Date() }],
+  ["name to an empty one", { name: "" }],
+  ["name to 61 characters", { name: "a".repeat(61) }],
+  ["language to an unknown one", { language: "fr" }],
+])("a user cannot change their %s", async (_description, patch) => {
+  const reference = doc(rules.connectAs(STUDENT), "users", STUDENT.id);
+
+  expect(await isAllowed(updateDoc(reference, patch))).toBe(false);
+});

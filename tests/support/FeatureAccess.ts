@@ -1,0 +1,47 @@
+import type { User } from "@tarang/domain/auth";
+import type { Collection, Contract, Entity } from "@tarang/domain/common";
+import type { FileKind } from "@tarang/domain/files";
+import type { BackendDriver } from "../../dev/BackendDriver";
+import type { ActorName } from "./actors";
+
+interface CollectionRow {
+  collection: Collection<Entity>;
+  /** Tells rows of one collection apart. */
+  title?: string;
+  /** A realistic document about `STUDENT`, `PARENT` or `TEACHER`. The purge test uses it too. */
+  document: Entity & Record<string, unknown>;
+  /** Saves the other documents that the rules look up. */
+  arrange?: (driver: BackendDriver) => Promise<unknown>;
+  /** The fields that the list query filters on, with the values of `document`. */
+  listBy?: string[];
+  /** The document, with its `id`, that `actor` would create as their own. */
+  create?: (actor: User) => Entity & Record<string, unknown>;
+  /** A valid change to `document`. */
+  update?: Record<string, unknown>;
+  /** An operation that is left out is denied to everyone. */
+  allowed: Partial<Record<"get" | "list" | "create" | "update" | "delete", ActorName[]>>;
+}
+
+interface CallableRow {
+  contract: Contract;
+  /** Saves what the call needs, and returns a valid input. */
+  arrange: (driver: BackendDriver) => unknown;
+  /** Everyone else gets `unauthenticated`, `forbidden`, `notEnrolled` or `notFound`. */
+  allowed: ActorName[];
+}
+
+interface FileRow {
+  kind: FileKind;
+  title?: string;
+  owner: User;
+  /** Saves the document that refers to the file. */
+  arrange: (driver: BackendDriver, fileKey: string) => Promise<unknown>;
+  allowed: ActorName[];
+}
+
+/** One feature's rows of the access matrix. */
+export interface FeatureAccess {
+  collections: CollectionRow[];
+  callables: CallableRow[];
+  files?: FileRow[];
+}

@@ -1,0 +1,87 @@
+import { isEqual, mapValues, orderBy } from "es-toolkit";
+
+const OPERATORS = {
+  "==": isEqual,
+  "!=": (actual, value) => !isEqual(actual, value),
+  "<": (actual, value) => actual !== null && actual < value,
+  "<=": (actual, value) => actual !== null && actual <= value,
+  ">": (actual, value) => actual !== null && actual > value,
+  ">=": (actual, value) => actual !== null && actual >= value,
+  in: (actual, values) => values.includes(actual),
+  "array-contains": (actual, value) => actual.includes(value),
+};
+
+function resolveServerTimestamp(value) {
+  return value?._methodName === "serverTimestamp" ? new Date() : value;
+}
+
+/** The app's `Database`, in memory. It has no rules: tests/rules covers those. */
+export class MemoryDatabase {
+  collections = {};
+  listeners = new Set<() => void>();
+  idCount = 0;
+  /** While set, every read, listener and write fails with it. */
+  error = null;
+
+  /** Stores entities as the server would, and notifies the listeners. */
+  save(collection, ...entities) {
+    for (const entity of entities) (this.collections[collection.name] ??= {})[entity.id] = entity;
+    this.notifyListeners();
+  }
+
+  setError(error) {
+    this.error = error;
+    this.notifyListeners();
+  }
+
+  notifyListeners() {
+    this.listeners.forEach((listener) => listener());
+  }
+
+  readDocument(collection, id) {
+    if (this.error) throw this.error;
+    return this.collections[collection.name]?.[id] ?? null;
+  }
+
+  readList({ collection, where = [], orderBy: orders = [], limit = Infinity }, afterId?) {
+    if (this.error) throw this.error;
+    const matches = Object.values<object>(this.collections[collection.name] ?? {}).filter(
+      (entity) =>
+        where.every(([field, operator, value]) => OPERATORS[operator](entity[field], value)),
+    );
+    const sorted = orderBy(
+      matches,
+      orders.map(([field]) => field),
+      orders.map(([, direction]) => direction),
+    );
+    const startIndex = sorted.findIndex((entity) => entity.id === afterId) + 1;
+    return sorted.slice(startIndex, startIndex + limit);
+  }
+
+  watch(read, { onData, onError }) {
+    const listener = () => (this.error ? onError(this.error) : onData(read()));
+    this.listeners.add(listener);
+    listener();
+    return () => this.listeners.delete(listener);
+  }
+
+  createId = () => `id${++this.idCount}`;
+  getDocument = async (collection, id) => this.readDocument(collection, id);
+  getList = async (query, afterId) => this.readList(query, afterId);
+  getCount = async (query) => this.readList(query).length;
+  watchDocument = (collection, id, observer) =>
+    this.watch(() => this.readDocument(collection, id), observer);
+  watchList = (query, observer) => this.watch(() => this.readList(query), observer);
+  reconnect = async () => {};
+
+  commit = async (...writes) => {
+    if (this.error) throw this.error;
+    for (const { operation, collectionName, id, fields } of writes) {
+      const documents = (this.collections[collectionName] ??= {});
+      const previous = operation === "update" ? documents[id] : {};
+      if (operation === "delete") delete documents[id];
+      else documents[id] = { ...previous, ...mapValues(fields, resolveServerTimestamp), id };
+    }
+    this.notifyListeners();
+  };
+}

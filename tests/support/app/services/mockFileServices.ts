@@ -1,0 +1,3 @@
+export function createMockFileServices() {
+  return { fileCache: { clear: () => Promise.resolve() } };
+}

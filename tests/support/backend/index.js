@@ -1,0 +1,4 @@
+export * from "./describeCollectionAccess";
+export * from "./describeServerAccess";
+export * from "./setUpBackend";
+export * from "./setUpRules";

@@ -1,0 +1,5 @@
+export { expect } from "@playwright/test";
+export * from "./actions";
+export * from "./captureScreen";
+export * from "./classroom";
+export * from "./fixtures";
