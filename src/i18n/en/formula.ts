@@ -1,1 +1,27 @@
-export const formula = {};
+export const formula = {
+  preview: "Preview",
+  insertSymbol: "Insert {{name}}",
+  symbols: {
+    formula: "a formula",
+    fraction: "a fraction",
+    power: "a power",
+    subscript: "a subscript",
+    squareRoot: "a square root",
+    powerOfTen: "a power of ten",
+    vector: "a vector",
+    degree: "degrees",
+    theta: "theta",
+    pi: "pi",
+    omega: "omega",
+    alpha: "alpha",
+    lambda: "lambda",
+    mu: "mu",
+    rho: "rho",
+    epsilon: "epsilon",
+    delta: "delta",
+    ohm: "ohm",
+    plusMinus: "plus or minus",
+    integral: "an integral",
+    infinity: "infinity",
+  },
+};

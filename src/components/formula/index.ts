@@ -1,0 +1,2 @@
+export { FormulaField } from "./FormulaField";
+export { FormulaText } from "./FormulaText";
