@@ -1,0 +1,8 @@
+export type AssignmentsErrorCode =
+  | "submissionEmpty"
+  | "submissionGraded"
+  | "submissionReplaced"
+  | "gradeInvalid"
+  | "gradeOutOfRange"
+  | "assignmentEmpty"
+  | "assignmentDueInPast";

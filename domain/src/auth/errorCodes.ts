@@ -1,0 +1,12 @@
+export type AuthErrorCode =
+  | "invalidPhone"
+  | "invalidEmail"
+  | "invalidContact"
+  | "invalidCodeFormat"
+  | "wrongCode"
+  | "codeExpired"
+  | "tooManyGuesses"
+  | "smsUnavailable"
+  | "codeNotSent"
+  | "contactInUse"
+  | "notInvited";

@@ -1,0 +1,6 @@
+export * from "./contact";
+export * from "./contracts";
+export * from "./parentLink";
+export * from "./signInCode";
+export * from "./user";
+export type * from "./errorCodes";

@@ -1,0 +1,17 @@
+import { defineCollection } from "../common";
+
+export const MAX_DESCRIPTION_LENGTH = 2000;
+
+export interface Course {
+  id: string;
+  teacherId: string;
+  teacherName: string;
+  title: string;
+  description: string;
+  priceMinor: number;
+  currency: string;
+  published: boolean;
+  createdAt: Date;
+}
+
+export const courses = defineCollection<Course>("courses");

@@ -1,0 +1,24 @@
+import { defineCollection } from "../common";
+
+export type EnrollmentStatus = "pending_payment" | "active" | "expired";
+
+/** Written only by the server. The id is `{batchId}_{studentId}`. */
+export interface Enrollment {
+  id: string;
+  batchId: string;
+  batchName: string;
+  courseId: string;
+  courseTitle: string;
+  teacherId: string;
+  teacherName: string;
+  studentId: string;
+  studentName: string;
+  status: EnrollmentStatus;
+  joinedAt: Date;
+  /** When it first became active. Attendance counts from here. */
+  activatedAt: Date | null;
+  /** Set while the teacher has removed the student; `status` is then `expired`. */
+  removedAt: Date | null;
+}
+
+export const enrollments = defineCollection<Enrollment>("enrollments");

@@ -1,0 +1,3 @@
+export * from "./doubt";
+export * from "./doubtState";
+export type * from "./errorCodes";

@@ -1,0 +1,13 @@
+export type FilesErrorCode =
+  | "imageTooLarge"
+  | "pdfTooLarge"
+  | "fileTooLarge"
+  | "fileEmpty"
+  | "fileTypeUnsupported"
+  | "notAPdf"
+  | "imageUnreadable"
+  | "uploadIncomplete"
+  | "fileMissing"
+  | "tooManyFiles"
+  | "pdfMustBeAlone"
+  | "phoneStorageFull";

@@ -1,0 +1,4 @@
+export * from "./attachment";
+export * from "./contracts";
+export * from "./fileRecord";
+export type * from "./errorCodes";

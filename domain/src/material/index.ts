@@ -1,0 +1,2 @@
+export * from "./material";
+export type * from "./errorCodes";

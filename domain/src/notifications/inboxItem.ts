@@ -1,0 +1,33 @@
+import { defineCollection, type Language, type Target } from "../common";
+
+/** What a user can mute separately. */
+export const NOTIFICATION_CATEGORIES = [
+  "announcements",
+  "classes",
+  "tests",
+  "assignments",
+  "material",
+  "doubts",
+  "fees",
+  "chat",
+  "account",
+] as const;
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+
+/** A notice in every language, so that the inbox follows a change of language. */
+export type NoticeText = Record<Language, { title: string; body: string }>;
+
+/** The id is `{noticeId}_{userId}`. */
+export interface InboxItem {
+  id: string;
+  userId: string;
+  category: NotificationCategory;
+  text: NoticeText;
+  target: Target;
+  /** The user whom the text names. The item is purged with that account. */
+  subjectUserId: string | null;
+  isRead: boolean;
+  createdAt: Date;
+}
+
+export const inboxItems = defineCollection<InboxItem>("inboxItems");

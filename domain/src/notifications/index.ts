@@ -1,0 +1,2 @@
+export * from "./inboxItem";
+export type * from "./errorCodes";

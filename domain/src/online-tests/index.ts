@@ -1,0 +1,12 @@
+export * from "./answerSheet";
+export * from "./attempt";
+export * from "./contracts";
+export * from "./editing";
+export * from "./marking";
+export * from "./numericAnswer";
+export * from "./onlineTest";
+export * from "./question";
+export * from "./ranking";
+export * from "./report";
+export * from "./scoring";
+export type * from "./errorCodes";

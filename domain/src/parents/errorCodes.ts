@@ -1,0 +1,1 @@
+export type ParentsErrorCode = never;

@@ -1,0 +1,1 @@
+export type RecordingsErrorCode = "invalidRecordingLink" | "classNotEnded" | "noRecording";

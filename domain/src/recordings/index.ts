@@ -1,0 +1,3 @@
+export * from "./contracts";
+export * from "./watchProgress";
+export type * from "./errorCodes";

@@ -1,0 +1,5 @@
+import type { Feature } from "../core";
+
+export * from "./access";
+
+export const coursesFeature: Feature = {};

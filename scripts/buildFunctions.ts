@@ -1,0 +1,4 @@
+import { buildSync } from "esbuild";
+import { getBundleOptions } from "./functionsBundle";
+
+buildSync(getBundleOptions("functions/src/index.ts", "functions/build"));
