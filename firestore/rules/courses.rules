@@ -32,9 +32,10 @@ match /courses/{courseId} {
 
 match /batches/{batchId} {
   allow read: if isUser(resource.data.teacherId)
-    || ((hasRole('student') || hasRole('parent')) && getCourse(resource.data.courseId).published == true);
-  allow get: if hasRole('student')
-    && exists(/databases/$(database)/documents/enrollments/$(batchId + '_' + request.auth.uid));
+    || (isSignedIn() && getCourse(resource.data.courseId).published == true);
+  // Unpublishing a course closes admissions, but its students and their parents still open the batch.
+  allow get: if hasRole('parent')
+    || (hasRole('student') && exists(/databases/$(database)/documents/enrollments/$(batchId + '_' + request.auth.uid)));
   allow create: if hasRole('teacher')
     && batchId.matches('[A-Za-z0-9]{1,40}')
     && hasFields(['courseId', 'courseTitle', 'teacherId', 'teacherName', 'name', 'startDate', 'endDate', 'timeZone', 'createdAt'])

@@ -1,7 +1,5 @@
 import { defineCollection } from "../common";
 
-export const MAX_DESCRIPTION_LENGTH = 2000;
-
 export interface Course {
   id: string;
   teacherId: string;

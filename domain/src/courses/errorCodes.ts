@@ -1,1 +1,2 @@
-export type CoursesErrorCode = "notEnrolled" | "endBeforeStart";
+export type CoursesErrorCode =
+  "notEnrolled" | "endBeforeStart" | "courseHasBatches" | "batchNotEmpty";

@@ -1,5 +1,126 @@
+import { formatTargetLink } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
+import { useTranslation } from "react-i18next";
+import { ActionMenu, type SheetAction } from "../../../components/ui";
+import { useConfirm } from "../../../lib/confirm";
+import { useAppNavigation } from "../../../lib/navigation";
+import { showErrorToast, showToast } from "../../../lib/toast";
+import { useServices } from "../../../services";
+import { useAccount } from "../../auth";
+import { useDeleteBatch } from "../hooks/batchActions";
 
-export function BatchMenu(_props: { batch: Batch }) {
-  return null;
+function useShareAction({ id: batchId, courseId, name, courseTitle }: Batch): SheetAction {
+  const { t } = useTranslation("courses");
+  const { sharing } = useServices();
+  const link = formatTargetLink({ name: "Course", params: { courseId, batchId } });
+  const message = t("batchMenu.shareMessage", { batch: name, course: courseTitle, link });
+  return {
+    label: t("batchMenu.share"),
+    icon: "share-social-outline",
+    onPress: () => sharing.shareText(message).catch(showErrorToast),
+  };
+}
+
+function TeacherBatchMenu({ batch }: { batch: Batch }) {
+  const { t } = useTranslation(["courses", "common"]);
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const deleteBatch = useDeleteBatch();
+  const shareAction = useShareAction(batch);
+  const params = { batchId: batch.id };
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t("batchMenu.deleteTitle"),
+      message: t("batchMenu.deleteMessage", { name: batch.name }),
+      confirmLabel: t("common:delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteBatch.mutate(params, {
+      onSuccess() {
+        showToast(t("batchMenu.deleted"));
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <ActionMenu
+      title={batch.name}
+      actions={[
+        {
+          label: t("batchMenu.announce"),
+          icon: "megaphone-outline",
+          onPress: () => navigation.navigate("NewAnnouncement", params),
+        },
+        {
+          label: t("batchMenu.insights"),
+          icon: "analytics-outline",
+          onPress: () => navigation.navigate("BatchInsights", params),
+        },
+        {
+          label: t("batchMenu.fees"),
+          icon: "wallet-outline",
+          onPress: () => navigation.navigate("BatchFees", params),
+        },
+        {
+          label: t("batchMenu.feePlan"),
+          icon: "pricetag-outline",
+          onPress: () => navigation.navigate("FeePlan", params),
+        },
+        shareAction,
+        {
+          label: t("batchMenu.edit"),
+          icon: "create-outline",
+          onPress: () => navigation.navigate("EditBatch", params),
+        },
+        {
+          label: t("batchMenu.copy"),
+          icon: "copy-outline",
+          onPress: () => navigation.navigate("CopyBatch", params),
+        },
+        {
+          label: t("batchMenu.delete"),
+          icon: "trash-outline",
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
+  );
+}
+
+function StudentBatchMenu({ batch }: { batch: Batch }) {
+  const { t } = useTranslation("courses");
+  const navigation = useAppNavigation();
+  const shareAction = useShareAction(batch);
+  const params = { batchId: batch.id, studentId: useAccount().userId };
+  return (
+    <ActionMenu
+      title={batch.name}
+      actions={[
+        {
+          label: t("batchMenu.performance"),
+          icon: "trending-up-outline",
+          onPress: () => navigation.navigate("Performance", params),
+        },
+        {
+          label: t("batchMenu.attendance"),
+          icon: "calendar-outline",
+          onPress: () => navigation.navigate("Attendance", params),
+        },
+        shareAction,
+      ]}
+    />
+  );
+}
+
+export function BatchMenu({ batch }: { batch: Batch }) {
+  const { role } = useAccount();
+  return role === "teacher" ? (
+    <TeacherBatchMenu batch={batch} />
+  ) : (
+    <StudentBatchMenu batch={batch} />
+  );
 }

@@ -1,8 +1,11 @@
 import { batches, hasBatchEnded, type Batch } from "@tarang/domain/courses";
-import { mapQuery, useDocument, useLiveList, type QueryState } from "../../../lib/query";
+import { sortBy } from "es-toolkit";
+import { mapQuery, useDocument, useList, useLiveList, type QueryState } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
 import { useAccount } from "../../auth";
 import { useActiveEnrollments } from "./enrollments";
+
+const MAX_OPEN_BATCH_COUNT = 30;
 
 export type BatchSummary = Pick<Batch, "id" | "name" | "courseTitle" | "teacherId" | "teacherName">;
 
@@ -42,5 +45,21 @@ export function useCurrentBatches(): QueryState<BatchSummary[]> {
       teacherId,
       teacherName,
     })),
+  );
+}
+
+/** The batches of a published course that have not ended, the earliest start first. */
+export function useOpenBatches(courseId: string) {
+  const query = useList({
+    collection: batches,
+    where: [["courseId", "==", courseId]],
+    orderBy: [["endDate", "desc"]],
+    limit: MAX_OPEN_BATCH_COUNT,
+  });
+  return mapQuery(query, (all) =>
+    sortBy(
+      all.filter((batch) => !hasBatchEnded(batch, getServerNow())),
+      ["startDate"],
+    ),
   );
 }

@@ -1,6 +1,70 @@
-import { courses } from "@tarang/domain/courses";
-import { useDocument } from "../../../lib/query";
+import { users } from "@tarang/domain/auth";
+import { AppError, CURRENCY } from "@tarang/domain/common";
+import { courses, deleteCourseContract, type CourseDetails } from "@tarang/domain/courses";
+import { serverTimestamp } from "firebase/firestore";
+import { useState } from "react";
+import {
+  useAction,
+  useCallableAction,
+  useDocument,
+  useLiveList,
+  useLivePagedList,
+} from "../../../lib/query";
+import { setDocument, updateDocument, useServices } from "../../../services";
+import { useAccount } from "../../auth";
 
 export function useCourse(courseId: string | null) {
   return useDocument(courses, courseId);
+}
+
+export function useCatalogue() {
+  return useLivePagedList({
+    collection: courses,
+    where: [["published", "==", true]],
+    orderBy: [["createdAt", "desc"]],
+  });
+}
+
+export function useTeacherCourses() {
+  const { userId } = useAccount();
+  return useLiveList({
+    collection: courses,
+    where: [["teacherId", "==", userId]],
+    orderBy: [["createdAt", "desc"]],
+  });
+}
+
+/** Resolves to the new course's id, which stays the same across retries. */
+export function useCreateCourse() {
+  const { database } = useServices();
+  const { userId } = useAccount();
+  const [id] = useState(() => database.createId());
+  return useAction(async (details: CourseDetails) => {
+    // The rules require the current name, which another phone may have changed.
+    const teacher = await database.getDocument(users, userId);
+    if (!teacher) throw new AppError("unauthenticated");
+    await database.commit(
+      setDocument(courses, id, {
+        ...details,
+        teacherId: teacher.id,
+        teacherName: teacher.name,
+        currency: CURRENCY,
+        createdAt: serverTimestamp(),
+      }),
+    );
+    return id;
+  });
+}
+
+export function useUpdateCourse(courseId: string) {
+  const { database } = useServices();
+  return useAction(
+    (details: Partial<CourseDetails>) =>
+      database.commit(updateDocument(courses, courseId, details)),
+    { invalidates: [courses] },
+  );
+}
+
+export function useDeleteCourse() {
+  return useCallableAction(deleteCourseContract);
 }

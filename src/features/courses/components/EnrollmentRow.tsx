@@ -1,0 +1,33 @@
+import type { Enrollment } from "@tarang/domain/courses";
+import { useTranslation } from "react-i18next";
+import { ListRow, Pill } from "../../../components/ui";
+import { joinDetails } from "../../../lib/format";
+import { useAppNavigation } from "../../../lib/navigation";
+
+export function EnrollmentRow({ enrollment }: { enrollment: Enrollment }) {
+  const { t } = useTranslation("courses");
+  const navigation = useAppNavigation();
+  const { batchId, studentId, status } = enrollment;
+  const statusLabel = t(`status.${status}`);
+
+  function openEnrollment() {
+    if (status === "active") navigation.navigate("Batch", { batchId });
+    else if (status === "pending_payment") navigation.navigate("Enroll", { batchId });
+    else navigation.navigate("Performance", { studentId, batchId });
+  }
+
+  return (
+    <ListRow
+      icon="library-outline"
+      title={enrollment.batchName}
+      subtitle={joinDetails(enrollment.courseTitle, enrollment.teacherName)}
+      trailing={
+        status === "active" ? undefined : (
+          <Pill label={statusLabel} tone={status === "expired" ? "primary" : "warning"} />
+        )
+      }
+      spokenStatus={statusLabel}
+      onPress={openEnrollment}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  batches,
+  courses,
+  deleteBatchContract,
+  deleteCourseContract,
+  enrollments,
+} from "@tarang/domain/courses";
+import { serverTimestamp } from "firebase/firestore";
+import { SIGNED_IN } from "../support/actors";
+import { BATCH, buildBatch, buildCourse, buildEnrollment, COURSE } from "../support/factories";
+
+export function buildOwnCourse(teacher) {
+  return buildCourse({
+    id: "course2",
+    teacherId: teacher.id,
+    teacherName: teacher.name,
+    createdAt: serverTimestamp(),
+  });
+}
+
+export function buildOwnBatch(teacher) {
+  return buildBatch({
+    id: "batch2",
+    teacherId: teacher.id,
+    teacherName: teacher.name,
+    createdAt: serverTimestamp(),
+  });
+}
+
+const unpublishedCourse = buildCourse({ published: false });
+const enrollmentReaders = ["student", "parent", "teacher"];
+
+function defineEnrollmentRow(field, list) {
+  return {
+    collection: enrollments,
+    title: `by ${field}`,
+    document: buildEnrollment(),
+    listBy: [field],
+    allowed: { get: enrollmentReaders, list },
+  };
+}
+
+/** @type {import("../support/FeatureAccess").FeatureAccess} */
+export const access = {
+  collections: [
+    {
+      collection: courses,
+      title: "published",
+      document: COURSE,
+      listBy: ["published"],
+      create: buildOwnCourse,
+      update: { priceMinor: 0 },
+      allowed: {
+        get: SIGNED_IN,
+        list: SIGNED_IN,
+        create: ["teacher", "otherTeacher"],
+        update: ["teacher"],
+      },
+    },
+    {
+      collection: courses,
+      title: "unpublished",
+      document: unpublishedCourse,
+      listBy: ["teacherId"],
+      update: { published: true },
+      allowed: { get: ["teacher"], list: ["teacher"], update: ["teacher"] },
+    },
+    {
+      collection: batches,
+      title: "of a published course",
+      document: BATCH,
+      listBy: ["courseId"],
+      create: buildOwnBatch,
+      update: { endDate: "2099-03-31" },
+      allowed: { get: SIGNED_IN, list: SIGNED_IN, create: ["teacher"], update: ["teacher"] },
+    },
+    {
+      collection: batches,
+      title: "of an unpublished course",
+      document: BATCH,
+      arrange: (driver) => driver.save(courses, unpublishedCourse),
+      listBy: ["teacherId"],
+      update: { name: "Morning" },
+      allowed: {
+        get: ["student", "classmate", "unpaid", "expired", "parent", "unlinkedParent", "teacher"],
+        list: ["teacher"],
+        update: ["teacher"],
+      },
+    },
+    defineEnrollmentRow("studentId", ["student", "parent"]),
+    defineEnrollmentRow("teacherId", ["teacher"]),
+    defineEnrollmentRow("batchId", []),
+  ],
+  callables: [
+    {
+      contract: deleteCourseContract,
+      arrange: () => ({ courseId: COURSE.id }),
+      allowed: ["teacher"],
+    },
+    { contract: deleteBatchContract, arrange: () => ({ batchId: BATCH.id }), allowed: ["teacher"] },
+  ],
+};

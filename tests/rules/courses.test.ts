@@ -1,0 +1,38 @@
+import { doc, setDoc, updateDoc } from "firebase/firestore";
+import { access, buildOwnBatch, buildOwnCourse } from "../access/courses";
+import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import { BATCH, TEACHER } from "../support/factories";
+
+const rules = setUpRules();
+
+describeCollectionAccess(rules, access);
+
+function tryCreate(collectionName, { id, ...fields }) {
+  return isAllowed(setDoc(doc(rules.connectAs(TEACHER), collectionName, id), fields));
+}
+
+test.each([
+  ["another teacher's id", { teacherId: "teacher2" }],
+  ["another teacher's name", { teacherName: "Vikram Sen" }],
+  ["a forged creation time", { createdAt: new Date("2099-01-01") }],
+  ["a negative price", { priceMinor: -1 }],
+  ["a fraction of a paisa", { priceMinor: 10.5 }],
+  ["a title of 121 characters", { title: "a".repeat(121) }],
+  ["an unknown field", { isFeatured: true }],
+])("a course with %s is refused", async (_description, fields) => {
+  expect(await tryCreate("courses", { ...buildOwnCourse(TEACHER), ...fields })).toBe(false);
+});
+
+test.each([
+  ["an end before its start", { startDate: "2027-02-01", endDate: "2027-01-31" }],
+  ["a malformed date", { endDate: "31/03/2099" }],
+  ["an id that could be mistaken for a joined id", { id: "batch1_student1" }],
+])("a batch with %s is refused", async (_description, fields) => {
+  expect(await tryCreate("batches", { ...buildOwnBatch(TEACHER), ...fields })).toBe(false);
+});
+
+test("a batch cannot be moved to another course", async () => {
+  const reference = doc(rules.connectAs(TEACHER), "batches", BATCH.id);
+
+  expect(await isAllowed(updateDoc(reference, { courseId: "course2" }))).toBe(false);
+});
