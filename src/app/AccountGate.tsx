@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useState } from "react";
+import { useSignedOutNotificationCleanup } from "../features/notifications";
 import { createQueryClient } from "../lib/query";
 import { AuthNavigator } from "../navigation/AuthNavigator";
 import { RoleNavigator } from "../navigation/RoleNavigator";
@@ -8,6 +9,7 @@ import { BackgroundTasks } from "./BackgroundTasks";
 import { useIdentity } from "./useIdentity";
 
 function SignedOutApp({ isSigningUp }: { isSigningUp: boolean }) {
+  useSignedOutNotificationCleanup();
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>

@@ -1,1 +1,1 @@
-export type ProfileErrorCode = never;
+export type ProfileErrorCode = "exportTooLarge";

@@ -1,5 +1,21 @@
-import type { Feature, UserDataLocation } from "../core";
+import { users } from "@tarang/domain/auth";
+import { exportMyDataContract, requestDeletionContract } from "@tarang/domain/profile";
+import { defineCallable, defineTrigger, type Feature, type UserDataLocation } from "../core";
+import { purgeDeletedAccounts, releaseDeletedAccount, requestDeletion } from "./deletion";
+import { exportMyData } from "./exportData";
+import { propagateName } from "./rename";
 
-export function createProfileFeature(_locations: UserDataLocation[]): Feature {
-  return {};
+/** `locations` is every other feature's `userData`. */
+export function createProfileFeature(locations: UserDataLocation[]): Feature {
+  return {
+    callables: [
+      defineCallable(requestDeletionContract, requestDeletion),
+      defineCallable(exportMyDataContract, (context) => exportMyData(context, locations)),
+    ],
+    triggers: [
+      defineTrigger(users, releaseDeletedAccount),
+      defineTrigger(users, (context, change) => propagateName(context, locations, change)),
+    ],
+    jobs: { purgeDeletedAccounts: (context) => purgeDeletedAccounts(context, locations) },
+  };
 }
