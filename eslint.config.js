@@ -167,8 +167,12 @@ module.exports = defineConfig([
     },
   },
   {
-    // Screens load on first use through `require`; screens.test.ts checks each one.
-    files: ["src/navigation/routes/*.ts", "src/navigation/tabs.ts"],
+    // Screens and MathJax load on first use, through `require`.
+    files: [
+      "src/navigation/routes/*.ts",
+      "src/navigation/tabs.ts",
+      "src/components/formula/typesetFormula.ts",
+    ],
     rules: {
       "@typescript-eslint/no-require-imports": "off",
       "@typescript-eslint/no-unsafe-member-access": "off",
