@@ -9,5 +9,4 @@ export type FilesErrorCode =
   | "uploadIncomplete"
   | "fileMissing"
   | "tooManyFiles"
-  | "pdfMustBeAlone"
   | "phoneStorageFull";

@@ -1,5 +1,60 @@
 import type { FilesErrorCode } from "@tarang/domain/files";
 
-export const files = {};
+export const files = {
+  source: { camera: "Camera", gallery: "Gallery", pdf: "PDF" },
+  attach: "Attach a photo",
+  permission: {
+    camera: "Allow the camera",
+    cameraMessage: "Tarang needs the camera to take a photo. Turn it on in your phone's settings.",
+    gallery: "Allow your photos",
+    galleryMessage: "Tarang needs access to pick a photo. Turn it on in your phone's settings.",
+    notNow: "Not now",
+  },
+  photo: "Photo",
+  photoNumber: "Photo {{number}}",
+  photoPosition: "{{number}} of {{total}}",
+  editFile: "Edit {{name}}",
+  removeFile: "Remove {{name}}",
+  retryFile: "{{name}} didn't load. Retry",
+  draftHint: "{{added}} of {{limit}} added. Tap one to edit it.",
+  preparing: "Preparing…",
+  uploading: "Uploading… {{percent}}%",
+  downloading: "Downloading… {{percent}}%",
+  opening: "Opening…",
+  view: "View",
+  rotate: "Rotate",
+  crop: "Crop",
+  cropHint: "Drag the corners around the part you need.",
+  cropCorner: "Corner of the crop area",
+  moveEarlier: "Move earlier",
+  moveLater: "Move later",
+  sizeKb: "{{size}} KB",
+  sizeMb: "{{size}} MB",
+  pdf: {
+    position: "Page {{pageNumber}} of {{pageCount}}",
+    previous: "Previous page",
+    next: "Next page",
+    goToPage: "Go to page",
+    go: "Go",
+    pageNumber: "Page number",
+    pageRange: "Enter a page from 1 to {{pageCount}}.",
+    password: "This PDF is locked",
+    passwordMessage: "It needs a password, so Tarang can't open it. Ask for a copy without one.",
+    damaged: "This PDF is damaged",
+    damagedMessage: "Tarang can't read it. Ask for it to be uploaded again.",
+  },
+};
 
-export const filesErrors: Record<FilesErrorCode, string> = {};
+export const filesErrors: Record<FilesErrorCode, string> = {
+  imageTooLarge: "An image can be at most 10 MB.",
+  pdfTooLarge: "A PDF can be at most 25 MB.",
+  fileTooLarge: "This file can be at most {{limitMb}} MB.",
+  fileEmpty: "This file is empty.",
+  fileTypeUnsupported: "This type of file can't be added here.",
+  notAPdf: "This file isn't a real PDF. Export it as a PDF and add it again.",
+  imageUnreadable: "This picture can't be read. Try a JPEG or PNG, or take a new photo.",
+  uploadIncomplete: "The upload didn't finish. Please try again.",
+  fileMissing: "This file is no longer on your phone. Please add it again.",
+  tooManyFiles: "You can add at most {{limit}} here.",
+  phoneStorageFull: "Your phone's storage is full. Free some space and try again.",
+};

@@ -1,5 +1,60 @@
 import type * as en from "../en/files";
 
-export const files: typeof en.files = {};
+export const files: typeof en.files = {
+  source: { camera: "कैमरा", gallery: "गैलरी", pdf: "PDF" },
+  attach: "फ़ोटो जोड़ें",
+  permission: {
+    camera: "कैमरे की अनुमति दें",
+    cameraMessage: "फ़ोटो लेने के लिए तरंग को कैमरा चाहिए। इसे फ़ोन की सेटिंग में चालू करें।",
+    gallery: "फ़ोटो की अनुमति दें",
+    galleryMessage: "फ़ोटो चुनने के लिए तरंग को अनुमति चाहिए। इसे फ़ोन की सेटिंग में चालू करें।",
+    notNow: "अभी नहीं",
+  },
+  photo: "फ़ोटो",
+  photoNumber: "फ़ोटो {{number}}",
+  photoPosition: "{{total}} में से {{number}}",
+  editFile: "{{name}} बदलें",
+  removeFile: "{{name}} हटाएँ",
+  retryFile: "{{name}} लोड नहीं हुई। फिर कोशिश करें",
+  draftHint: "{{limit}} में से {{added}} जोड़ी गईं। बदलने के लिए उस पर टैप करें।",
+  preparing: "तैयार हो रही है…",
+  uploading: "अपलोड हो रहा है… {{percent}}%",
+  downloading: "डाउनलोड हो रहा है… {{percent}}%",
+  opening: "खुल रही है…",
+  view: "देखें",
+  rotate: "घुमाएँ",
+  crop: "क्रॉप करें",
+  cropHint: "कोनों को खींचकर ज़रूरी हिस्सा चुनें।",
+  cropCorner: "क्रॉप वाले हिस्से का कोना",
+  moveEarlier: "पहले रखें",
+  moveLater: "बाद में रखें",
+  sizeKb: "{{size}} KB",
+  sizeMb: "{{size}} MB",
+  pdf: {
+    position: "पेज {{pageNumber}} / {{pageCount}}",
+    previous: "पिछला पेज",
+    next: "अगला पेज",
+    goToPage: "पेज पर जाएँ",
+    go: "जाएँ",
+    pageNumber: "पेज नंबर",
+    pageRange: "1 से {{pageCount}} के बीच का पेज लिखें।",
+    password: "यह PDF लॉक है",
+    passwordMessage: "इसमें पासवर्ड लगा है, इसलिए यह नहीं खुल सकती। बिना पासवर्ड वाली कॉपी माँगें।",
+    damaged: "यह PDF ख़राब है",
+    damagedMessage: "तरंग इसे पढ़ नहीं पा रहा। इसे दोबारा अपलोड करने को कहें।",
+  },
+};
 
-export const filesErrors: typeof en.filesErrors = {};
+export const filesErrors: typeof en.filesErrors = {
+  imageTooLarge: "तस्वीर ज़्यादा से ज़्यादा 10 MB की हो सकती है।",
+  pdfTooLarge: "PDF ज़्यादा से ज़्यादा 25 MB की हो सकती है।",
+  fileTooLarge: "यह फ़ाइल ज़्यादा से ज़्यादा {{limitMb}} MB की हो सकती है।",
+  fileEmpty: "यह फ़ाइल खाली है।",
+  fileTypeUnsupported: "इस तरह की फ़ाइल यहाँ नहीं जोड़ी जा सकती।",
+  notAPdf: "यह फ़ाइल असली PDF नहीं है। इसे PDF के रूप में सेव करके दोबारा जोड़ें।",
+  imageUnreadable: "यह तस्वीर पढ़ी नहीं जा सकी। JPEG या PNG चुनें, या नई फ़ोटो लें।",
+  uploadIncomplete: "अपलोड पूरा नहीं हुआ। कृपया फिर कोशिश करें।",
+  fileMissing: "यह फ़ाइल अब आपके फ़ोन में नहीं है। कृपया इसे दोबारा जोड़ें।",
+  tooManyFiles: "यहाँ ज़्यादा से ज़्यादा {{limit}} जोड़ सकते हैं।",
+  phoneStorageFull: "आपके फ़ोन की स्टोरेज भर गई है। कुछ जगह खाली करके फिर कोशिश करें।",
+};

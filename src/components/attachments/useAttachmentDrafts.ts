@@ -1,0 +1,159 @@
+import { AppError } from "@tarang/domain/common";
+import { isPdf, type Attachment, type FileKind } from "@tarang/domain/files";
+import { sumBy } from "es-toolkit";
+import { useState } from "react";
+import { Store, useStore } from "../../lib/store";
+import { showErrorToast } from "../../lib/toast";
+import { useServices } from "../../services";
+import type { ImageEdit, ImageSource, PickedFile } from "../../services/files/FileServices";
+import { createAttachment } from "./uploads";
+import { useImagePermission } from "./useImagePermission";
+
+export type AttachmentSource = ImageSource | "pdf";
+
+interface DraftOptions {
+  kind: FileKind;
+  maxCount: number;
+  accept: "images" | "imagesAndPdfs" | "imagesOrOnePdf";
+  /** Files that are already uploaded, when a saved document is edited. */
+  initialAttachments?: Attachment[];
+}
+
+interface Draft {
+  attachment: Attachment;
+  isUploaded: boolean;
+  /** Each edit starts again from the picked image, so that quality is lost only once. */
+  original?: { image: PickedFile; edits: ImageEdit[] };
+}
+
+export type AttachmentDrafts = ReturnType<typeof useAttachmentDrafts>;
+
+function toUploadedDraft(attachment: Attachment): Draft {
+  return { attachment, isUploaded: true };
+}
+
+function listSources({ accept, maxCount }: DraftOptions, files: Attachment[]): AttachmentSource[] {
+  const isPdfAlone = accept === "imagesOrOnePdf";
+  if (files.length >= maxCount || (isPdfAlone && files.some(isPdf))) return [];
+  const isPdfAllowed = accept === "imagesAndPdfs" || (isPdfAlone && files.length === 0);
+  return isPdfAllowed ? ["camera", "gallery", "pdf"] : ["camera", "gallery"];
+}
+
+/** The files of a form or a composer, from picking to uploading. A failed upload keeps them all. */
+export function useAttachmentDrafts(options: DraftOptions) {
+  const { kind, maxCount, accept, initialAttachments = [] } = options;
+  const services = useServices();
+  const { filePicker, fileCache, mediaStore, compressImage } = services;
+  const requestPermission = useImagePermission();
+  // The asynchronous steps below read the current drafts, not those of their render.
+  const [store] = useState(() => new Store(initialAttachments.map(toUploadedDraft)));
+  const [preparingCount, setPreparingCount] = useState(0);
+  const [progress, setProgress] = useState<number | null>(null);
+  const attachments = useStore(store).map((draft) => draft.attachment);
+
+  const listAttachments = () => store.get().map((draft) => draft.attachment);
+  const findIndex = (fileKey: string) =>
+    store.get().findIndex((draft) => draft.attachment.fileKey === fileKey);
+  const replaceDraft = (fileKey: string, next: Draft) =>
+    store.set(store.get().map((draft) => (draft.attachment.fileKey === fileKey ? next : draft)));
+
+  async function prepare(run: () => Promise<void>): Promise<void> {
+    setPreparingCount((count) => count + 1);
+    await run().catch(showErrorToast);
+    setPreparingCount((count) => count - 1);
+  }
+
+  async function createImageDraft(image: PickedFile, edits: ImageEdit[] = []): Promise<Draft> {
+    const attachment = await createAttachment(
+      services,
+      image.name,
+      await compressImage(image, edits),
+    );
+    return { attachment, isUploaded: false, original: { image, edits } };
+  }
+
+  /** A file that is refused shows its reason, and the others are still added. */
+  function addFiles<T>(files: T[], createDraft: (file: T) => Promise<Draft>): Promise<void> {
+    return prepare(async () => {
+      for (const file of files) {
+        if (store.get().length >= maxCount) throw new AppError("tooManyFiles", { limit: maxCount });
+        const draft = await createDraft(file).catch(showErrorToast);
+        if (draft) store.set([...store.get(), draft]);
+      }
+    });
+  }
+
+  async function pickFiles(source: AttachmentSource): Promise<void> {
+    const freeCount = maxCount - store.get().length;
+    if (source === "pdf") {
+      const files = await filePicker.pickPdfs(accept === "imagesAndPdfs" && freeCount > 1);
+      await addFiles(files, async (file) => ({
+        attachment: await createAttachment(services, file.name, file),
+        isUploaded: false,
+      }));
+    } else if (await requestPermission(source)) {
+      await addFiles(await filePicker.pickImages(source, freeCount), createImageDraft);
+    }
+  }
+
+  async function editImage(fileKey: string, edit: ImageEdit): Promise<void> {
+    const draft = store.get()[findIndex(fileKey)];
+    if (!draft) return;
+    const { image, edits } = draft.original ?? {
+      image: { uri: await mediaStore.load(fileKey), name: draft.attachment.name },
+      edits: [],
+    };
+    replaceDraft(fileKey, await createImageDraft(image, [...edits, edit]));
+  }
+
+  async function uploadAll(): Promise<Attachment[]> {
+    const pending = store.get().filter((draft) => !draft.isUploaded);
+    const totalBytes = sumBy(pending, ({ attachment }) => attachment.sizeBytes);
+    let sentBytes = 0;
+    try {
+      for (const draft of pending) {
+        const { fileKey, sizeBytes } = draft.attachment;
+        const reportProgress = (fraction: number) =>
+          setProgress((sentBytes + fraction * sizeBytes) / totalBytes);
+        reportProgress(0);
+        await mediaStore.upload(draft.attachment, kind, reportProgress);
+        replaceDraft(fileKey, { ...draft, isUploaded: true });
+        sentBytes += sizeBytes;
+      }
+    } finally {
+      setProgress(null);
+    }
+    return listAttachments();
+  }
+
+  return {
+    attachments,
+    maxCount,
+    /** Where a further file may come from. Empty when no more fit. */
+    sources: listSources(options, attachments),
+    /** A picked file is being compressed, and is not in `attachments` yet. */
+    isPreparing: preparingCount > 0,
+    /** The fraction sent while `uploadAll` runs, and otherwise null. */
+    progress,
+    pick: (source: AttachmentSource) => pickFiles(source).catch(showErrorToast),
+    addImage: (uri: string) => addFiles([{ uri, name: "photo.jpg" }], createImageDraft),
+    edit: (fileKey: string, edit: ImageEdit) => prepare(() => editImage(fileKey, edit)),
+    move: (fileKey: string, offset: -1 | 1) => {
+      const drafts = [...store.get()];
+      const index = findIndex(fileKey);
+      drafts.splice(index + offset, 0, ...drafts.splice(index, 1));
+      store.set(drafts);
+    },
+    remove: (fileKey: string) =>
+      store.set(store.get().filter((draft) => draft.attachment.fileKey !== fileKey)),
+    reset: (uploadedAttachments: Attachment[] = []) =>
+      store.set(uploadedAttachments.map(toUploadedDraft)),
+    uploadAll,
+    /** Pins the files on the phone for an outbox entry, whose sender calls `uploadKeptFiles`. */
+    keepAll: async (): Promise<Attachment[]> => {
+      const kept = listAttachments();
+      await Promise.all(kept.map(({ fileKey }) => fileCache.setPinned(fileKey, true)));
+      return kept;
+    },
+  };
+}
