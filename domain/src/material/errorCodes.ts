@@ -1,1 +1,1 @@
-export type MaterialErrorCode = "materialLimitReached";
+export type MaterialErrorCode = "materialLimitReached" | "noBatchSelected";

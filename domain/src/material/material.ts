@@ -45,6 +45,12 @@ export const materialViews = defineCollection<MaterialViews>("materialViews");
 export const materialDetailsSchema = z.object({ title: titleSchema, chapter: chapterSchema });
 export type MaterialDetails = z.infer<typeof materialDetailsSchema>;
 
+export const materialDestinationSchema = z.object({
+  batchIds: z.array(idSchema).min(1, "noBatchSelected"),
+  chapter: chapterSchema,
+});
+export type MaterialDestination = z.infer<typeof materialDestinationSchema>;
+
 /** Copies only the files that `toBatchId` lacks, so a second call copies nothing. */
 export const copyBatchMaterialContract = defineContract({
   name: "copyBatchMaterial",

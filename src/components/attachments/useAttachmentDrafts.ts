@@ -20,6 +20,8 @@ interface DraftOptions {
 }
 
 interface Draft {
+  /** Stays the same through an edit, which gives the attachment a new `fileKey`. */
+  id: string;
   attachment: Attachment;
   isUploaded: boolean;
   /** Each edit starts again from the picked image, so that quality is lost only once. */
@@ -29,7 +31,7 @@ interface Draft {
 export type AttachmentDrafts = ReturnType<typeof useAttachmentDrafts>;
 
 function toUploadedDraft(attachment: Attachment): Draft {
-  return { attachment, isUploaded: true };
+  return { id: attachment.fileKey, attachment, isUploaded: true };
 }
 
 function listSources({ accept, maxCount }: DraftOptions, files: Attachment[]): AttachmentSource[] {
@@ -49,7 +51,8 @@ export function useAttachmentDrafts(options: DraftOptions) {
   const [store] = useState(() => new Store(initialAttachments.map(toUploadedDraft)));
   const [preparingCount, setPreparingCount] = useState(0);
   const [progress, setProgress] = useState<number | null>(null);
-  const attachments = useStore(store).map((draft) => draft.attachment);
+  const drafts = useStore(store);
+  const attachments = drafts.map((draft) => draft.attachment);
 
   const listAttachments = () => store.get().map((draft) => draft.attachment);
   const findIndex = (fileKey: string) =>
@@ -69,7 +72,7 @@ export function useAttachmentDrafts(options: DraftOptions) {
       image.name,
       await compressImage(image, edits),
     );
-    return { attachment, isUploaded: false, original: { image, edits } };
+    return { id: attachment.fileKey, attachment, isUploaded: false, original: { image, edits } };
   }
 
   /** A file that is refused shows its reason, and the others are still added. */
@@ -87,10 +90,10 @@ export function useAttachmentDrafts(options: DraftOptions) {
     const freeCount = maxCount - store.get().length;
     if (source === "pdf") {
       const files = await filePicker.pickPdfs(accept === "imagesAndPdfs" && freeCount > 1);
-      await addFiles(files, async (file) => ({
-        attachment: await createAttachment(services, file.name, file),
-        isUploaded: false,
-      }));
+      await addFiles(files, async (file) => {
+        const attachment = await createAttachment(services, file.name, file);
+        return { id: attachment.fileKey, attachment, isUploaded: false };
+      });
     } else if (await requestPermission(source)) {
       await addFiles(await filePicker.pickImages(source, freeCount), createImageDraft);
     }
@@ -103,7 +106,7 @@ export function useAttachmentDrafts(options: DraftOptions) {
       image: { uri: await mediaStore.load(fileKey), name: draft.attachment.name },
       edits: [],
     };
-    replaceDraft(fileKey, await createImageDraft(image, [...edits, edit]));
+    replaceDraft(fileKey, { ...(await createImageDraft(image, [...edits, edit])), id: draft.id });
   }
 
   async function uploadAll(): Promise<Attachment[]> {
@@ -128,6 +131,8 @@ export function useAttachmentDrafts(options: DraftOptions) {
 
   return {
     attachments,
+    /** The attachments with stable ids, for a form that keeps its own data about each. */
+    items: drafts as Pick<Draft, "id" | "attachment">[],
     maxCount,
     /** Where a further file may come from. Empty when no more fit. */
     sources: listSources(options, attachments),
@@ -139,10 +144,10 @@ export function useAttachmentDrafts(options: DraftOptions) {
     addImage: (uri: string) => addFiles([{ uri, name: "photo.jpg" }], createImageDraft),
     edit: (fileKey: string, edit: ImageEdit) => prepare(() => editImage(fileKey, edit)),
     move: (fileKey: string, offset: -1 | 1) => {
-      const drafts = [...store.get()];
+      const reordered = [...store.get()];
       const index = findIndex(fileKey);
-      drafts.splice(index + offset, 0, ...drafts.splice(index, 1));
-      store.set(drafts);
+      reordered.splice(index + offset, 0, ...reordered.splice(index, 1));
+      store.set(reordered);
     },
     remove: (fileKey: string) =>
       store.set(store.get().filter((draft) => draft.attachment.fileKey !== fileKey)),

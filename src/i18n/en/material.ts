@@ -1,5 +1,80 @@
 import type { MaterialErrorCode } from "@tarang/domain/material";
 
-export const material = {};
+export const material = {
+  title: "Material",
+  search: "Search notes and chapters",
+  filter: { all: "All", new: "New", saved: "Saved" },
+  filterCount: "{{filter}} ({{total}})",
+  typePdf: "PDF",
+  typeImage: "Image",
+  new: "New",
+  empty: {
+    title: "No material yet",
+    student: "Your teacher's notes and formula sheets will appear here, chapter by chapter.",
+    teacher: "Add notes, formula sheets or board photos. Your students are told at once.",
+    searchTitle: "No matches",
+    searchMessage: "Try another word, or the name of a chapter.",
+    newTitle: "You're up to date",
+    newMessage: "You've opened everything your teacher has shared.",
+    showAll: "Show all",
+  },
+  saved: {
+    title: "Saved material",
+    status: "Saved offline",
+    save: "Save {{title}} for offline",
+    saving: "Saving {{title}}",
+    remove: "Remove {{title}} from this phone",
+    done: "Saved for offline reading",
+    removed: "Removed from this phone",
+    removeTitle: "Remove from this phone?",
+    removeMessage: "You'll need the internet to open “{{title}}” again.",
+    removeAll: "Remove all",
+    removeAllTitle: "Remove all saved material?",
+    removeAllMessage: "This frees {{size}}. You can save it again from your batches.",
+    storageUsed: "Storage used",
+    fileCount_one: "{{count}} file that opens without the internet",
+    fileCount_other: "{{count}} files that open without the internet",
+    emptyTitle: "Nothing saved yet",
+    emptyMessage: "Tap the download button beside any material to read it without the internet.",
+    updating: "Getting the newer version… {{percent}}%",
+    outdated: "There's a newer version. This is your saved copy.",
+    update: "Update",
+  },
+  upload: {
+    title: "Upload material",
+    files: "Files",
+    filesHint: "Up to {{limit}} at once: PDFs up to 25 MB, or photos.",
+    noFiles: "Add at least one PDF or photo.",
+    fileTitle: "Title of file {{number}}",
+    batches: "Share with",
+    submit: "Upload",
+    submitCount_one: "Upload {{count}} file",
+    submitCount_other: "Upload {{count}} files",
+    done_one: "{{count}} file shared with your students",
+    done_other: "{{count}} files shared with your students",
+    noBatchTitle: "Create a batch first",
+    noBatchMessage: "Material belongs to a batch. Create one in the Batches tab, then come back.",
+  },
+  edit: {
+    action: "Rename or move",
+    titleLabel: "Title",
+    done: "Changes saved",
+  },
+  replace: {
+    action: "Replace file",
+    currentFile: "Current file",
+    newFile: "New file",
+    hint: "Students of this batch see it as new, and are told about the update.",
+    done: "File replaced",
+  },
+  remove: {
+    title: "Remove “{{title}}”?",
+    message: "Students of this batch will no longer see it.",
+    done: "Material removed",
+  },
+};
 
-export const materialErrors: Record<MaterialErrorCode, string> = {};
+export const materialErrors: Record<MaterialErrorCode, string> = {
+  materialLimitReached: "A batch can hold {{limit}} files. Remove some to add more.",
+  noBatchSelected: "Pick at least one batch.",
+};

@@ -1,5 +1,80 @@
 import type * as en from "../en/material";
 
-export const material: typeof en.material = {};
+export const material: typeof en.material = {
+  title: "सामग्री",
+  search: "नोट्स और अध्याय खोजें",
+  filter: { all: "सभी", new: "नई", saved: "सेव की हुई" },
+  filterCount: "{{filter}} ({{total}})",
+  typePdf: "PDF",
+  typeImage: "तस्वीर",
+  new: "नई",
+  empty: {
+    title: "अभी कोई सामग्री नहीं",
+    student: "आपके शिक्षक के नोट्स और फ़ॉर्मूला शीट यहाँ अध्याय के हिसाब से दिखेंगे।",
+    teacher: "नोट्स, फ़ॉर्मूला शीट या बोर्ड की फ़ोटो जोड़ें। छात्रों को तुरंत सूचना मिलेगी।",
+    searchTitle: "कुछ नहीं मिला",
+    searchMessage: "कोई और शब्द या अध्याय का नाम लिखकर देखें।",
+    newTitle: "कुछ नया नहीं है",
+    newMessage: "शिक्षक की भेजी सारी सामग्री आप खोल चुके हैं।",
+    showAll: "सभी दिखाएँ",
+  },
+  saved: {
+    title: "सेव की हुई सामग्री",
+    status: "ऑफ़लाइन सेव है",
+    save: "{{title}} ऑफ़लाइन के लिए सेव करें",
+    saving: "{{title}} सेव हो रही है",
+    remove: "{{title}} इस फ़ोन से हटाएँ",
+    done: "ऑफ़लाइन पढ़ने के लिए सेव हो गई",
+    removed: "इस फ़ोन से हटा दी गई",
+    removeTitle: "इस फ़ोन से हटाएँ?",
+    removeMessage: "“{{title}}” दोबारा खोलने के लिए इंटरनेट चाहिए होगा।",
+    removeAll: "सभी हटाएँ",
+    removeAllTitle: "सारी सेव की हुई सामग्री हटाएँ?",
+    removeAllMessage: "इससे {{size}} जगह खाली होगी। आप इसे अपने बैच से दोबारा सेव कर सकते हैं।",
+    storageUsed: "इस्तेमाल हुई स्टोरेज",
+    fileCount_one: "{{count}} फ़ाइल, जो बिना इंटरनेट खुलती है",
+    fileCount_other: "{{count}} फ़ाइलें, जो बिना इंटरनेट खुलती हैं",
+    emptyTitle: "अभी कुछ सेव नहीं है",
+    emptyMessage: "बिना इंटरनेट पढ़ने के लिए किसी भी सामग्री के पास वाला डाउनलोड बटन दबाएँ।",
+    updating: "नया संस्करण आ रहा है… {{percent}}%",
+    outdated: "नया संस्करण उपलब्ध है। यह आपकी सेव की हुई कॉपी है।",
+    update: "अपडेट करें",
+  },
+  upload: {
+    title: "सामग्री अपलोड करें",
+    files: "फ़ाइलें",
+    filesHint: "एक बार में {{limit}} तक: 25 MB तक की PDF, या फ़ोटो।",
+    noFiles: "कम से कम एक PDF या फ़ोटो जोड़ें।",
+    fileTitle: "फ़ाइल {{number}} का शीर्षक",
+    batches: "किन बैच को भेजें",
+    submit: "अपलोड करें",
+    submitCount_one: "{{count}} फ़ाइल अपलोड करें",
+    submitCount_other: "{{count}} फ़ाइलें अपलोड करें",
+    done_one: "{{count}} फ़ाइल छात्रों को भेज दी गई",
+    done_other: "{{count}} फ़ाइलें छात्रों को भेज दी गईं",
+    noBatchTitle: "पहले एक बैच बनाएँ",
+    noBatchMessage: "सामग्री किसी बैच में ही जुड़ती है। बैच टैब में एक बैच बनाकर यहाँ लौटें।",
+  },
+  edit: {
+    action: "नाम या अध्याय बदलें",
+    titleLabel: "शीर्षक",
+    done: "बदलाव सेव हो गए",
+  },
+  replace: {
+    action: "फ़ाइल बदलें",
+    currentFile: "मौजूदा फ़ाइल",
+    newFile: "नई फ़ाइल",
+    hint: "इस बैच के छात्रों को यह नई दिखेगी, और उन्हें अपडेट की सूचना मिलेगी।",
+    done: "फ़ाइल बदल दी गई",
+  },
+  remove: {
+    title: "“{{title}}” हटाएँ?",
+    message: "इस बैच के छात्रों को यह अब नहीं दिखेगी।",
+    done: "सामग्री हटा दी गई",
+  },
+};
 
-export const materialErrors: typeof en.materialErrors = {};
+export const materialErrors: typeof en.materialErrors = {
+  materialLimitReached: "एक बैच में {{limit}} फ़ाइलें रह सकती हैं। और जोड़ने के लिए कुछ हटाएँ।",
+  noBatchSelected: "कम से कम एक बैच चुनें।",
+};

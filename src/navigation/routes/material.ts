@@ -4,6 +4,8 @@ import type { ScreenRegistry } from "../ScreenRegistry";
 export type MaterialParamList = {
   Material: TargetParams["Material"];
   UploadMaterial: { batchId?: string };
+  EditMaterial: { materialId: string };
+  ReplaceMaterial: { materialId: string };
   SavedMaterial: undefined;
 };
 
@@ -16,6 +18,16 @@ export const materialScreens: ScreenRegistry<MaterialParamList> = {
     roles: ["teacher"],
     getComponent: () =>
       require("../../features/material/screens/UploadMaterialScreen").UploadMaterialScreen,
+  },
+  EditMaterial: {
+    roles: ["teacher"],
+    getComponent: () =>
+      require("../../features/material/screens/EditMaterialScreen").EditMaterialScreen,
+  },
+  ReplaceMaterial: {
+    roles: ["teacher"],
+    getComponent: () =>
+      require("../../features/material/screens/ReplaceMaterialScreen").ReplaceMaterialScreen,
   },
   SavedMaterial: {
     roles: ["student"],
