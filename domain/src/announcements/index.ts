@@ -1,1 +1,2 @@
+export * from "./announcement";
 export type * from "./errorCodes";

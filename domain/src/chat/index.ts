@@ -1,1 +1,3 @@
+export * from "./contracts";
+export * from "./thread";
 export type * from "./errorCodes";

@@ -17,7 +17,7 @@ export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 /** A notice in every language, so that the inbox follows a change of language. */
 export type NoticeText = Record<Language, { title: string; body: string }>;
 
-/** The id is `{noticeId}_{userId}`. */
+/** Written only by the server. The id is `{hash of the notice id}_{userId}`. */
 export interface InboxItem {
   id: string;
   userId: string;

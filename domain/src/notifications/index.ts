@@ -1,2 +1,5 @@
+export * from "./contracts";
 export * from "./inboxItem";
+export * from "./localReminder";
+export * from "./pushData";
 export type * from "./errorCodes";

@@ -1,1 +1,2 @@
-export type ParentsErrorCode = never;
+export type ParentsErrorCode =
+  "invalidLinkCodeFormat" | "wrongLinkCode" | "tooManyParents" | "tooManyWards";

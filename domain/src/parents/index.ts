@@ -1,1 +1,3 @@
+export * from "./contracts";
+export * from "./linkCode";
 export type * from "./errorCodes";

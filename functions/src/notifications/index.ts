@@ -1,5 +1,33 @@
-import type { Feature } from "../core";
+import {
+  inboxItems,
+  markInboxItemsReadContract,
+  markInboxReadContract,
+  registerPushTokenContract,
+} from "@tarang/domain/notifications";
+import { defineCallable, defineUserData, type Feature } from "../core";
+import { markInboxItemsRead, markInboxRead } from "./inbox";
+import { registerPushToken } from "./pushTokens";
 
-export { notifyUsers, type Notice } from "./notifyUsers";
+export { notifyUsers, reviseNotice, withdrawNotice, type Notice } from "./notifyUsers";
 
-export const notificationsFeature: Feature = {};
+export const notificationsFeature: Feature = {
+  callables: [
+    defineCallable(registerPushTokenContract, registerPushToken),
+    defineCallable(markInboxItemsReadContract, markInboxItemsRead),
+    defineCallable(markInboxReadContract, markInboxRead),
+  ],
+  userData: [
+    defineUserData({
+      collection: inboxItems,
+      idField: "userId",
+      isExported: true,
+      onPurge: "delete",
+    }),
+    defineUserData({
+      collection: inboxItems,
+      idField: "subjectUserId",
+      isExported: false,
+      onPurge: "delete",
+    }),
+  ],
+};

@@ -1,13 +1,19 @@
-import type { Target } from "@tarang/domain/common";
+import type { PushData } from "@tarang/domain/notifications";
+
+export const MAX_PUSH_BATCH_SIZE = 500;
 
 export interface PushMessage {
+  /** The phone's own FCM or APNs token. */
   token: string;
   title: string;
   body: string;
-  data: { inboxItemId: string; target: Target };
+  data: Required<PushData>;
 }
 
 export interface PushSender {
-  /** Resolves to the tokens that the provider reports as no longer registered. */
+  /**
+   * Takes at most `MAX_PUSH_BATCH_SIZE` messages. Resolves to the tokens that the provider reports
+   * as no longer registered; a dead token does not keep the other messages from being sent.
+   */
   send(messages: PushMessage[]): Promise<{ deadTokens: string[] }>;
 }

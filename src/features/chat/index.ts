@@ -1,7 +1,3 @@
-export function ChatSync() {
-  return null;
-}
-
-export function useUnreadChatCount(): number {
-  return 0;
-}
+export { ChatSync } from "./components/ChatSync";
+export { ContactRow } from "./components/ContactRow";
+export { useUnreadChatCount } from "./hooks/threads";

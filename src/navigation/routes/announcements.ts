@@ -2,13 +2,20 @@ import type { TargetParams } from "@tarang/domain/common";
 import type { ScreenRegistry } from "../ScreenRegistry";
 
 export type AnnouncementsParamList = {
+  Announcements: undefined;
   Announcement: TargetParams["Announcement"];
   NewAnnouncement: { batchId?: string };
+  EditAnnouncement: { announcementId: string };
 };
 
 export const announcementsScreens: ScreenRegistry<AnnouncementsParamList> = {
+  Announcements: {
+    roles: ["student", "teacher"],
+    getComponent: () =>
+      require("../../features/announcements/screens/AnnouncementsScreen").AnnouncementsScreen,
+  },
   Announcement: {
-    roles: ["student", "parent", "teacher"],
+    roles: ["student", "teacher"],
     getComponent: () =>
       require("../../features/announcements/screens/AnnouncementScreen").AnnouncementScreen,
   },
@@ -16,5 +23,10 @@ export const announcementsScreens: ScreenRegistry<AnnouncementsParamList> = {
     roles: ["teacher"],
     getComponent: () =>
       require("../../features/announcements/screens/NewAnnouncementScreen").NewAnnouncementScreen,
+  },
+  EditAnnouncement: {
+    roles: ["teacher"],
+    getComponent: () =>
+      require("../../features/announcements/screens/EditAnnouncementScreen").EditAnnouncementScreen,
   },
 };

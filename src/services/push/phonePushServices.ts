@@ -1,5 +1,95 @@
-import type { PushServices } from "./PushServices";
+import { pushDataSchema } from "@tarang/domain/notifications";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { i18n } from "../../i18n";
+import type {
+  NotificationCenter,
+  NotificationPermission,
+  PushService,
+  PushServices,
+} from "./PushServices";
+
+/** Also the `defaultChannel` of the expo-notifications plugin in app.json. */
+const CHANNEL_ID = "default";
+
+/** Android shows neither the permission prompt nor a notification until a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t("notifications:channelName"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function readPushData({ request }: Notifications.Notification) {
+  return pushDataSchema.safeParse(request.content.data).data;
+}
+
+function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status.granted) return "granted";
+  return status.canAskAgain ? "askable" : "denied";
+}
+
+const pushService: PushService = {
+  async register() {
+    await createChannel();
+    return String((await Notifications.getDevicePushTokenAsync()).data);
+  },
+  unregister: () => Notifications.unregisterForNotificationsAsync(),
+  onTokenChange(handler) {
+    const subscription = Notifications.addPushTokenListener(({ data }) => handler(String(data)));
+    return () => subscription.remove();
+  },
+  onReceive(handler) {
+    Notifications.setNotificationHandler({
+      handleNotification(notification) {
+        const data = readPushData(notification);
+        const isShown = data === undefined || handler(data).isShown;
+        return Promise.resolve({
+          shouldShowBanner: isShown,
+          shouldShowList: isShown,
+          shouldPlaySound: isShown,
+          shouldSetBadge: false,
+        });
+      },
+    });
+    return () => Notifications.setNotificationHandler(null);
+  },
+  onOpen(handler) {
+    function reportResponse(response: Notifications.NotificationResponse | null) {
+      if (response === null) return;
+      Notifications.clearLastNotificationResponse();
+      const data = readPushData(response.notification);
+      if (data) handler(data);
+    }
+    reportResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(reportResponse);
+    return () => subscription.remove();
+  },
+};
+
+const notificationCenter: NotificationCenter = {
+  getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  async requestPermission() {
+    await createChannel();
+    return toPermission(await Notifications.requestPermissionsAsync());
+  },
+  async schedule({ id, title, body, data, firesAt }) {
+    await createChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: firesAt,
+        channelId: CHANNEL_ID,
+      },
+    });
+  },
+  cancelScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  dismissShown: () => Notifications.dismissAllNotificationsAsync(),
+};
 
 export function createPhonePushServices(): PushServices {
-  return {};
+  return { pushService, notificationCenter };
 }

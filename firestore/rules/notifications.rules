@@ -1,0 +1,3 @@
+match /inboxItems/{itemId} {
+  allow read: if isUser(resource.data.userId);
+}

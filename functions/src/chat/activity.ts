@@ -1,0 +1,101 @@
+import {
+  chatMessages,
+  chatReadMarkers,
+  chatThreads,
+  getOtherChatRole,
+  type ChatMessage,
+  type ChatReadMarker,
+  type ChatRole,
+  type ChatThread,
+} from "@tarang/domain/chat";
+import { addDuration, joinIds } from "@tarang/domain/common";
+import type { Transaction } from "firebase-admin/firestore";
+import { getCollection, getDocument, type Change, type Context } from "../core";
+import { notifyUsers, type Notice } from "../notifications";
+import { describeNewMessage } from "./notices";
+
+const MAX_PREVIEW_LENGTH = 140;
+const NOTICE_INTERVAL_MS = 15 * 60_000;
+const MAX_NOTICE_DELAY = { days: 1 };
+const NEVER_READ_AT = new Date(0);
+
+function getAuthorRole({ authorId, parentId }: ChatMessage): ChatRole {
+  return authorId === parentId ? "parent" : "teacher";
+}
+
+function getPreview({ text }: ChatMessage): string | null {
+  const characters = Array.from(text ?? "");
+  if (characters.length <= MAX_PREVIEW_LENGTH) return text;
+  return `${characters.slice(0, MAX_PREVIEW_LENGTH).join("")}…`;
+}
+
+function getMarkerId(thread: ChatThread, role: ChatRole): string {
+  return joinIds(thread.id, thread[`${role}Id`]);
+}
+
+function queryMessages(context: Context, thread: ChatThread) {
+  return getCollection(context, chatMessages)
+    .where("threadId", "==", thread.id)
+    .orderBy("createdAt", "desc");
+}
+
+async function countUnreadMessages(
+  context: Context,
+  transaction: Transaction,
+  thread: ChatThread,
+  role: ChatRole,
+): Promise<number> {
+  const markerReference = getCollection(context, chatReadMarkers).doc(getMarkerId(thread, role));
+  const marker = (await transaction.get(markerReference)).data();
+  const query = queryMessages(context, thread)
+    .where("authorId", "==", thread[`${getOtherChatRole(role)}Id`])
+    .where("createdAt", ">", marker?.readAt ?? NEVER_READ_AT);
+  return (await transaction.get(query.count())).data().count;
+}
+
+/** Derives the summary from the messages and markers, so the order of events does not matter. */
+function summarizeThread(context: Context, threadId: string): Promise<ChatThread | undefined> {
+  const reference = getCollection(context, chatThreads).doc(threadId);
+  return context.firestore.runTransaction(async (transaction) => {
+    const thread = (await transaction.get(reference)).data();
+    if (!thread) return undefined;
+    const latest = (await transaction.get(queryMessages(context, thread).limit(1))).docs[0]?.data();
+    transaction.update(reference, {
+      lastMessage: latest ? { authorRole: getAuthorRole(latest), text: getPreview(latest) } : null,
+      lastMessageAt: latest?.createdAt ?? null,
+      parentUnreadCount: await countUnreadMessages(context, transaction, thread, "parent"),
+      teacherUnreadCount: await countUnreadMessages(context, transaction, thread, "teacher"),
+    });
+    return thread;
+  });
+}
+
+/** A burst of unread messages gives one notice per interval, so that it does not flood the inbox. */
+async function notifyRecipient(context: Context, thread: ChatThread, message: ChatMessage) {
+  const authorRole = getAuthorRole(message);
+  const recipientRole = getOtherChatRole(authorRole);
+  const markerId = getMarkerId(thread, recipientRole);
+  const readAt = (await getDocument(context, chatReadMarkers, markerId))?.readAt ?? NEVER_READ_AT;
+  const isStale = addDuration(message.createdAt, MAX_NOTICE_DELAY) < context.getNow();
+  if (isStale || message.createdAt <= readAt) return;
+
+  const intervalIndex = Math.floor(message.createdAt.getTime() / NOTICE_INTERVAL_MS);
+  const notice: Notice = {
+    id: joinIds("chat", markerId, readAt.toISOString(), String(intervalIndex)),
+    category: "chat",
+    text: describeNewMessage(thread[`${authorRole}Name`], getPreview(message)),
+    target: { name: "ChatRoom", params: { threadId: thread.id } },
+    subjectUserId: message.authorId,
+  };
+  await notifyUsers(context, notice, () => [thread[`${recipientRole}Id`]]);
+}
+
+export async function handleMessageWrite(context: Context, { after }: Change<ChatMessage>) {
+  if (after === null) return;
+  const thread = await summarizeThread(context, after.threadId);
+  if (thread) await notifyRecipient(context, thread, after);
+}
+
+export async function handleReadMarkerWrite(context: Context, { after }: Change<ChatReadMarker>) {
+  if (after) await summarizeThread(context, joinIds(after.parentId, after.teacherId));
+}

@@ -1,0 +1,45 @@
+import { announcements, type Announcement } from "@tarang/domain/announcements";
+import { uniqBy } from "es-toolkit";
+import {
+  mapQuery,
+  PAGE_SIZE,
+  useLiveDocument,
+  useLivePagedList,
+  type PagedQueryState,
+  type QueryState,
+} from "../../../lib/query";
+import { useAccount } from "../../auth";
+import { useCurrentBatches } from "../../courses";
+
+const LATEST_COUNT = 3;
+/** The rules read one enrollment per batch, and a request may make ten lookups. */
+const MAX_BATCH_COUNT = 8;
+
+export function useAnnouncement(announcementId: string) {
+  return useLiveDocument(announcements, announcementId);
+}
+
+/** A teacher's own posts, or those of a student's batches: newest first, and each post once. */
+export function useAnnouncements(pageSize = PAGE_SIZE): PagedQueryState<Announcement> {
+  const { userId, role } = useAccount();
+  const batches = useCurrentBatches();
+  const batchIds = (batches.data ?? []).map(({ id }) => id).slice(0, MAX_BATCH_COUNT);
+  const isTeacher = role === "teacher";
+  const hasSource = isTeacher || batchIds.length > 0;
+  const list = useLivePagedList(
+    hasSource
+      ? {
+          collection: announcements,
+          where: [isTeacher ? ["teacherId", "==", userId] : ["batchId", "in", batchIds]],
+          orderBy: [["createdAt", "desc"]],
+          limit: pageSize,
+        }
+      : null,
+  );
+  if (!hasSource) return { ...list, ...mapQuery(batches, () => []) };
+  return { ...list, ...mapQuery(list, (all) => uniqBy(all, ({ postId }) => postId)) };
+}
+
+export function useLatestAnnouncements(): QueryState<Announcement[]> {
+  return useAnnouncements(LATEST_COUNT);
+}

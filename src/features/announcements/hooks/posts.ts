@@ -1,0 +1,63 @@
+import {
+  announcements,
+  type Announcement,
+  type AnnouncementContent,
+} from "@tarang/domain/announcements";
+import { joinIds } from "@tarang/domain/common";
+import { serverTimestamp } from "firebase/firestore";
+import { useState } from "react";
+import { useCreateOnce } from "../../../lib/createOnce";
+import { useAction } from "../../../lib/query";
+import { deleteDocument, updateDocument, useServices, type Database } from "../../../services";
+import { useAccount } from "../../auth";
+
+interface NewPost extends AnnouncementContent, Pick<Announcement, "isForAllBatches" | "link"> {
+  batchIds: string[];
+}
+
+/** The post's id stays the same across retries, so that no batch gets it twice. */
+export function useCreatePost() {
+  const { database } = useServices();
+  const { userId } = useAccount();
+  const createOnce = useCreateOnce();
+  const [postId] = useState(() => database.createId());
+  return useAction(({ batchIds, ...post }: NewPost) =>
+    Promise.all(
+      batchIds.map((batchId) =>
+        createOnce(announcements, joinIds(postId, batchId), {
+          ...post,
+          postId,
+          batchId,
+          teacherId: userId,
+          createdAt: serverTimestamp(),
+        }),
+      ),
+    ),
+  );
+}
+
+function listPostCopies(database: Database, { teacherId, postId }: Announcement) {
+  return database.getList({
+    collection: announcements,
+    where: [
+      ["teacherId", "==", teacherId],
+      ["postId", "==", postId],
+    ],
+  });
+}
+
+export function useUpdatePost(announcement: Announcement) {
+  const { database } = useServices();
+  return useAction(async (content: AnnouncementContent) => {
+    const copies = await listPostCopies(database, announcement);
+    await database.commit(...copies.map(({ id }) => updateDocument(announcements, id, content)));
+  });
+}
+
+export function useDeletePost() {
+  const { database } = useServices();
+  return useAction(async (announcement: Announcement) => {
+    const copies = await listPostCopies(database, announcement);
+    await database.commit(...copies.map(({ id }) => deleteDocument(announcements, id)));
+  });
+}

@@ -1,0 +1,2 @@
+export { AnnouncementRow } from "./components/AnnouncementRow";
+export { useLatestAnnouncements } from "./hooks/announcements";

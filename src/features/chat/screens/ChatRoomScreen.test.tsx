@@ -1,0 +1,68 @@
+import { focusManager } from "@tanstack/react-query";
+import { chatMessages, chatReadMarkers, chatThreads } from "@tarang/domain/chat";
+import { AppError } from "@tarang/domain/common";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { buildChatMessage, buildThread, THREAD_ID } from "../../../../tests/support/chat/factories";
+import { TEACHER } from "../../../../tests/support/factories";
+import { ChatSync } from "../components/ChatSync";
+import { ChatRoomScreen } from "./ChatRoomScreen";
+
+function RoomWithSender(props) {
+  return (
+    <>
+      <ChatRoomScreen {...props} />
+      <ChatSync />
+    </>
+  );
+}
+
+function renderRoom(threadFields = {}) {
+  const message = buildChatMessage();
+  const thread = buildThread({ lastMessageAt: message.createdAt, ...threadFields });
+  return renderScreen(RoomWithSender, {
+    user: TEACHER,
+    params: { threadId: THREAD_ID },
+    documents: [
+      [chatThreads, thread],
+      [chatMessages, message],
+    ],
+  });
+}
+
+const listMarkers = (database) => database.readList({ collection: chatReadMarkers });
+
+beforeEach(() => focusManager.setFocused(true));
+
+test("opening a thread with unread messages saves the read marker", async () => {
+  const { database } = await renderRoom({ teacherUnreadCount: 1 });
+
+  await waitFor(() => expect(listMarkers(database)).toHaveLength(1));
+});
+
+test("messages stay unread while the app is in the background", async () => {
+  focusManager.setFocused(false);
+
+  const { database } = await renderRoom({ teacherUnreadCount: 1 });
+
+  await screen.findByText("How is she doing?");
+  expect(listMarkers(database)).toEqual([]);
+});
+
+test("a refused message can be retried", async () => {
+  const { database } = await renderRoom();
+  jest.spyOn(database, "commit").mockRejectedValueOnce(new AppError("forbidden"));
+  fireEvent.changeText(await screen.findByLabelText("Message"), "Very well.");
+  fireEvent.press(screen.getByRole("button", { name: "Send" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+
+  await waitFor(() => expect(database.readList({ collection: chatMessages })).toHaveLength(2));
+});
+
+test("a thread without a linked ward says why it is read-only", async () => {
+  await renderRoom({ studentId: null, studentName: null });
+
+  expect(await screen.findByText(/no longer linked to one of your students/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Message")).toBeNull();
+});

@@ -1,0 +1,61 @@
+import { chatMessages, chatThreads } from "@tarang/domain/chat";
+import { unlinkParentContract } from "@tarang/domain/parents";
+import { doc, getDocFromServer, serverTimestamp, setDoc } from "firebase/firestore";
+import { access } from "../access/chat";
+import { ACTORS } from "../support/actors";
+import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import { buildChatMessage, buildReadMarker, buildThread } from "../support/chat/factories";
+import { PARENT, STUDENT, TEACHER } from "../support/factories";
+
+const rules = setUpRules();
+
+describeCollectionAccess(rules, access);
+
+async function writeAsParent(collectionName, { id, ...data }) {
+  await rules.backend.save(chatThreads, buildThread());
+  return isAllowed(setDoc(doc(rules.connectAs(PARENT), collectionName, id), data));
+}
+
+function sendMessage(fields = {}) {
+  return writeAsParent(
+    "chatMessages",
+    buildChatMessage({ createdAt: serverTimestamp(), ...fields }),
+  );
+}
+
+test("a message of images only is allowed", async () => {
+  expect(await sendMessage({ text: null, imageKeys: ["file1"] })).toBe(true);
+});
+
+test.each([
+  ["the other member as its author", { authorId: TEACHER.id }],
+  ["a forged time", { createdAt: new Date() }],
+  ["another thread's members", { teacherId: ACTORS.otherTeacher.id }],
+  ["no content", { text: null }],
+  ["2,001 characters", { text: "a".repeat(2001) }],
+  ["four images", { imageKeys: ["file1", "file2", "file3", "file4"] }],
+  ["an extra field", { authorName: TEACHER.name }],
+])("a message with %s is denied", async (_description, fields) => {
+  expect(await sendMessage(fields)).toBe(false);
+});
+
+test("sending ends when the ward is unlinked", async () => {
+  await rules.backend.call(unlinkParentContract, STUDENT, {
+    parentId: PARENT.id,
+    studentId: STUDENT.id,
+  });
+
+  expect(await sendMessage()).toBe(false);
+});
+
+test("a message is unreadable once its thread is gone", async () => {
+  const { id } = await rules.backend.save(chatMessages, buildChatMessage());
+
+  expect(await isAllowed(getDocFromServer(doc(rules.connectAs(PARENT), "chatMessages", id)))).toBe(
+    false,
+  );
+});
+
+test("a read marker with a forged time is denied", async () => {
+  expect(await writeAsParent("chatReadMarkers", buildReadMarker(PARENT.id))).toBe(false);
+});
