@@ -1,4 +1,4 @@
 export * from "./assignment";
-export type * from "./contracts";
+export * from "./contracts";
 export * from "./submission";
 export type * from "./errorCodes";

@@ -1,3 +1,2 @@
-export function DoubtSync() {
-  return null;
-}
+export { DoubtSync } from "./components/DoubtSync";
+export { useUnansweredDoubtSummary } from "./hooks/inbox";

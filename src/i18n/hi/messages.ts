@@ -1,3 +1,20 @@
 import type * as en from "../en/messages";
 
-export const messages: typeof en.messages = {};
+export const messages: typeof en.messages = {
+  send: "भेजें",
+  sending: "भेजा जा रहा है…",
+  waitingForConnection: "ऑनलाइन होने पर भेजा जाएगा",
+  sentAt: "{{time}} पर भेजा गया",
+  notSent: "नहीं भेजा जा सका। {{reason}}",
+  photo: "फ़ोटो {{number}}",
+  drawing: {
+    title: "फ़ोटो पर लिखें",
+    canvas: "लिखने के लिए फ़ोटो",
+    hint: "एक उँगली से लिखें। दो उँगलियों से ज़ूम करें और खिसकाएँ।",
+    pen: "पेन का रंग",
+    colors: { red: "लाल", blue: "नीला", green: "हरा", black: "काला" },
+    zoomIn: "बड़ा करें",
+    zoomOut: "छोटा करें",
+    discardQuestion: "लगाए गए निशान हटा दें?",
+  },
+};

@@ -4,6 +4,9 @@ import type { ScreenRegistry } from "../ScreenRegistry";
 export type AssignmentsParamList = {
   Assignment: TargetParams["Assignment"];
   AssignmentEditor: { batchId?: string; assignmentId?: string };
+  /** `assignmentId` limits the queue that follows to one assignment. */
+  Grading: { submissionId: string; assignmentId?: string };
+  StudentAssignments: { studentId: string };
 };
 
 export const assignmentsScreens: ScreenRegistry<AssignmentsParamList> = {
@@ -16,5 +19,15 @@ export const assignmentsScreens: ScreenRegistry<AssignmentsParamList> = {
     roles: ["teacher"],
     getComponent: () =>
       require("../../features/assignments/screens/AssignmentEditorScreen").AssignmentEditorScreen,
+  },
+  Grading: {
+    roles: ["teacher"],
+    getComponent: () => require("../../features/assignments/screens/GradingScreen").GradingScreen,
+  },
+  StudentAssignments: {
+    roles: ["student", "parent"],
+    getComponent: () =>
+      require("../../features/assignments/screens/StudentAssignmentsScreen")
+        .StudentAssignmentsScreen,
   },
 };

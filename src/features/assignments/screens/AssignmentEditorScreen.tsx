@@ -1,3 +1,22 @@
-export function AssignmentEditorScreen() {
-  return null;
+import { useTranslation } from "react-i18next";
+import { Header, QueryView, Screen } from "../../../components/ui";
+import type { ScreenProps } from "../../../lib/navigation";
+import { AssignmentForm } from "../components/AssignmentForm";
+import { useAssignment } from "../hooks/assignments";
+
+export function AssignmentEditorScreen({ route }: ScreenProps<"AssignmentEditor">) {
+  const { t } = useTranslation("assignments");
+  const { batchId, assignmentId } = route.params;
+  const query = useAssignment(assignmentId ?? null);
+  return (
+    <Screen header={<Header title={t(assignmentId ? "editor.editTitle" : "editor.newTitle")} />}>
+      {assignmentId ? (
+        <QueryView query={query}>
+          {(assignment) => <AssignmentForm existing={assignment} batchId={assignment.batchId} />}
+        </QueryView>
+      ) : (
+        <AssignmentForm existing={null} batchId={batchId} />
+      )}
+    </Screen>
+  );
 }

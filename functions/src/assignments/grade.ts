@@ -1,0 +1,54 @@
+import {
+  assignments,
+  createMarksSchema,
+  submissions,
+  type gradeSubmissionContract,
+} from "@tarang/domain/assignments";
+import { AppError } from "@tarang/domain/common";
+import { isEqual, pick } from "es-toolkit";
+import type { z } from "zod";
+import { getCollection, type CallerContext } from "../core";
+import { requireOwnedFiles } from "../files";
+
+export async function gradeSubmission(
+  context: CallerContext,
+  input: z.output<typeof gradeSubmissionContract.input>,
+): Promise<void> {
+  const { marks, corrections } = input;
+  const grade = { marks, corrections, feedback: input.feedback || null };
+  const correctionKeys = corrections.map(({ fileKey }) => fileKey);
+  await requireOwnedFiles(context, correctionKeys, "submission");
+
+  const reference = getCollection(context, submissions).doc(input.submissionId);
+  await context.firestore.runTransaction(async (transaction) => {
+    const submission = (await transaction.get(reference)).data();
+    if (!submission) throw new AppError("notFound");
+    if (submission.teacherId !== context.caller.id) throw new AppError("forbidden");
+    if (!isEqual(submission.submittedAt, input.submittedAt)) {
+      throw new AppError("submissionReplaced");
+    }
+    const originalKeys = submission.attachments.map(({ fileKey }) => fileKey);
+    if (corrections.some(({ originalKey }) => !originalKeys.includes(originalKey))) {
+      throw new AppError("invalidInput", { paths: "corrections" });
+    }
+
+    const assignmentReference = getCollection(context, assignments).doc(submission.assignmentId);
+    const assignment = (await transaction.get(assignmentReference)).data();
+    if (!assignment) throw new AppError("notFound");
+    const { maxMarks } = assignment;
+    if (!createMarksSchema(maxMarks).safeParse(marks).success) {
+      throw new AppError("gradeOutOfRange", { maxMarks });
+    }
+    // A retry keeps `gradedAt`, so the student is not told twice.
+    if (isEqual(grade, pick(submission, ["marks", "corrections", "feedback"]))) return;
+
+    transaction.update(reference, {
+      ...grade,
+      maxMarks,
+      fileKeys: [...originalKeys, ...correctionKeys],
+      status: "graded",
+      gradedAt: context.getNow(),
+    });
+    if (!assignment.hasGrades) transaction.update(assignmentReference, { hasGrades: true });
+  });
+}

@@ -1,0 +1,1 @@
+export { DrawingEditor } from "./DrawingEditor";

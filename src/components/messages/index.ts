@@ -1,0 +1,4 @@
+export { Conversation } from "./Conversation";
+export type { Message } from "./Message";
+export { useMessageDrafts } from "./MessageComposer";
+export { useMessageSender } from "./messageOutbox";

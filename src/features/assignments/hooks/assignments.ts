@@ -1,0 +1,72 @@
+import {
+  assignments,
+  getAssignmentReminderTime,
+  submissions,
+  type Assignment,
+  type AssignmentDetails,
+} from "@tarang/domain/assignments";
+import type { Attachment } from "@tarang/domain/files";
+import { isEqual } from "es-toolkit";
+import { serverTimestamp } from "firebase/firestore";
+import { useState } from "react";
+import { useCreateOnce } from "../../../lib/createOnce";
+import { useAction, useLiveDocument, useLivePagedList } from "../../../lib/query";
+import { getServerNow } from "../../../lib/serverClock";
+import { deleteDocument, updateDocument, useServices } from "../../../services";
+import { useAccount } from "../../auth";
+
+export function useAssignment(assignmentId: string | null) {
+  return useLiveDocument(assignments, assignmentId);
+}
+
+/** Latest due time first. */
+export function useBatchAssignments(batchId: string) {
+  return useLivePagedList({
+    collection: assignments,
+    where: [["batchId", "==", batchId]],
+    orderBy: [["dueAt", "desc"]],
+  });
+}
+
+/** Creates an assignment, or updates `existing`. A retry writes the same document. */
+export function useSaveAssignment(
+  existing: Assignment | null,
+  uploadFiles: () => Promise<Attachment[]>,
+) {
+  const { database } = useServices();
+  const { userId } = useAccount();
+  const createOnce = useCreateOnce();
+  const [newId] = useState(() => database.createId());
+  return useAction(
+    async ({ batchId, ...details }: AssignmentDetails) => {
+      const attachments = await uploadFiles();
+      const content = {
+        ...details,
+        attachments,
+        fileKeys: attachments.map((file) => file.fileKey),
+      };
+      const remindAt = getAssignmentReminderTime(details.dueAt, getServerNow());
+      if (existing) {
+        const patch = isEqual(existing.dueAt, details.dueAt) ? content : { ...content, remindAt };
+        return database.commit(updateDocument(assignments, existing.id, patch));
+      }
+      return createOnce(assignments, newId, {
+        ...content,
+        batchId,
+        teacherId: userId,
+        remindAt,
+        hasGrades: false,
+        createdAt: serverTimestamp(),
+      });
+    },
+    { isErrorShownInline: true },
+  );
+}
+
+export function useDeleteAssignment() {
+  const { database } = useServices();
+  return useAction(
+    (assignmentId: string) => database.commit(deleteDocument(assignments, assignmentId)),
+    { invalidates: [submissions] },
+  );
+}

@@ -1,0 +1,3 @@
+export { PendingAssignmentRow } from "./components/AssignmentRow";
+export { useGradingSummary } from "./hooks/grading";
+export { useAssignmentProgress, usePendingAssignments } from "./hooks/studentAssignments";

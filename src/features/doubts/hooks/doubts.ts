@@ -1,0 +1,86 @@
+import {
+  doubts,
+  setDoubtResolvedContract,
+  type DoubtStatus,
+  type QuotedQuestion,
+} from "@tarang/domain/doubts";
+import type { Attachment } from "@tarang/domain/files";
+import { serverTimestamp } from "firebase/firestore";
+import { useState } from "react";
+import { useCreateOnce } from "../../../lib/createOnce";
+import {
+  useAction,
+  useCallableAction,
+  useLiveDocument,
+  useLivePagedList,
+} from "../../../lib/query";
+import { deleteDocument, useServices } from "../../../services";
+import { useAccount } from "../../auth";
+import type { BatchSummary } from "../../courses";
+import { useAuthorName } from "./replies";
+
+export function useDoubt(doubtId: string) {
+  return useLiveDocument(doubts, doubtId);
+}
+
+/** The signed-in student's doubts, most recently active first. A null `status` lists all. */
+export function useOwnDoubts(status: DoubtStatus | null) {
+  const { userId } = useAccount();
+  return useLivePagedList({
+    collection: doubts,
+    where: status
+      ? [
+          ["studentId", "==", userId],
+          ["status", "==", status],
+        ]
+      : [["studentId", "==", userId]],
+    orderBy: [["updatedAt", "desc"]],
+  });
+}
+
+interface NewDoubt {
+  batch: BatchSummary;
+  chapter: string;
+  text: string;
+  question: QuotedQuestion | null;
+}
+
+/** Resolves to the doubt's id, which is the same on a retry. */
+export function useAskDoubt(uploadImages: () => Promise<Attachment[]>) {
+  const { database } = useServices();
+  const { userId } = useAccount();
+  const getAuthorName = useAuthorName();
+  const createOnce = useCreateOnce();
+  const [doubtId] = useState(() => database.createId());
+  return useAction(
+    async ({ batch, chapter, text, question }: NewDoubt) => {
+      const images = await uploadImages();
+      await createOnce(doubts, doubtId, {
+        batchId: batch.id,
+        teacherId: batch.teacherId,
+        studentId: userId,
+        studentName: getAuthorName(),
+        chapter,
+        text: text || null,
+        imageKeys: images.map(({ fileKey }) => fileKey),
+        question,
+        status: "open",
+        isFollowUp: false,
+        waitingSince: serverTimestamp(),
+        updatedAt: serverTimestamp(),
+        createdAt: serverTimestamp(),
+      });
+      return doubtId;
+    },
+    { isErrorShownInline: true },
+  );
+}
+
+export function useSetDoubtResolved() {
+  return useCallableAction(setDoubtResolvedContract);
+}
+
+export function useDeleteDoubt() {
+  const { database } = useServices();
+  return useAction((doubtId: string) => database.commit(deleteDocument(doubts, doubtId)));
+}
