@@ -1,3 +1,5 @@
-export function PaymentRecovery() {
-  return null;
-}
+export { DueBanner } from "./components/DueBanner";
+export { DueRow } from "./components/DueRow";
+export { PaymentRecovery } from "./components/PaymentRecovery";
+export { useOpenDues } from "./hooks/dues";
+export { useFeeTotals } from "./hooks/totals";

@@ -8,6 +8,10 @@ export type FeesParamList = {
   BatchFees: TargetParams["BatchFees"];
   FeePlan: { batchId: string };
   FeesOverview: undefined;
+  PayDue: { feeDueId: string };
+  PayByUpi: { feeDueId: string };
+  StudentFees: { batchId: string; studentId: string };
+  AddStudents: { batchId: string };
 };
 
 export const feesScreens: ScreenRegistry<FeesParamList> = {
@@ -18,6 +22,22 @@ export const feesScreens: ScreenRegistry<FeesParamList> = {
   Fees: {
     roles: ["student", "parent"],
     getComponent: () => require("../../features/fees/screens/FeesScreen").FeesScreen,
+  },
+  PayDue: {
+    roles: ["student", "parent"],
+    getComponent: () => require("../../features/fees/screens/PayDueScreen").PayDueScreen,
+  },
+  PayByUpi: {
+    roles: ["student", "parent"],
+    getComponent: () => require("../../features/fees/screens/PayByUpiScreen").PayByUpiScreen,
+  },
+  StudentFees: {
+    roles: ["teacher"],
+    getComponent: () => require("../../features/fees/screens/StudentFeesScreen").StudentFeesScreen,
+  },
+  AddStudents: {
+    roles: ["teacher"],
+    getComponent: () => require("../../features/fees/screens/AddStudentsScreen").AddStudentsScreen,
   },
   Receipt: {
     roles: ["student", "parent", "teacher"],

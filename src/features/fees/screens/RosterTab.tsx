@@ -1,5 +1,118 @@
-import type { Batch } from "@tarang/domain/courses";
+import { hasBatchEnded, type Batch, type Enrollment } from "@tarang/domain/courses";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import {
+  Avatar,
+  Banner,
+  Button,
+  EmptyState,
+  Footer,
+  ListRow,
+  Pill,
+  QueryList,
+  SearchField,
+} from "../../../components/ui";
+import { formatDate } from "../../../lib/format";
+import { useAppNavigation } from "../../../lib/navigation";
+import { getServerNow } from "../../../lib/serverClock";
+import { SCREEN_MARGIN, spacing } from "../../../theme";
+import { useCurrentBatches, type BatchSummary } from "../../courses";
+import { RosterMenu } from "../components/RosterMenu";
+import { useBatchInvitations, useRoster } from "../hooks/roster";
 
-export function RosterTab(_props: { batch: Batch }) {
-  return null;
+const STATUS_TONES = { pending_payment: "warning", expired: "primary", removed: "danger" } as const;
+
+function RosterRow({
+  enrollment,
+  otherBatches,
+}: {
+  enrollment: Enrollment;
+  otherBatches: BatchSummary[];
+}) {
+  const { t } = useTranslation("fees");
+  const navigation = useAppNavigation();
+  const { batchId, studentId, studentName } = enrollment;
+  const status = enrollment.removedAt ? "removed" : enrollment.status;
+  const pill =
+    status === "active"
+      ? undefined
+      : { label: t(`roster.status.${status}`), tone: STATUS_TONES[status] };
+  return (
+    <ListRow
+      leading={<Avatar name={studentName} />}
+      title={studentName}
+      subtitle={t("roster.joined", { date: formatDate(enrollment.joinedAt) })}
+      trailing={pill && <Pill {...pill} />}
+      spokenStatus={pill?.label}
+      action={
+        <RosterMenu key={enrollment.id} enrollment={enrollment} otherBatches={otherBatches} />
+      }
+      onPress={() =>
+        navigation.navigate(enrollment.activatedAt ? "StudentOverview" : "StudentFees", {
+          batchId,
+          studentId,
+        })
+      }
+    />
+  );
 }
+
+export function RosterTab({ batch }: { batch: Batch }) {
+  const { t } = useTranslation(["fees", "common"]);
+  const navigation = useAppNavigation();
+  const [search, setSearch] = useState("");
+  const query = useRoster(batch.id, search);
+  const invitationCount = useBatchInvitations(batch.id).data?.length ?? 0;
+  const otherBatches = (useCurrentBatches().data ?? []).filter(({ id }) => id !== batch.id);
+  const openAddStudents = () => navigation.navigate("AddStudents", { batchId: batch.id });
+  return (
+    <>
+      {(search !== "" || Boolean(query.data?.length)) && (
+        <View style={styles.search}>
+          <SearchField label={t("roster.search")} value={search} onChangeText={setSearch} />
+        </View>
+      )}
+      <QueryList
+        query={query}
+        header={
+          invitationCount > 0 &&
+          !search && (
+            <Banner
+              icon="time-outline"
+              message={t("invite.waitingCount", { count: invitationCount })}
+              action={{ label: t("due.view"), onPress: openAddStudents }}
+            />
+          )
+        }
+        renderItem={(enrollment) => (
+          <RosterRow enrollment={enrollment} otherBatches={otherBatches} />
+        )}
+        empty={
+          search ? (
+            <EmptyState
+              illustration="prism"
+              title={t("roster.noMatchTitle")}
+              message={t("common:noMatches")}
+            />
+          ) : (
+            <EmptyState
+              illustration="orbit"
+              title={t("roster.emptyTitle")}
+              message={t("roster.emptyMessage")}
+            />
+          )
+        }
+      />
+      {!search && !hasBatchEnded(batch, getServerNow()) && (
+        <Footer>
+          <Button icon="person-add-outline" label={t("roster.add")} onPress={openAddStudents} />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+});

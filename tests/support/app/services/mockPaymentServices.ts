@@ -1,3 +1,3 @@
 export function createMockPaymentServices() {
-  return {};
+  return { paymentService: { openCheckout: jest.fn(async () => null) } };
 }

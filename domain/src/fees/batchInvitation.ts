@@ -1,0 +1,39 @@
+import { uniq } from "es-toolkit";
+import { normalizeContact } from "../auth";
+import { defineCollection } from "../common";
+
+export const MAX_CONTACTS_PER_LIST = 200;
+export const MAX_CONTACT_LIST_LENGTH = 20_000;
+
+/** A contact that joins the batch once a student's account has it. */
+export interface BatchInvitation {
+  id: string;
+  batchId: string;
+  teacherId: string;
+  contact: string;
+  isPaid: boolean;
+  expiresAt: Date;
+}
+
+export const batchInvitations = defineCollection<BatchInvitation>("batchInvitations");
+
+const EMAIL_PATTERN = /[^\s,;<>()"':@]+@[^\s,;<>()"':@]+/g;
+const PHONE_PATTERN = /(?<!\d)(?:\+?91[ -]?|0)?[6-9](?:[ -]?\d){9}(?!\d)/g;
+
+function findContacts(line: string): string[] {
+  const emails = line.match(EMAIL_PATTERN) ?? [];
+  const phones = line.replace(EMAIL_PATTERN, ",").match(PHONE_PATTERN) ?? [];
+  return [...emails, ...phones].flatMap((text) => normalizeContact(text) ?? []);
+}
+
+/** Finds the contacts in text pasted from a spreadsheet or a chat, where names may surround them. */
+export function parseContactList(text: string): { contacts: string[]; unreadLines: string[] } {
+  const lines = text
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter(Boolean);
+  return {
+    contacts: uniq(lines.flatMap(findContacts)),
+    unreadLines: lines.filter((line) => findContacts(line).length === 0),
+  };
+}

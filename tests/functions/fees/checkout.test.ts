@@ -1,0 +1,315 @@
+import { users } from "@tarang/domain/auth";
+import { addDuration } from "@tarang/domain/common";
+import {
+  createOrderContract,
+  feeDues,
+  markRefundedContract,
+  payments,
+  receipts,
+  removeStudentContract,
+  setDiscountContract,
+  withdrawEnrollmentContract,
+} from "@tarang/domain/fees";
+import { getRejectionCode, setUpBackend } from "../../support/backend";
+import { BATCH, PARENT, TEACHER } from "../../support/factories";
+import { APPLICANT, APPLICANT_ENTRY, createFeeScenario } from "../../support/fees/scenario";
+
+const backend = setUpBackend();
+const {
+  deliverWebhook,
+  enroll,
+  getEnrollment,
+  linkParent,
+  listDues,
+  openCheckout,
+  payOnline,
+  recordCash,
+  savePlan,
+} = createFeeScenario(backend);
+
+async function getDueStatus() {
+  return (await listDues())[0].status;
+}
+
+function tryOrder(feeDueId) {
+  return getRejectionCode(backend.call(createOrderContract, APPLICANT, { feeDueId }));
+}
+
+describe("a checkout", () => {
+  test("that succeeds pays the due, activates the enrollment and issues a receipt", async () => {
+    await payOnline(await enroll());
+
+    expect(await getDueStatus()).toBe("paid");
+    expect(await getEnrollment()).toMatchObject({ status: "active", activatedAt: backend.now });
+    expect(await backend.list(receipts)).toMatchObject([{ amountMinor: 200000, method: "online" }]);
+  });
+
+  test("that is dismissed leaves the due unchanged", async () => {
+    const feeDueId = await enroll();
+    const due = await backend.get(feeDues, feeDueId);
+
+    await (await openCheckout(feeDueId)).verify(null);
+
+    expect(await backend.get(feeDues, feeDueId)).toEqual(due);
+  });
+
+  test("that is closed after paying is found paid", async () => {
+    const checkout = await openCheckout(await enroll());
+    await checkout.complete("paid");
+
+    expect(await checkout.verify(null)).toEqual({ status: "paid", refundStatus: null });
+  });
+
+  test("that fails can be tried again", async () => {
+    const feeDueId = await enroll();
+    await payOnline(feeDueId, "failed");
+    expect(await getDueStatus()).toBe("failed");
+
+    await payOnline(feeDueId);
+
+    expect(await getDueStatus()).toBe("paid");
+  });
+
+  test("that is pending marks the due as processing and activates nothing", async () => {
+    await payOnline(await enroll(), "pending");
+
+    expect(await getDueStatus()).toBe("processing");
+    expect((await getEnrollment()).status).toBe("pending_payment");
+  });
+
+  test.each([
+    ["paid", "dueClosed"],
+    ["pending", "paymentInProgress"],
+  ])("is refused after a %s one", async (status, expectedCode) => {
+    const feeDueId = await enroll();
+    await payOnline(feeDueId, status);
+
+    expect(await tryOrder(feeDueId)).toBe(expectedCode);
+  });
+
+  test("for a later instalment is refused until the first is paid", async () => {
+    await savePlan(0, 30);
+    await enroll();
+
+    expect(await tryOrder((await listDues())[1].id)).toBe("firstInstalmentUnpaid");
+  });
+
+  test("records no payment when the gateway is down", async () => {
+    jest.spyOn(console, "error").mockImplementation();
+    jest.spyOn(backend.services.paymentGateway, "createOrder").mockRejectedValue(new Error("503"));
+
+    expect(await tryOrder(await enroll())).toBe("gatewayUnavailable");
+    expect(await backend.list(payments)).toEqual([]);
+  });
+
+  test("is refused without a gateway", async () => {
+    backend.services.paymentGateway = undefined;
+
+    expect(await tryOrder(await enroll())).toBe("gatewayUnavailable");
+  });
+});
+
+describe("a signature", () => {
+  test("does not turn a failed payment into a paid one", async () => {
+    const checkout = await openCheckout(await enroll());
+    const { callbackUrl } = await checkout.complete("failed");
+
+    expect(await getRejectionCode(checkout.verify(callbackUrl.replace("failed", "paid")))).toBe(
+      "paymentNotVerified",
+    );
+  });
+
+  test("of another order is refused", async () => {
+    const feeDueId = await enroll();
+    const { callbackUrl } = await (await openCheckout(feeDueId)).complete("paid");
+
+    expect(await getRejectionCode((await openCheckout(feeDueId)).verify(callbackUrl))).toBe(
+      "paymentNotVerified",
+    );
+  });
+
+  test("is required on a webhook", async () => {
+    const { webhook } = await (await openCheckout(await enroll())).complete("paid");
+
+    expect(await deliverWebhook({ ...webhook, headers: {} })).toEqual({ status: 401 });
+    expect(await getDueStatus()).toBe("due");
+  });
+});
+
+describe("webhooks", () => {
+  test("complete a payment without the app", async () => {
+    const { webhook } = await (await openCheckout(await enroll())).complete("paid");
+
+    await deliverWebhook(webhook);
+
+    expect((await getEnrollment()).status).toBe("active");
+  });
+
+  test("that race with the callback give one payment and one receipt", async () => {
+    const checkout = await openCheckout(await enroll());
+    const { callbackUrl, webhook } = await checkout.complete("paid");
+
+    await Promise.all([
+      deliverWebhook(webhook),
+      checkout.verify(callbackUrl),
+      deliverWebhook(webhook),
+    ]);
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "paid", refundStatus: null }]);
+    expect(await backend.list(receipts)).toHaveLength(1);
+  });
+
+  test.each([
+    ["pending", "paid"],
+    ["failed", "paid"],
+    ["pending", "failed"],
+  ])(
+    "for %s and then %s end in the later status when they arrive in reverse",
+    async (earlierStatus, laterStatus) => {
+      const checkout = await openCheckout(await enroll());
+      const earlier = await checkout.complete(earlierStatus);
+      const later = await checkout.complete(laterStatus);
+
+      await deliverWebhook(later.webhook);
+      await deliverWebhook(earlier.webhook);
+
+      expect(await getDueStatus()).toBe(laterStatus);
+    },
+  );
+});
+
+describe("a parent and a student", () => {
+  async function openBothCheckouts() {
+    const feeDueId = await enroll();
+    await linkParent();
+    return [await openCheckout(feeDueId), await openCheckout(feeDueId, PARENT)];
+  }
+
+  test("who pay together get one receipt, and the other payment needs a refund", async () => {
+    const results = await Promise.all(
+      (await openBothCheckouts()).map((checkout) => checkout.complete("paid")),
+    );
+
+    await Promise.all(results.map(({ webhook }) => deliverWebhook(webhook)));
+
+    expect(await backend.list(receipts)).toHaveLength(1);
+    expect(await backend.list(payments, { refundStatus: "needed" })).toMatchObject([
+      { status: "paid", refundReason: "dueClosed", receiptId: null },
+    ]);
+  });
+
+  test.each([
+    ["paid", "paid"],
+    ["pending", "processing"],
+  ])("keep one's %s payment when the other's fails", async (status, expectedStatus) => {
+    const [studentCheckout, parentCheckout] = await openBothCheckouts();
+
+    await deliverWebhook((await parentCheckout.complete(status)).webhook);
+    await deliverWebhook((await studentCheckout.complete("failed")).webhook);
+
+    expect(await getDueStatus()).toBe(expectedStatus);
+  });
+});
+
+describe("money that cannot settle its due", () => {
+  test.each([
+    ["paid in cash", "dueClosed", recordCash],
+    [
+      "repriced",
+      "dueRepriced",
+      (feeDueId) => backend.call(setDiscountContract, TEACHER, { feeDueId, discountMinor: 500 }),
+    ],
+    [
+      "of a removed student",
+      "studentLeft",
+      () => backend.call(removeStudentContract, TEACHER, APPLICANT_ENTRY),
+    ],
+    [
+      "of a deleted student",
+      "studentLeft",
+      () => backend.save(users, { ...APPLICANT, status: "deleted" }),
+    ],
+    [
+      "withdrawn",
+      "studentLeft",
+      () => backend.call(withdrawEnrollmentContract, APPLICANT, { batchId: BATCH.id }),
+    ],
+  ])("needs a refund for a due %s", async (_description, refundReason, changeDue) => {
+    const feeDueId = await enroll();
+    const { webhook } = await (await openCheckout(feeDueId)).complete("paid");
+    await changeDue(feeDueId);
+
+    await deliverWebhook(webhook);
+
+    expect(await backend.list(payments)).toMatchObject([
+      { status: "paid", refundStatus: "needed", refundReason },
+    ]);
+    expect(await backend.list(receipts, { method: "online" })).toEqual([]);
+  });
+
+  test("is counted once when it races with the teacher's cash entry", async () => {
+    const feeDueId = await enroll();
+    const { webhook } = await (await openCheckout(feeDueId)).complete("paid");
+
+    await Promise.all([deliverWebhook(webhook), getRejectionCode(recordCash(feeDueId))]);
+
+    expect(await backend.list(receipts)).toHaveLength(1);
+  });
+
+  test("stays refunded when its webhook is repeated", async () => {
+    const feeDueId = await enroll();
+    const { paymentId, complete } = await openCheckout(feeDueId);
+    const { webhook } = await complete("paid");
+    await recordCash(feeDueId);
+    await deliverWebhook(webhook);
+
+    await backend.call(markRefundedContract, TEACHER, { paymentId });
+    await deliverWebhook(webhook);
+
+    expect((await backend.get(payments, paymentId)).refundStatus).toBe("refunded");
+  });
+});
+
+describe("reconciliation", () => {
+  function reconcileAfter(duration) {
+    backend.now = addDuration(backend.now, duration);
+    return backend.runJob("reconcilePayments");
+  }
+
+  test.each(["paid", "failed"])("finds that a processing due is %s", async (status) => {
+    await (await payOnline(await enroll(), "pending")).complete(status);
+
+    await reconcileAfter({ minutes: 5 });
+
+    expect(await getDueStatus()).toBe(status);
+  });
+
+  test("finds a payment whose callback and webhook were both lost", async () => {
+    await (await openCheckout(await enroll())).complete("paid");
+
+    await reconcileAfter({ minutes: 5 });
+
+    expect(await getDueStatus()).toBe("paid");
+  });
+
+  test("lets the payer try again after three days of pending", async () => {
+    await payOnline(await enroll(), "pending");
+
+    await reconcileAfter({ days: 3 });
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "failed", reconcileAt: null }]);
+    expect(await getDueStatus()).toBe("failed");
+  });
+
+  test("resumes after the gateway was down", async () => {
+    await (await payOnline(await enroll(), "pending")).complete("paid");
+    jest
+      .spyOn(backend.services.paymentGateway, "fetchReport")
+      .mockRejectedValueOnce(new Error("503"));
+    await expect(reconcileAfter({ minutes: 5 })).rejects.toThrow("503");
+
+    await reconcileAfter({ minutes: 5 });
+
+    expect(await getDueStatus()).toBe("paid");
+  });
+});
