@@ -66,7 +66,7 @@ test("acceptance 11: material saved offline opens in airplane mode, also after a
 
   await page.reload();
   await tapTab(page, "Profile");
-  await tapRow(page, "Saved material");
+  await tapRow(page, "Saved for offline");
   await tapRow(page, "Rolling notes");
   await expectPdfPage(page, 4, 6);
 });

@@ -47,7 +47,7 @@ test("a student's material", async ({ backend, openApp }) => {
   await tapButton(page, "Back");
   await tapButton(page, "Back");
   await tapTab(page, "Profile");
-  await tapRow(page, "Saved material");
+  await tapRow(page, "Saved for offline");
   await expectText(page, "Storage used");
   await captureScreen(page, "material/saved");
 });

@@ -91,6 +91,6 @@ export function searchMaterials(items: Material[], searchText: string): Material
 
 /** `rolling_motion.pdf` gives `rolling motion`. */
 export function suggestTitle(fileName: string): string {
-  const baseName = fileName.replace(/\.\w{2,4}$/, "");
+  const baseName = fileName.replace(/\.[a-z]{3,4}$/i, "");
   return baseName.replaceAll("_", " ").trim().slice(0, MAX_TITLE_LENGTH);
 }

@@ -19,7 +19,7 @@ export const material = {
     showAll: "Show all",
   },
   saved: {
-    title: "Saved material",
+    title: "Saved for offline",
     status: "Saved offline",
     save: "Save {{title}} for offline",
     saving: "Saving {{title}}",

@@ -19,7 +19,7 @@ export const material: typeof en.material = {
     showAll: "सभी दिखाएँ",
   },
   saved: {
-    title: "सेव की हुई सामग्री",
+    title: "ऑफ़लाइन के लिए सेव",
     status: "ऑफ़लाइन सेव है",
     save: "{{title}} ऑफ़लाइन के लिए सेव करें",
     saving: "{{title}} सेव हो रही है",

@@ -1,0 +1,58 @@
+import { materials, materialViews } from "@tarang/domain/material";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { BATCH, STUDENT, TEACHER } from "../../../../tests/support/factories";
+import { buildMaterial } from "../../../../tests/support/material/factories";
+import { EditMaterialScreen } from "./EditMaterialScreen";
+import { MaterialScreen } from "./MaterialScreen";
+import { ReplaceMaterialScreen } from "./ReplaceMaterialScreen";
+
+const MATERIAL = buildMaterial();
+const OPTIONS = { params: { materialId: MATERIAL.id }, documents: [[materials, MATERIAL]] };
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+test("opening material records the view", async () => {
+  const { database } = await renderScreen(MaterialScreen, OPTIONS);
+
+  await waitFor(async () =>
+    expect(await database.getDocument(materialViews, `${BATCH.id}_${STUDENT.id}`)).toMatchObject({
+      fileKeys: [MATERIAL.fileKey],
+    }),
+  );
+});
+
+test("removed material shows as unavailable", async () => {
+  await renderScreen(MaterialScreen, { ...OPTIONS, documents: [] });
+
+  expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
+});
+
+test("renaming changes only the title", async () => {
+  const { database } = await renderScreen(EditMaterialScreen, { ...OPTIONS, user: TEACHER });
+
+  fireEvent.changeText(await screen.findByLabelText("Title"), "Rolling, part 1");
+  await pressButton("Save");
+
+  await screen.findByText("Changes saved");
+  expect(await database.getDocument(materials, MATERIAL.id)).toEqual({
+    ...MATERIAL,
+    title: "Rolling, part 1",
+  });
+});
+
+test("replacing stores the new file and releases the old one", async () => {
+  const { database, services } = await renderScreen(ReplaceMaterialScreen, {
+    ...OPTIONS,
+    user: TEACHER,
+  });
+  await pressButton("PDF");
+  await screen.findByText("notes.pdf");
+
+  await pressButton("Replace file");
+
+  await screen.findByText("File replaced");
+  const [{ fileKey }] = services.mediaStore.upload.mock.lastCall;
+  expect(await database.getDocument(materials, MATERIAL.id)).toMatchObject({ fileKey });
+  expect(services.mediaStore.remove).toHaveBeenCalledWith(MATERIAL.fileKey);
+});
