@@ -1,3 +1,1 @@
-export function WatchProgressSync() {
-  return null;
-}
+export { WatchProgressSync } from "./hooks/watchProgress";

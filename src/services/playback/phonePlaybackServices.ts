@@ -1,5 +1,7 @@
+import { createPhoneAudioPlayer } from "./phoneAudioPlayer";
+import { createPhoneVideoPlayer } from "./phoneVideoPlayer";
 import type { PlaybackServices } from "./PlaybackServices";
 
 export function createPhonePlaybackServices(): PlaybackServices {
-  return {};
+  return { createVideoPlayer: createPhoneVideoPlayer, createAudioPlayer: createPhoneAudioPlayer };
 }
