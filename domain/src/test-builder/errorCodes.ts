@@ -1,1 +1,11 @@
-export type TestBuilderErrorCode = never;
+export type TestBuilderErrorCode =
+  | "testTitleEmpty"
+  | "optionEmpty"
+  | "tooManyQuestions"
+  | "importNotUtf8"
+  | "importTypeUnsupported"
+  | "spreadsheetUnreadable"
+  | "keyCountMismatch"
+  | "keyNumberUnknown"
+  | "keyNumberRepeated"
+  | "keyUnreadable";

@@ -1,0 +1,2 @@
+export { parseNumericAnswer } from "./online-tests";
+export { parseQuestionText } from "./test-builder";

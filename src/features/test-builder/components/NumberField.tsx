@@ -1,0 +1,42 @@
+import { parseNumericAnswer } from "@tarang/domain/online-tests";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { z } from "zod";
+import { TextField, type FieldProps } from "../../../components/ui";
+
+interface NumberFieldProps<Value> extends FieldProps {
+  schema: z.ZodType<Value>;
+  value: Value;
+  /** Called only with a value that `schema` accepts. Empty text is null. */
+  onChange: (value: Value) => void;
+  /** The error for any other text. */
+  invalidMessage?: string;
+  placeholder?: string;
+}
+
+export function NumberField<Value extends number | null>(props: NumberFieldProps<Value>) {
+  const { schema, value, onChange, invalidMessage, ...field } = props;
+  const { t } = useTranslation();
+  // The typed text stands for `value` only until that is changed from outside, as by a preset.
+  const [typed, setTyped] = useState<{ text: string; value: Value; isValid: boolean } | null>(null);
+  const current = typed?.value === value ? typed : null;
+
+  function changeText(text: string) {
+    const result = schema.safeParse(
+      text.trim() === "" ? null : Number(parseNumericAnswer(text) ?? NaN),
+    );
+    setTyped({ text, value: result.success ? result.data : value, isValid: result.success });
+    if (result.success) onChange(result.data);
+  }
+
+  return (
+    <TextField
+      {...field}
+      keyboardType="decimal-pad"
+      maxLength={24}
+      value={current?.text ?? String(value ?? "")}
+      onChangeText={changeText}
+      error={current?.isValid === false ? (invalidMessage ?? t("field.invalid")) : undefined}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  testDrafts,
+  toDraftDocuments,
+  type DraftContent,
+  type TestDraft,
+} from "@tarang/domain/test-builder";
+import { useState } from "react";
+import { useOutbox, useOutboxEntries } from "../../../lib/outbox";
+import { mapQuery, useAction, useLiveList, type QueryState } from "../../../lib/query";
+import { useServices } from "../../../services";
+import { useAccount } from "../../auth";
+import { DRAFT_OUTBOX_KIND, type DraftPayload } from "../api/drafts";
+
+const MAX_LISTED_DRAFT_COUNT = 200;
+
+/** A batch's drafts, the latest first, with the saves and deletions that are still unsent. */
+export function useBatchDrafts(batchId: string): QueryState<TestDraft[]> {
+  const { userId } = useAccount();
+  const entries = useOutboxEntries<DraftPayload>(DRAFT_OUTBOX_KIND);
+  const stored = useLiveList({
+    collection: testDrafts,
+    where: [
+      ["batchId", "==", batchId],
+      ["teacherId", "==", userId],
+    ],
+    orderBy: [["updatedAt", "desc"]],
+    limit: MAX_LISTED_DRAFT_COUNT,
+  });
+  const unsent = entries.flatMap(({ payload, createdAt }) =>
+    payload?.batchId === batchId ? [toDraftDocuments(payload, createdAt).draft] : [],
+  );
+  return mapQuery(stored, (drafts) => [
+    ...unsent.reverse(),
+    ...drafts.filter((draft) => !entries.some(({ id }) => id === draft.id)),
+  ]);
+}
+
+export function useNewDraftId(): string {
+  const { database } = useServices();
+  const [id] = useState(() => database.createId());
+  return id;
+}
+
+/** Saves `content` as a new draft. A dropped question counts again in the copy. */
+export function useCopyTest() {
+  const { database } = useServices();
+  const outbox = useOutbox();
+  return useAction((content: DraftContent) => {
+    const questions = content.questions.map((question) => ({ ...question, isDropped: false }));
+    const copy = { ...content, id: database.createId(), questions };
+    return outbox.put(DRAFT_OUTBOX_KIND, copy.id, copy);
+  });
+}
+
+export function useDeleteDraft() {
+  const outbox = useOutbox();
+  return useAction((testId: string) => outbox.put(DRAFT_OUTBOX_KIND, testId, null));
+}

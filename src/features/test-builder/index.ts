@@ -1,0 +1,1 @@
+export { TestDraftSync } from "./components/TestDraftSync";
