@@ -1,1 +1,1 @@
-export type StudentPerformanceErrorCode = never;
+export type StudentPerformanceErrorCode = "groupEmpty" | "tooFewStudents" | "tooManyGroups";

@@ -1,3 +1,43 @@
-import type { Feature } from "../core";
+import {
+  attentionFlags,
+  batchInsights,
+  leaderboardEntries,
+  peerGroupMembers,
+  performanceSummaries,
+} from "@tarang/domain/student-performance";
+import { defineUserData, type Feature } from "../core";
+import { deletePeerGroup, savePeerGroup, splitBatch } from "./peerGroups";
+import {
+  getMistakeCounts,
+  getPracticeSet,
+  practiceRecords,
+  recordPracticeAnswer,
+} from "./practice";
+import { refreshPerformance } from "./refreshQueue";
+import { triggers } from "./triggers";
 
-export const studentPerformanceFeature: Feature = {};
+const BY_STUDENT = { idField: "studentId", isExported: true, onPurge: "delete" } as const;
+const BY_TEACHER = { idField: "teacherId", isExported: false, onPurge: "delete" } as const;
+
+export const studentPerformanceFeature: Feature = {
+  callables: [
+    savePeerGroup,
+    deletePeerGroup,
+    splitBatch,
+    getMistakeCounts,
+    getPracticeSet,
+    recordPracticeAnswer,
+  ],
+  triggers,
+  jobs: { refreshPerformance },
+  userData: [
+    defineUserData({ collection: performanceSummaries, ...BY_STUDENT, nameField: "studentName" }),
+    defineUserData({ collection: leaderboardEntries, ...BY_STUDENT, nameField: "studentName" }),
+    defineUserData({ collection: attentionFlags, ...BY_STUDENT, nameField: "studentName" }),
+    defineUserData({ collection: peerGroupMembers, ...BY_STUDENT }),
+    defineUserData({ collection: practiceRecords, ...BY_STUDENT }),
+    defineUserData({ collection: performanceSummaries, ...BY_TEACHER }),
+    defineUserData({ collection: attentionFlags, ...BY_TEACHER }),
+    defineUserData({ collection: batchInsights, ...BY_TEACHER }),
+  ],
+};

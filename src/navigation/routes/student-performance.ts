@@ -4,10 +4,14 @@ import type { ScreenRegistry } from "../ScreenRegistry";
 export type StudentPerformanceParamList = {
   Performance: TargetParams["Performance"];
   Leaderboard: { batchId: string; testId?: string };
+  /** With a test or a chapter it starts a round; without, it lists what there is to practise. */
   MistakePractice: { testId?: string; chapter?: string };
+  PracticeRound: { testId?: string; chapter?: string };
   StudentOverview: { batchId: string; studentId: string };
   BatchInsights: { batchId: string };
-  NeedsAttention: undefined;
+  NeedsAttention: { batchId: string } | undefined;
+  PeerGroups: { batchId: string };
+  PeerGroupEditor: { batchId: string; groupId?: string };
 };
 
 export const studentPerformanceScreens: ScreenRegistry<StudentPerformanceParamList> = {
@@ -27,6 +31,11 @@ export const studentPerformanceScreens: ScreenRegistry<StudentPerformanceParamLi
       require("../../features/student-performance/screens/MistakePracticeScreen")
         .MistakePracticeScreen,
   },
+  PracticeRound: {
+    roles: ["student"],
+    getComponent: () =>
+      require("../../features/student-performance/screens/PracticeRoundScreen").PracticeRoundScreen,
+  },
   StudentOverview: {
     roles: ["teacher"],
     getComponent: () =>
@@ -43,5 +52,16 @@ export const studentPerformanceScreens: ScreenRegistry<StudentPerformanceParamLi
     getComponent: () =>
       require("../../features/student-performance/screens/NeedsAttentionScreen")
         .NeedsAttentionScreen,
+  },
+  PeerGroups: {
+    roles: ["teacher"],
+    getComponent: () =>
+      require("../../features/student-performance/screens/PeerGroupsScreen").PeerGroupsScreen,
+  },
+  PeerGroupEditor: {
+    roles: ["teacher"],
+    getComponent: () =>
+      require("../../features/student-performance/screens/PeerGroupEditorScreen")
+        .PeerGroupEditorScreen,
   },
 };

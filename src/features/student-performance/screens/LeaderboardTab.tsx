@@ -1,5 +1,6 @@
 import type { Batch } from "@tarang/domain/courses";
+import { Leaderboards } from "../components/Leaderboards";
 
-export function LeaderboardTab(_props: { batch: Batch }) {
-  return null;
+export function LeaderboardTab({ batch }: { batch: Batch }) {
+  return <Leaderboards batchId={batch.id} />;
 }

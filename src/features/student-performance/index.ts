@@ -1,0 +1,3 @@
+export { PerformanceSummaryRow } from "./components/PerformanceSummaryRow";
+export { WardProgress } from "./components/WardProgress";
+export { useNeedsAttentionCount } from "./hooks/attention";

@@ -1,0 +1,4 @@
+import { access } from "../../access/student-performance";
+import { describeServerAccess, setUpBackend } from "../../support/backend";
+
+describeServerAccess(setUpBackend(), access);
