@@ -16,7 +16,6 @@ export interface RecordingWebhookRequest {
 export interface FinishedRecording {
   callId: string;
   recordingId: string;
-  durationSec: number;
 }
 
 export interface PlaybackUrl {

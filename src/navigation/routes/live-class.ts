@@ -1,7 +1,8 @@
 import type { ScreenRegistry } from "../ScreenRegistry";
 
 export type LiveClassParamList = {
-  LiveClass: { sessionId: string };
+  /** With `shouldStart`, the teacher goes live without stopping at the device check. */
+  LiveClass: { sessionId: string; shouldStart?: boolean };
 };
 
 export const liveClassScreens: ScreenRegistry<LiveClassParamList> = {
@@ -9,5 +10,7 @@ export const liveClassScreens: ScreenRegistry<LiveClassParamList> = {
     roles: ["student", "teacher"],
     getComponent: () =>
       require("../../features/live-class/screens/LiveClassScreen").LiveClassScreen,
+    // A swipe over the video must not leave the class.
+    options: { gestureEnabled: false },
   },
 };

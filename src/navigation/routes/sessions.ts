@@ -4,6 +4,7 @@ import type { ScreenRegistry } from "../ScreenRegistry";
 export type SessionsParamList = {
   Session: TargetParams["Session"];
   ScheduleSession: { batchId?: string };
+  EditSession: { sessionId: string };
   Attendance: TargetParams["Attendance"];
 };
 
@@ -16,6 +17,11 @@ export const sessionsScreens: ScreenRegistry<SessionsParamList> = {
     roles: ["teacher"],
     getComponent: () =>
       require("../../features/sessions/screens/ScheduleSessionScreen").ScheduleSessionScreen,
+  },
+  EditSession: {
+    roles: ["teacher"],
+    getComponent: () =>
+      require("../../features/sessions/screens/EditSessionScreen").EditSessionScreen,
   },
   Attendance: {
     roles: ["student", "parent", "teacher"],

@@ -1,5 +1,33 @@
-import type { LiveClassServices } from "./LiveClassServices";
+import { requestRecordingPermissionsAsync } from "expo-audio";
+import { requestCameraPermissionsAsync } from "expo-image-picker";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import InCallManager from "react-native-incall-manager";
+import { reportError } from "../../lib/reportError";
+import type { CallAudio, LiveClassServices } from "./LiveClassServices";
+
+const KEEP_AWAKE_TAG = "live-class";
+
+const callAudio: CallAudio = {
+  start() {
+    InCallManager.start({ media: "video" });
+    // Android starts the sensor for any media. A blanked screen would also stop the heartbeats.
+    InCallManager.stopProximitySensor();
+  },
+  setLoudspeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+  stop: () => InCallManager.stop(),
+};
 
 export function createPhoneLiveClassServices(): LiveClassServices {
-  return {};
+  return {
+    callAudio,
+    async requestCapturePermission(device) {
+      const request =
+        device === "camera" ? requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
+      return (await request()).granted;
+    },
+    keepScreenAwake() {
+      activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(reportError);
+      return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(reportError);
+    },
+  };
 }

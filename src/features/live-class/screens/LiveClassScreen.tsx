@@ -1,3 +1,87 @@
-export function LiveClassScreen() {
-  return null;
+import { useIsFocused } from "@react-navigation/native";
+import { getErrorCode } from "@tarang/domain/common";
+import {
+  getSessionPhase,
+  isJoinable,
+  type Session,
+  type SessionPhase,
+} from "@tarang/domain/sessions";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { Header, ListSkeleton, QueryView, Screen } from "../../../components/ui";
+import type { ScreenProps } from "../../../lib/navigation";
+import { useServerNow } from "../../../lib/serverClock";
+import { useServices } from "../../../services";
+import type { CallService } from "../../../services/live-class/CallService";
+import { ThemeProvider } from "../../../theme";
+import { useAccount } from "../../auth";
+import { useSession } from "../../sessions";
+import { ClassClosed } from "../components/ClassClosed";
+import { StudentClass } from "../components/StudentClass";
+import { StudentLobby } from "../components/StudentLobby";
+import { TeacherClass } from "../components/TeacherClass";
+import { TeacherLobby } from "../components/TeacherLobby";
+import { useHostDevices } from "../hooks/devices";
+import { useOwnPresence } from "../hooks/presence";
+
+const PHASE_CHECK_INTERVAL_MS = 5000;
+
+interface FlowProps {
+  session: Session;
+  phase: SessionPhase;
+  callService: CallService;
+}
+
+function StudentFlow({ session, phase, callService }: FlowProps) {
+  useOwnPresence(session.id, isJoinable(phase));
+  if (phase === "live") return <StudentClass session={session} callService={callService} />;
+  return <StudentLobby session={session} phase={phase} />;
+}
+
+function TeacherFlow({ phase, shouldStart, ...props }: FlowProps & { shouldStart: boolean }) {
+  const devices = useHostDevices();
+  if (phase === "live") return <TeacherClass {...props} devices={devices} />;
+  return <TeacherLobby {...props} phase={phase} devices={devices} shouldStart={shouldStart} />;
+}
+
+function ClassFlow({ session, shouldStart }: { session: Session; shouldStart: boolean }) {
+  const { callService, keepScreenAwake } = useServices();
+  const isTeacher = useAccount().role === "teacher";
+  const phase = getSessionPhase(session, useServerNow(PHASE_CHECK_INTERVAL_MS));
+  const isOver = phase === "over";
+  useEffect(() => (isOver ? undefined : keepScreenAwake()), [isOver, keepScreenAwake]);
+
+  if (isOver) {
+    const wasHeld = session.endedAt !== null && session.status !== "cancelled";
+    return <ClassClosed session={session} reason={wasHeld ? "ended" : "cancelled"} />;
+  }
+  if (!callService || session.mode === "link") {
+    return <ClassClosed session={session} reason="unavailable" />;
+  }
+  const flow = { session, phase, callService };
+  return isTeacher ? (
+    <TeacherFlow {...flow} shouldStart={shouldStart} />
+  ) : (
+    <StudentFlow {...flow} />
+  );
+}
+
+export function LiveClassScreen({ route }: ScreenProps<"LiveClass">) {
+  const query = useSession(route.params.sessionId);
+  const isFocused = useIsFocused();
+  const isRefused = getErrorCode(query.error) === "forbidden";
+  return (
+    <ThemeProvider scheme="dark">
+      {isFocused && <StatusBar style="light" />}
+      {query.data && !isRefused ? (
+        <ClassFlow session={query.data} shouldStart={route.params.shouldStart ?? false} />
+      ) : (
+        <Screen header={<Header title="" />}>
+          <QueryView query={query} skeleton={<ListSkeleton hasHero rowCount={1} />}>
+            {() => null}
+          </QueryView>
+        </Screen>
+      )}
+    </ThemeProvider>
+  );
 }

@@ -1,0 +1,24 @@
+import { AppError } from "@tarang/domain/common";
+import { sessions, type Session } from "@tarang/domain/sessions";
+import type { Transaction } from "firebase-admin/firestore";
+import { getCollection, requireDocument, type CallerContext } from "../core";
+
+export async function requireOwnedSession(context: CallerContext, sessionId: string) {
+  const session = await requireDocument(context, sessions, sessionId);
+  if (session.teacherId !== context.caller.id) throw new AppError("forbidden");
+  return session;
+}
+
+/** Runs `change` in a transaction, on the current state of the caller's own session. */
+export function changeOwnedSession<Result>(
+  context: CallerContext,
+  sessionId: string,
+  change: (transaction: Transaction, session: Session) => Result | Promise<Result>,
+): Promise<Result> {
+  return context.firestore.runTransaction(async (transaction) => {
+    const session = (await transaction.get(getCollection(context, sessions).doc(sessionId))).data();
+    if (!session) throw new AppError("notFound");
+    if (session.teacherId !== context.caller.id) throw new AppError("forbidden");
+    return change(transaction, session);
+  });
+}

@@ -1,0 +1,119 @@
+import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import type { Session } from "@tarang/domain/sessions";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SegmentedControl } from "../../../components/ui";
+import { useConfirm } from "../../../lib/confirm";
+import { useAppNavigation } from "../../../lib/navigation";
+import type { CallService } from "../../../services/live-class/CallService";
+import { useClassRoom, useEndSession } from "../../sessions";
+import { useCall, useCallAudio } from "../hooks/call";
+import { usePublishedDevices, type HostDevices } from "../hooks/devices";
+import { useHandQueue } from "../hooks/hands";
+import { ChatPanel } from "./ChatPanel";
+import { ClassLayout } from "./ClassLayout";
+import { ControlBar, ControlButton, DeviceButtons, LoudspeakerButton } from "./Controls";
+import { Gutter } from "./Gutter";
+import { HandsPanel } from "./HandsPanel";
+import { PeoplePanel } from "./PeoplePanel";
+import { DeniedDeviceBanners } from "./PermissionBanner";
+import { PollPanel } from "./PollPanel";
+import { Stage } from "./Stage";
+
+const PANELS = ["hands", "chat", "people", "poll"] as const;
+
+function useLeaveConfirmation(): void {
+  const { t } = useTranslation("liveClass");
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  async function confirmLeaving(action: NavigationAction) {
+    const isConfirmed = await confirm({
+      title: t("leave.title"),
+      message: t("leave.message"),
+      confirmLabel: t("leave.confirm"),
+      cancelLabel: t("leave.stay"),
+    });
+    if (isConfirmed) navigation.dispatch(action);
+  }
+  usePreventRemove(true, ({ data }) => void confirmLeaving(data.action));
+}
+
+function TeacherPanels({ session }: { session: Session }) {
+  const { t } = useTranslation("liveClass");
+  const [panel, setPanel] = useState<(typeof PANELS)[number]>("hands");
+  const queue = useHandQueue(session.id);
+  const count = queue.data?.filter((hand) => hand.state === "raised").length ?? 0;
+  const options = PANELS.map((value) => ({
+    value,
+    label:
+      value === "hands" && count > 0 ? t("panels.handsWithCount", { count }) : t(`panels.${value}`),
+  }));
+  return (
+    <>
+      <Gutter>
+        <SegmentedControl options={options} value={panel} onChange={setPanel} />
+      </Gutter>
+      {panel === "hands" && <HandsPanel sessionId={session.id} queue={queue} />}
+      {panel === "chat" && <ChatPanel session={session} />}
+      {panel === "people" && <PeoplePanel sessionId={session.id} />}
+      {panel === "poll" && <PollPanel session={session} />}
+    </>
+  );
+}
+
+interface TeacherClassProps {
+  session: Session;
+  callService: CallService;
+  devices: HostDevices;
+}
+
+export function TeacherClass({ session, callService, devices }: TeacherClassProps) {
+  const { t } = useTranslation("liveClass");
+  const audio = useCallAudio();
+  const connection = useCall(session.id, callService);
+  const room = useClassRoom(session).data;
+  const { isScreenShared, toggleScreenShare } = usePublishedDevices(connection, devices);
+  const { confirmEnd, isEnding } = useEndSession(session);
+  const isAnyDeviceDenied = Object.values(devices.statuses).includes("denied");
+  useLeaveConfirmation();
+  return (
+    <ClassLayout
+      session={session}
+      participantCount={room?.participantCount ?? 0}
+      stage={
+        <Stage
+          connection={connection}
+          teacherName={session.teacherName}
+          status={isScreenShared && t("stage.sharing")}
+        />
+      }
+      controls={
+        <ControlBar>
+          <DeviceButtons devices={devices} />
+          <ControlButton
+            icon="share-outline"
+            variant={isScreenShared ? "highlight" : "neutral"}
+            label={t(isScreenShared ? "controls.stopSharing" : "controls.shareScreen")}
+            onPress={toggleScreenShare}
+          />
+          <LoudspeakerButton audio={audio} />
+          <ControlButton
+            isFlexible
+            isLabelShown
+            variant="alert"
+            label={t("controls.end")}
+            isDisabled={isEnding}
+            onPress={confirmEnd}
+          />
+        </ControlBar>
+      }
+    >
+      {isAnyDeviceDenied && (
+        <Gutter>
+          <DeniedDeviceBanners devices={devices} />
+        </Gutter>
+      )}
+      <TeacherPanels session={session} />
+    </ClassLayout>
+  );
+}

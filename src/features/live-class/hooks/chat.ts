@@ -1,0 +1,85 @@
+import { AppError, getErrorCode, joinIds } from "@tarang/domain/common";
+import { classChatStates, classMessages, silenceStudentContract } from "@tarang/domain/live-class";
+import type { Session } from "@tarang/domain/sessions";
+import { serverTimestamp } from "firebase/firestore";
+import { useAction, useCallableAction, useLiveDocument, useLiveList } from "../../../lib/query";
+import { setDocument, useServices } from "../../../services";
+import { useAccount, useUser } from "../../auth";
+
+const VISIBLE_MESSAGE_COUNT = 30;
+const MAX_SILENCED_COUNT = 200;
+
+/** The latest messages, newest first. */
+export function useClassMessages({ id, batchId }: Session) {
+  return useLiveList(
+    {
+      collection: classMessages,
+      where: [
+        ["batchId", "==", batchId],
+        ["sessionId", "==", id],
+      ],
+      orderBy: [["createdAt", "desc"]],
+      limit: VISIBLE_MESSAGE_COUNT,
+    },
+    { isTransient: true },
+  );
+}
+
+export function useOwnChatState(sessionId: string) {
+  const id = joinIds(sessionId, useAccount().userId);
+  return useLiveDocument(classChatStates, id, { isTransient: true }).data ?? null;
+}
+
+export function useSendClassMessage({ id: sessionId, batchId }: Session) {
+  const { database } = useServices();
+  const { userId, role } = useAccount();
+  const authorName = useUser().data?.name ?? "";
+  return useAction(async (text: string) => {
+    const messageId = database.createId();
+    const createdAt = serverTimestamp();
+    const message = setDocument(classMessages, messageId, {
+      sessionId,
+      batchId,
+      authorId: userId,
+      authorName,
+      text,
+      createdAt,
+    });
+    if (role === "teacher") return database.commit(message);
+    const chatState = setDocument(classChatStates, joinIds(sessionId, userId), {
+      sessionId,
+      studentId: userId,
+      lastMessageId: messageId,
+      lastMessageAt: createdAt,
+      isSilenced: false,
+    });
+    try {
+      await database.commit(message, chatState);
+    } catch (error) {
+      // The composer is hidden in the other cases that the rules refuse.
+      throw getErrorCode(error) === "forbidden" ? new AppError("rateLimited") : error;
+    }
+  });
+}
+
+/** For the teacher. */
+export function useSilencing(sessionId: string) {
+  const silence = useCallableAction(silenceStudentContract);
+  const { data = [] } = useLiveList(
+    {
+      collection: classChatStates,
+      where: [
+        ["sessionId", "==", sessionId],
+        ["isSilenced", "==", true],
+      ],
+      limit: MAX_SILENCED_COUNT,
+    },
+    { isTransient: true },
+  );
+  const isSilenced = (studentId: string) => data.some((state) => state.studentId === studentId);
+  return {
+    isSilenced,
+    toggleSilence: (studentId: string) =>
+      silence.mutate({ sessionId, studentId, isSilenced: !isSilenced(studentId) }),
+  };
+}
