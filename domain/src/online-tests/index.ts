@@ -9,4 +9,5 @@ export * from "./question";
 export * from "./ranking";
 export * from "./report";
 export * from "./scoring";
+export * from "./submission";
 export type * from "./errorCodes";

@@ -1,3 +1,8 @@
-export function AnswerSync() {
-  return null;
-}
+export { AnswerInput } from "./components/AnswerInput";
+export { ChapterBars } from "./components/ChapterBars";
+export { MarksPills, QuestionCard } from "./components/QuestionCard";
+export { SolutionView } from "./components/SolutionView";
+export { PendingTestRow } from "./components/TestRows";
+export { AnswerSync } from "./hooks/answerOutbox";
+export { useSolutions } from "./hooks/papers";
+export { usePendingTests, type PendingTest } from "./hooks/tests";

@@ -4,6 +4,7 @@ import type { ScreenRegistry } from "../ScreenRegistry";
 export type OnlineTestsParamList = {
   Test: TargetParams["Test"];
   TestResult: { testId: string };
+  TestSolutions: { testId: string };
 };
 
 export const onlineTestsScreens: ScreenRegistry<OnlineTestsParamList> = {
@@ -13,7 +14,11 @@ export const onlineTestsScreens: ScreenRegistry<OnlineTestsParamList> = {
   },
   TestResult: {
     roles: ["student"],
+    getComponent: () => require("../../features/online-tests/screens/TestScreen").TestScreen,
+  },
+  TestSolutions: {
+    roles: ["student"],
     getComponent: () =>
-      require("../../features/online-tests/screens/TestResultScreen").TestResultScreen,
+      require("../../features/online-tests/screens/TestSolutionsScreen").TestSolutionsScreen,
   },
 };

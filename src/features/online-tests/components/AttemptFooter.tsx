@@ -1,0 +1,58 @@
+import type { SheetEntry } from "@tarang/domain/online-tests";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { Footer, Button, IconButton, Row } from "../../../components/ui";
+
+/** Below this width, in points at the normal text size, the flag button has no room for its label. */
+const MIN_WIDTH_FOR_LABELS = 380;
+
+interface AttemptFooterProps {
+  entry: SheetEntry;
+  isFirst: boolean;
+  isLast: boolean;
+  onChange: (change: Partial<SheetEntry>) => void;
+  onMove: (offset: number) => void;
+  onFinish: () => void;
+}
+
+export function AttemptFooter(props: AttemptFooterProps) {
+  const { entry, isFirst, isLast, onChange, onMove, onFinish } = props;
+  const { t } = useTranslation("onlineTests");
+  const { width, fontScale } = useWindowDimensions();
+  const flagIcon = entry.isFlagged ? "flag" : "flag-outline";
+  const flagLabel = t(entry.isFlagged ? "attempt.unflag" : "attempt.flag");
+  const toggleFlag = () => onChange({ isFlagged: !entry.isFlagged });
+  return (
+    <Footer>
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label={t("question.previous")}
+          isDisabled={isFirst}
+          onPress={() => onMove(-1)}
+        />
+        {width / fontScale < MIN_WIDTH_FOR_LABELS ? (
+          <IconButton icon={flagIcon} color="review" label={flagLabel} onPress={toggleFlag} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon={flagIcon}
+            label={t("attempt.review")}
+            spokenLabel={flagLabel}
+            onPress={toggleFlag}
+          />
+        )}
+        <Button
+          variant="secondary"
+          label={t("attempt.clear")}
+          onPress={() => onChange({ value: "" })}
+        />
+        <Button
+          isFlexible
+          label={t(isLast ? "attempt.finish" : "question.next")}
+          onPress={isLast ? onFinish : () => onMove(1)}
+        />
+      </Row>
+    </Footer>
+  );
+}

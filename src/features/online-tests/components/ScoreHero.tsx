@@ -1,0 +1,118 @@
+import { formatMarks, sumMarks, type Attempt } from "@tarang/domain/online-tests";
+import { clamp } from "es-toolkit";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+import { Column, HeroCard, Pill, Row, Text } from "../../../components/ui";
+import { formatDateTime } from "../../../lib/format";
+import { useColors } from "../../../theme";
+import { useHasPassed } from "../hooks/clock";
+
+const RING_SIZE = 112;
+const RING_WIDTH = 10;
+const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+
+function ScoreRing({ score, maxScore }: { score: number; maxScore: number }) {
+  const { t } = useTranslation("onlineTests");
+  const colors = useColors();
+  const center = RING_SIZE / 2;
+  const circle = { cx: center, cy: center, r: RING_RADIUS, strokeWidth: RING_WIDTH, fill: "none" };
+  const marks = { score: formatMarks(score), total: formatMarks(maxScore) };
+  return (
+    <View accessible role="img" aria-label={t("result.scoreLabel", marks)} style={styles.ring}>
+      <View style={styles.drawing}>
+        <Svg width={RING_SIZE} height={RING_SIZE}>
+          <Circle {...circle} stroke={colors.heroOverlay} />
+          {score > 0 && (
+            <Circle
+              {...circle}
+              stroke={colors.highlight}
+              strokeLinecap="round"
+              strokeDasharray={[clamp(score / maxScore, 0, 1) * RING_LENGTH, RING_LENGTH]}
+            />
+          )}
+        </Svg>
+      </View>
+      <Text variant={marks.score.length > 4 ? "titleSmall" : "titleLarge"} color="onHero">
+        {marks.score}
+      </Text>
+      <Text variant="caption" color="onHeroMuted">
+        {t("result.outOf", marks)}
+      </Text>
+    </View>
+  );
+}
+
+function Standing({ attempt }: { attempt: Attempt }) {
+  const { t } = useTranslation("onlineTests");
+  const lead = sumMarks([attempt.score ?? 0, -(attempt.averageScore ?? 0)]);
+  const comparison = lead > 0 ? "result.aboveAverage" : "result.belowAverage";
+  return (
+    <>
+      <Row align="baseline">
+        <Text variant="display" color="onHero">
+          {attempt.rank}
+        </Text>
+        <Text variant="subtitle" color="onHero">
+          {t("result.outOf", { total: attempt.attemptCount })}
+        </Text>
+      </Row>
+      <Text variant="caption" color="onHeroMuted">
+        {t("result.percentile", { percentile: attempt.percentile })}
+      </Text>
+      <Row>
+        <Pill
+          tone="hero"
+          label={
+            lead === 0
+              ? t("result.atAverage")
+              : t(comparison, { marks: formatMarks(Math.abs(lead)) })
+          }
+        />
+      </Row>
+    </>
+  );
+}
+
+function PendingRank({ closesAt }: { closesAt: Date }) {
+  const { t } = useTranslation("onlineTests");
+  const isClosed = useHasPassed(closesAt);
+  return (
+    <>
+      <Text variant="titleSmall" color="onHero">
+        {t(isClosed ? "result.rankingNow" : "result.rankAfterClose")}
+      </Text>
+      <Text variant="caption" color="onHeroMuted">
+        {isClosed ? t("result.rankingSoon") : formatDateTime(closesAt)}
+      </Text>
+    </>
+  );
+}
+
+export function ScoreHero({ attempt, closesAt }: { attempt: Attempt; closesAt: Date }) {
+  const { t } = useTranslation("onlineTests");
+  return (
+    <HeroCard>
+      <Row gap="lg">
+        <ScoreRing score={attempt.score ?? 0} maxScore={attempt.maxScore} />
+        <Column isFlexible gap="xs">
+          <Text variant="caption" color="onHeroMuted">
+            {t("result.yourRank")}
+          </Text>
+          {attempt.rank === null ? (
+            <PendingRank closesAt={closesAt} />
+          ) : (
+            <Standing attempt={attempt} />
+          )}
+        </Column>
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: "center", justifyContent: "center" },
+  // An SVG circle starts at three o'clock.
+  drawing: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+});

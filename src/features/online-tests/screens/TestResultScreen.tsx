@@ -1,3 +1,0 @@
-export function TestResultScreen() {
-  return null;
-}
