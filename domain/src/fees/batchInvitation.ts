@@ -18,7 +18,9 @@ export interface BatchInvitation {
 export const batchInvitations = defineCollection<BatchInvitation>("batchInvitations");
 
 const EMAIL_PATTERN = /[^\s,;<>()"':@]+@[^\s,;<>()"':@]+/g;
-const PHONE_PATTERN = /(?<!\d)(?:\+?91[ -]?|0)?[6-9](?:[ -]?\d){9}(?!\d)/g;
+/** Ten digits, whole or grouped as 5-5, 3-3-4 or 4-3-3. A foreign number is matched to be refused. */
+const PHONE_PATTERN =
+  /(?<![\d+])(?:\+\d{1,3}[ -]?|91[ -]?|0)?(?:\d{5}[ -]?\d{5}|\d{3}[ -]\d{3}[ -]\d{4}|\d{4}[ -]\d{3}[ -]\d{3})(?!\d)/g;
 
 function findContacts(line: string): string[] {
   const emails = line.match(EMAIL_PATTERN) ?? [];

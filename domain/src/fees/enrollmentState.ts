@@ -17,7 +17,7 @@ export function deriveEnrollment(
     batchName: batch.name,
     courseTitle: batch.courseTitle,
     status: hasExpired ? "expired" : runningStatus,
-    activatedAt: isActivated ? (enrollment.activatedAt ?? now) : null,
+    activatedAt: enrollment.activatedAt ?? (isActivated ? now : null),
   };
 }
 

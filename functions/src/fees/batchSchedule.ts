@@ -1,10 +1,9 @@
 import { addDuration, defineCollection } from "@tarang/domain/common";
 import { batches, enrollments, hasBatchEnded, type Batch } from "@tarang/domain/courses";
-import { batchInvitations, feeDues, feePlans } from "@tarang/domain/fees";
+import { feeDues } from "@tarang/domain/fees";
 import { chunk } from "es-toolkit";
 import { DateTime } from "luxon";
 import {
-  deleteAll,
   getCollection,
   getDocument,
   listDocuments,
@@ -79,16 +78,13 @@ async function copyBatchNames(context: Context, batch: Batch): Promise<void> {
 function rescheduleBatch(context: Context, batchId: string): Promise<Batch | null> {
   return runInTransaction(context, async (transactionContext) => {
     const batch = await readDocument(transactionContext, batches, batchId);
-    if (batch)
+    if (batch) {
       writeDocument(transactionContext, batchSchedules, buildSchedule(batch, context.getNow()));
+    } else {
+      transactionContext.transaction.delete(getCollection(context, batchSchedules).doc(batchId));
+    }
     return batch;
   });
-}
-
-async function deleteBatchSettings(context: Context, batchId: string): Promise<void> {
-  await getCollection(context, batchSchedules).doc(batchId).delete();
-  await getCollection(context, feePlans).doc(batchId).delete();
-  await deleteAll(getCollection(context, batchInvitations).where("batchId", "==", batchId));
 }
 
 export async function followBatchChange(
@@ -96,8 +92,7 @@ export async function followBatchChange(
   { id, before, after }: Change<Batch>,
 ): Promise<void> {
   const batch = await rescheduleBatch(context, id);
-  if (batch === null) return deleteBatchSettings(context, id);
-  if (before === null || after === null) return;
+  if (batch === null || before === null || after === null) return;
   if (before.name !== after.name || before.courseTitle !== after.courseTitle)
     await copyBatchNames(context, batch);
   if (before.endDate !== after.endDate) await refreshEnrollments(context, batch);

@@ -25,7 +25,7 @@ import { applyPayment, buildPayment } from "./paymentRecords";
 
 const ORDERS_PER_PAYER = { name: "paymentOrder", maxCount: 30, windowMin: 60 };
 const FIRST_RECONCILIATION_DELAY = { minutes: 5 };
-const MAX_RECONCILIATION_INTERVAL_MS = 60 * 60_000;
+const MAX_PENDING_INTERVAL_MS = 60 * 60_000;
 const RECONCILIATION_TIMEOUT = { days: 3 };
 const MAX_RECONCILIATIONS_PER_RUN = 50;
 
@@ -52,7 +52,7 @@ function requirePayableDue(context: Context, feeDueId: string): Promise<FeeDue> 
     const { ledger, due } = await requireDue(transactionContext, feeDueId);
     if (!due.isOpen || !isLedgerOwed(context, ledger)) throw new AppError("dueClosed");
     if (due.status === "processing") throw new AppError("paymentInProgress");
-    if (ledger.enrollment.activatedAt === null && due.instalmentNumber > 1) {
+    if (ledger.enrollment.status === "pending_payment" && due.instalmentNumber > 1) {
       throw new AppError("firstInstalmentUnpaid");
     }
     return due;
@@ -91,9 +91,8 @@ function isReportNew(payment: Payment, report: PaymentReport): boolean {
   if (payment.status === "paid") return false;
   if (report.status === "paid" || payment.status === "created") return true;
   const isSameAttempt = payment.providerPaymentId === report.providerPaymentId;
-  return payment.status === "pending"
-    ? report.status === "failed" && isSameAttempt
-    : report.status === "pending" && !isSameAttempt;
+  if (payment.status === "pending") return report.status === "failed" && isSameAttempt;
+  return report.status === "pending" && !isSameAttempt;
 }
 
 function applyReport(context: Context, paymentId: string, report: PaymentReport): Promise<Payment> {
@@ -157,7 +156,9 @@ function scheduleReconciliation(context: Context, paymentId: string): Promise<vo
     const now = context.getNow();
     if (now < addDuration(payment.createdAt, RECONCILIATION_TIMEOUT)) {
       const ageMs = now.getTime() - payment.createdAt.getTime();
-      const reconcileAt = addDuration(now, Math.min(ageMs, MAX_RECONCILIATION_INTERVAL_MS));
+      const intervalMs =
+        payment.status === "pending" ? Math.min(ageMs, MAX_PENDING_INTERVAL_MS) : ageMs;
+      const reconcileAt = addDuration(now, intervalMs);
       writeDocument(transactionContext, payments, { ...payment, reconcileAt });
     } else if (payment.status === "pending") {
       await applyPayment(transactionContext, { ...payment, status: "failed", reconcileAt: null });

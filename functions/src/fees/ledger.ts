@@ -10,7 +10,7 @@ import {
   type FeeDue,
   type Payment,
 } from "@tarang/domain/fees";
-import { cloneDeep, isEqual, sortBy } from "es-toolkit";
+import { cloneDeep, isEqual, retry, sortBy } from "es-toolkit";
 import type { Query, Transaction } from "firebase-admin/firestore";
 import { getCollection, type Context } from "../core";
 
@@ -34,11 +34,24 @@ export interface Ledger {
   stored: Entity[];
 }
 
+const CLOSED_TRANSACTION_RETRY_COUNT = 3;
+
+/** A read that lost a lock conflict can be resent in its aborted transaction, which the SDK does not retry. */
+function isTransactionClosed(error: unknown): boolean {
+  return String(error).includes("Transaction is invalid or closed");
+}
+
 export function runInTransaction<Base extends Context, Result>(
   context: Base,
   run: (context: TransactionContext<Base>) => Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction((transaction) => run({ ...context, transaction }));
+  return retry(
+    () => context.firestore.runTransaction((transaction) => run({ ...context, transaction })),
+    {
+      retries: CLOSED_TRANSACTION_RETRY_COUNT,
+      shouldRetry: isTransactionClosed,
+    },
+  );
 }
 
 /** An empty `id`, as the purge leaves behind, names no document. */

@@ -49,6 +49,7 @@ export const fees = {
     viewPayment: "View payment",
     openBatch: "Go to batch",
     pending: "Your seat is waiting. Make the first payment to start.",
+    confirming: "Your first payment is being confirmed.",
     active: "You're enrolled in this batch.",
     ended: "This batch has ended.",
     removed: "You're no longer in this batch. Ask your teacher to add you back.",

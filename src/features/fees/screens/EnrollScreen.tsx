@@ -23,23 +23,59 @@ import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { combineQueries, useCallableAction } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
 import { useAccount } from "../../auth";
-import { useEnrollments } from "../../courses";
+import { useBatch, useEnrollments } from "../../courses";
 import { FeeSchedule } from "../components/FeeSchedule";
 import { StatusPanel } from "../components/StatusPanel";
 import { useEnrollmentDues } from "../hooks/dues";
-import { useBatchPricing, type BatchPricing } from "../hooks/plans";
+import { useBatchPricing } from "../hooks/plans";
 import { useFeeAction } from "../hooks/totals";
 
-interface OfferProps {
-  pricing: BatchPricing;
-  /** The student's own dues, once an enrollment waits for its first payment. */
-  dues: FeeDue[];
+const SKELETON = <ListSkeleton hasHero rowCount={2} />;
+
+interface EnrollmentOfferProps {
+  batchId: string;
+  isEnrolling: boolean;
+  onEnroll: () => void;
 }
 
-function WithdrawButton({ batchId }: { batchId: string }) {
+function EnrollmentOffer({ batchId, isEnrolling, onEnroll }: EnrollmentOfferProps) {
   const { t } = useTranslation("fees");
+  return (
+    <QueryView query={useBatchPricing(batchId)} skeleton={SKELETON}>
+      {({ batch, schedule }) => (
+        <>
+          <ScrollContent>
+            <FeeSchedule batch={batch} instalments={schedule} />
+          </ScrollContent>
+          <Footer>
+            <Button
+              label={
+                schedule[0]
+                  ? t("enroll.confirm", { amount: formatMoney(schedule[0].amountMinor) })
+                  : t("enroll.join")
+              }
+              isLoading={isEnrolling}
+              onPress={onEnroll}
+            />
+          </Footer>
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+interface PendingEnrollmentProps {
+  batch: Batch;
+  dues: FeeDue[];
+  canWithdraw: boolean;
+}
+
+function PendingEnrollment({ batch, dues, canWithdraw }: PendingEnrollmentProps) {
+  const { t } = useTranslation("fees");
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const withdraw = useFeeAction(withdrawEnrollmentContract, () => t("enroll.withdrawn"));
+  const [firstDue] = dues;
 
   async function confirmWithdrawal() {
     const isConfirmed = await confirm({
@@ -49,66 +85,40 @@ function WithdrawButton({ batchId }: { batchId: string }) {
       cancelLabel: t("enroll.keep"),
       isDestructive: true,
     });
-    if (isConfirmed) withdraw.mutate({ batchId });
+    if (isConfirmed) withdraw.mutate({ batchId: batch.id });
   }
 
-  return (
-    <Button
-      variant="ghost"
-      size="medium"
-      label={t("enroll.withdraw")}
-      isLoading={withdraw.isPending}
-      onPress={confirmWithdrawal}
-    />
-  );
-}
-
-function EnrollmentOffer({ pricing: { batch, schedule }, dues }: OfferProps) {
-  const { t } = useTranslation("fees");
-  const navigation = useAppNavigation();
-  const enroll = useCallableAction(enrollContract);
-  const [firstDue] = dues;
-  const [firstInstalment] = schedule;
-
-  function startEnrollment() {
-    enroll.mutate(
-      { batchId: batch.id },
-      {
-        onSuccess: ({ feeDueId }) =>
-          feeDueId !== null && navigation.replace("PayDue", { feeDueId }),
-      },
-    );
-  }
-
-  const isPending = firstDue !== undefined && !enroll.isPending;
+  // The listener of the dues can lag behind that of the enrollment.
+  if (!firstDue) return SKELETON;
+  const isConfirming = isAwaitingConfirmation(firstDue);
   return (
     <>
       <ScrollContent>
-        {isPending && <Banner tone="warning" icon="time-outline" message={t("enroll.pending")} />}
-        <FeeSchedule batch={batch} instalments={isPending ? dues : schedule} />
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          message={t(isConfirming ? "enroll.confirming" : "enroll.pending")}
+        />
+        <FeeSchedule batch={batch} instalments={dues} />
       </ScrollContent>
       <Footer>
-        {isPending ? (
+        <Button
+          label={
+            isConfirming
+              ? t("enroll.viewPayment")
+              : t("pay.submit", { amount: formatMoney(firstDue.amountMinor) })
+          }
+          onPress={() => navigation.replace("PayDue", { feeDueId: firstDue.id })}
+        />
+        {canWithdraw && !isConfirming && (
           <Button
-            label={
-              isAwaitingConfirmation(firstDue)
-                ? t("enroll.viewPayment")
-                : t("pay.submit", { amount: formatMoney(firstDue.amountMinor) })
-            }
-            onPress={() => navigation.replace("PayDue", { feeDueId: firstDue.id })}
-          />
-        ) : (
-          <Button
-            label={
-              firstInstalment
-                ? t("enroll.confirm", { amount: formatMoney(firstInstalment.amountMinor) })
-                : t("enroll.join")
-            }
-            isLoading={enroll.isPending}
-            onPress={startEnrollment}
+            variant="ghost"
+            size="medium"
+            label={t("enroll.withdraw")}
+            isLoading={withdraw.isPending}
+            onPress={confirmWithdrawal}
           />
         )}
-        {isPending && !isAwaitingConfirmation(firstDue) && <WithdrawButton batchId={batch.id} />}
       </Footer>
     </>
   );
@@ -151,27 +161,51 @@ function EnrollmentStatus({ batch, enrollment }: { batch: Batch; enrollment?: En
 
 export function EnrollScreen({ route }: ScreenProps<"Enroll">) {
   const { t } = useTranslation("fees");
+  const navigation = useAppNavigation();
   const { batchId } = route.params;
   const { userId } = useAccount();
+  const enroll = useCallableAction(enrollContract);
   const query = combineQueries({
-    pricing: useBatchPricing(batchId),
+    batch: useBatch(batchId),
     enrollments: useEnrollments(userId),
     dues: useEnrollmentDues(batchId, userId),
   });
+
+  function startEnrollment() {
+    enroll.mutate(
+      { batchId },
+      {
+        onSuccess: ({ feeDueId }) =>
+          feeDueId !== null && navigation.replace("PayDue", { feeDueId }),
+      },
+    );
+  }
+
   return (
     <Screen header={<Header title={t("enroll.title")} />}>
-      <QueryView query={query} skeleton={<ListSkeleton hasHero rowCount={2} />}>
-        {({ pricing, enrollments, dues }) => {
-          if (pricing === null) return <UnavailableState />;
+      <QueryView query={query} skeleton={SKELETON}>
+        {({ batch, enrollments, dues }) => {
+          if (batch === null) return <UnavailableState />;
           const enrollment = enrollments.find((candidate) => candidate.batchId === batchId);
-          const isOpen = enrollment
-            ? enrollment.status === "pending_payment"
-            : !hasBatchEnded(pricing.batch, getServerNow());
-          return isOpen ? (
-            <EnrollmentOffer pricing={pricing} dues={dues} />
-          ) : (
-            <EnrollmentStatus batch={pricing.batch} enrollment={enrollment} />
-          );
+          if (enroll.isPending || (!enrollment && !hasBatchEnded(batch, getServerNow()))) {
+            return (
+              <EnrollmentOffer
+                batchId={batchId}
+                isEnrolling={enroll.isPending}
+                onEnroll={startEnrollment}
+              />
+            );
+          }
+          if (enrollment?.status === "pending_payment") {
+            return (
+              <PendingEnrollment
+                batch={batch}
+                dues={dues}
+                canWithdraw={enrollment.activatedAt === null}
+              />
+            );
+          }
+          return <EnrollmentStatus batch={batch} enrollment={enrollment} />;
         }}
       </QueryView>
     </Screen>

@@ -1,0 +1,77 @@
+import { batches, courses, enrollments } from "@tarang/domain/courses";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import {
+  BATCH,
+  buildEnrollment,
+  buildUser,
+  COURSE,
+  TEACHER,
+} from "../../../../tests/support/factories";
+import { buildDue } from "../../../../tests/support/fees/factories";
+import { DiscountSheet } from "../components/DueSheets";
+import { AddStudentsScreen } from "./AddStudentsScreen";
+import { FeePlanScreen } from "./FeePlanScreen";
+import { RosterTab } from "./RosterTab";
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+function renderAsTeacher(Component, { documents = [], callables = {} }) {
+  return renderScreen(Component, {
+    user: TEACHER,
+    params: { batchId: BATCH.id },
+    documents: [[batches, BATCH], [courses, COURSE], ...documents],
+    callables,
+  });
+}
+
+test("a fee split in two is saved as two instalments in paise", async () => {
+  const saveFeePlan = jest.fn();
+  await renderAsTeacher(FeePlanScreen, { callables: { saveFeePlan } });
+  fireEvent.press(await screen.findByRole("radio", { name: /^Own fee or instalments/ }));
+
+  await pressButton("2 parts");
+  await pressButton("Save fee plan");
+
+  await waitFor(() => expect(saveFeePlan).toHaveBeenCalled());
+  expect(saveFeePlan.mock.calls[0][0].instalments).toMatchObject([
+    { amountMinor: 100000 },
+    { amountMinor: 100000 },
+  ]);
+});
+
+test("a discount of the whole fee shows its error beside the field", async () => {
+  await renderAsTeacher(() => <DiscountSheet isOpen due={buildDue()} onClose={jest.fn()} />, {});
+
+  fireEvent.changeText(await screen.findByLabelText("Discount"), "2000");
+  await pressButton("Save");
+
+  expect(await screen.findByText(/waive the fee instead/)).toBeOnTheScreen();
+});
+
+test("the roster's search finds a surname beyond the first page", async () => {
+  const names = [...range(30).map((index) => `Aarav ${index}`), "Zoya Siddiqui"];
+  const roster = names.map((name, index) =>
+    buildEnrollment(buildUser({ id: `student${index}`, role: "student", name })),
+  );
+  await renderAsTeacher(() => <RosterTab batch={BATCH} />, {
+    documents: [[enrollments, ...roster]],
+  });
+
+  fireEvent.changeText(await screen.findByLabelText("Search students"), "siddi");
+
+  expect(await screen.findByText("Zoya Siddiqui")).toBeOnTheScreen();
+});
+
+test("a pasted line without a contact stays in the field after the rest are added", async () => {
+  await renderAsTeacher(AddStudentsScreen, { callables: { inviteStudents: jest.fn() } });
+  fireEvent.changeText(
+    screen.getByLabelText("Phone numbers or e-mail addresses"),
+    "Kabir 9876543210\nAman 98765",
+  );
+
+  await pressButton("Add 1 student");
+
+  expect(await screen.findByDisplayValue("Aman 98765")).toBeOnTheScreen();
+});
