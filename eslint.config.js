@@ -167,11 +167,12 @@ module.exports = defineConfig([
     },
   },
   {
-    // Screens and MathJax load on first use, through `require`.
+    // Screens, MathJax and the charts load on first use, through `require`.
     files: [
       "src/navigation/routes/*.ts",
       "src/navigation/tabs.ts",
       "src/components/formula/typesetFormula.ts",
+      "src/features/student-performance/components/ScoreTrendCard.tsx",
     ],
     rules: {
       "@typescript-eslint/no-require-imports": "off",

@@ -2,7 +2,7 @@ import { seedAnnouncements } from "./announcements";
 import { seedAssignments } from "./assignments";
 import { seedChat } from "./chat";
 import { seedDoubts } from "./doubts";
-import { seedEnrollments } from "./fees";
+import { seedEnrollments, seedFeePayments } from "./fees";
 import { seedMaterial } from "./material";
 import { seedTests } from "./onlineTests";
 import { seedParentLinks } from "./parents";
@@ -14,6 +14,7 @@ import { seedPeerGroups } from "./studentPerformance";
 export const ALL_SEED_STEPS = [
   seedEnrollments,
   seedParentLinks,
+  seedFeePayments,
   seedSessions,
   seedRecordings,
   seedMaterial,

@@ -6,6 +6,7 @@ import { PaymentRecovery } from "../features/fees";
 import { NotificationSync } from "../features/notifications";
 import { AnswerSync } from "../features/online-tests";
 import { WatchProgressSync } from "../features/recordings";
+import { TestDraftSync } from "../features/test-builder";
 
 /** Work that goes on whichever screen is open. It is mounted after the first screen. */
 export function BackgroundTasks({ role }: { role: Role }) {
@@ -18,6 +19,7 @@ export function BackgroundTasks({ role }: { role: Role }) {
       {role !== "teacher" && <PaymentRecovery />}
       {role !== "parent" && <DoubtSync />}
       {role !== "student" && <ChatSync />}
+      {role === "teacher" && <TestDraftSync />}
     </>
   );
 }

@@ -6,7 +6,6 @@ import type { ChatParamList } from "./routes/chat";
 import type { CoursesParamList } from "./routes/courses";
 import type { DoubtsParamList } from "./routes/doubts";
 import type { FeesParamList } from "./routes/fees";
-import type { FilesParamList } from "./routes/files";
 import type { LiveClassParamList } from "./routes/live-class";
 import type { MaterialParamList } from "./routes/material";
 import type { NotificationsParamList } from "./routes/notifications";
@@ -26,7 +25,6 @@ export type RootParamList = { Tabs: NavigatorScreenParams<TabParamList> } & Anno
   CoursesParamList &
   DoubtsParamList &
   FeesParamList &
-  FilesParamList &
   LiveClassParamList &
   MaterialParamList &
   NotificationsParamList &

@@ -4,7 +4,6 @@ import { chatScreens } from "./routes/chat";
 import { coursesScreens } from "./routes/courses";
 import { doubtsScreens } from "./routes/doubts";
 import { feesScreens } from "./routes/fees";
-import { filesScreens } from "./routes/files";
 import { liveClassScreens } from "./routes/live-class";
 import { materialScreens } from "./routes/material";
 import { notificationsScreens } from "./routes/notifications";
@@ -24,7 +23,6 @@ export const screens = {
   ...coursesScreens,
   ...doubtsScreens,
   ...feesScreens,
-  ...filesScreens,
   ...liveClassScreens,
   ...materialScreens,
   ...notificationsScreens,

@@ -22,6 +22,6 @@ test("sign-in and sign-up", async ({ openApp }) => {
   await captureScreen(page, "auth/sign-up");
 
   await tapButton(page, "Continue");
-  await expectText(page, "Courses");
+  await expectText(page, "Join your first batch");
   await captureScreen(page, "home/student-empty");
 });

@@ -5,6 +5,7 @@ import { batchInvitations, feeDues, feePlans } from "@tarang/domain/fees";
 import { materials } from "@tarang/domain/material";
 import { onlineTests } from "@tarang/domain/online-tests";
 import { sessions } from "@tarang/domain/sessions";
+import { testDrafts } from "@tarang/domain/test-builder";
 import { getCollection, requireDocument, type CallerContext } from "../core";
 import { requireOwnedBatch } from "./access";
 
@@ -16,6 +17,7 @@ const BATCH_CONTENT: Collection<Entity>[] = [
   sessions,
   materials,
   onlineTests,
+  testDrafts,
   assignments,
 ];
 

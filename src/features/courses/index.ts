@@ -1,5 +1,5 @@
 export { BatchField } from "./components/BatchField";
 export { BatchMenu } from "./components/BatchMenu";
 export { useBatch, useCurrentBatches, useTeacherBatches, type BatchSummary } from "./hooks/batches";
-export { useCourse } from "./hooks/courses";
+export { useCourse, useTeacherCourses } from "./hooks/courses";
 export { useActiveEnrollments, useEnrollments } from "./hooks/enrollments";

@@ -70,6 +70,7 @@ export const courses = {
     edit: "Edit batch",
     feePlan: "Fee plan",
     fees: "Fees collected and due",
+    peerGroups: "Peer groups",
     insights: "Batch insights",
     announce: "Make an announcement",
     share: "Share a link to this batch",

@@ -70,6 +70,7 @@ export const courses: typeof en.courses = {
     edit: "बैच बदलें",
     feePlan: "फ़ीस योजना",
     fees: "जमा और बकाया फ़ीस",
+    peerGroups: "साथी समूह",
     insights: "बैच का विश्लेषण",
     announce: "घोषणा करें",
     share: "इस बैच का लिंक शेयर करें",

@@ -69,6 +69,11 @@ function TeacherBatchMenu({ batch }: { batch: Batch }) {
           icon: "pricetag-outline",
           onPress: () => navigation.navigate("FeePlan", params),
         },
+        {
+          label: t("batchMenu.peerGroups"),
+          icon: "git-network-outline",
+          onPress: () => navigation.navigate("PeerGroups", params),
+        },
         shareAction,
         {
           label: t("batchMenu.edit"),

@@ -4,7 +4,13 @@ import { Column, HeroCard, Pill, Row, Section, Text } from "../../../components/
 import { useCourseLabels } from "../hooks/labels";
 
 /** The course's name, teacher, fee and description. */
-export function CourseHero({ course }: { course: Course }) {
+export function CourseHero({
+  course,
+  feeMinor = course.priceMinor,
+}: {
+  course: Course;
+  feeMinor?: number;
+}) {
   const { t } = useTranslation("courses");
   const { formatPrice } = useCourseLabels();
   return (
@@ -21,7 +27,7 @@ export function CourseHero({ course }: { course: Course }) {
             {t("course.fee")}
           </Text>
           <Text variant="titleLarge" color="highlight">
-            {formatPrice(course.priceMinor)}
+            {formatPrice(feeMinor)}
           </Text>
         </Column>
       </HeroCard>

@@ -15,6 +15,7 @@ import {
 import { useAppNavigation } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
 import { useOpenBatches } from "../hooks/batches";
+import { useBatchFeeMinor } from "../hooks/batchFee";
 import { useEnrollments } from "../hooks/enrollments";
 import { useCourseLabels } from "../hooks/labels";
 import { CourseHero } from "./CourseHero";
@@ -43,10 +44,11 @@ export function CourseOffer({ course, linkedBatchId }: { course: Course; linkedB
   const selectedId =
     chosenId ?? enrollments.find(({ courseId }) => courseId === course.id)?.batchId;
   const selected = batches.data?.find(({ id }) => id === selectedId) ?? batches.data?.[0];
+  const feeMinor = useBatchFeeMinor(course, selected);
   return (
     <>
       <ScrollContent onRefresh={batches.refetch}>
-        <CourseHero course={course} />
+        <CourseHero course={course} feeMinor={feeMinor} />
         <Section title={t(role === "student" ? "course.chooseBatch" : "course.batches")}>
           <QueryView query={batches} skeleton={<ListSkeleton isInline rowCount={1} />}>
             {(items) => (

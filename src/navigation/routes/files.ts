@@ -1,5 +1,0 @@
-import type { ScreenRegistry } from "../ScreenRegistry";
-
-export type FilesParamList = {};
-
-export const filesScreens: ScreenRegistry<FilesParamList> = {};
