@@ -51,6 +51,7 @@ test("a draft typed offline reaches the server after a restart", async ({ editor
   await expectText(page, "Saved on this phone");
 
   await page.reload();
+  await expectText(page, "Today");
   await setOffline(page, false);
 
   await expect

@@ -9,7 +9,8 @@ export const publishDraftContract = defineContract({
   name: "publishDraft",
   access: ["teacher"],
   input: z.object({ testId: idSchema, batchId: idSchema, content: testContentSchema }),
-  output: z.void(),
+  /** If `wasPublished`, an earlier call succeeded and `content` was not applied. */
+  output: z.custom<{ wasPublished: boolean }>(),
   errors: ["closingTimePassed", "paperTooLarge"],
 });
 

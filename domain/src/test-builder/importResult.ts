@@ -102,7 +102,11 @@ export function addQuestion(result: ImportResult, source: QuestionSource): strin
   return question.id;
 }
 
-/** Drops a byte order mark, and turns every kind of line end into `\n`. */
+/** Removes what saving and pasting add: a byte order mark, `\r`, no-break spaces and code fences. */
 export function normalizeText(text: string): string {
-  return text.replace(/^\uFEFF/, "").replace(/\r\n?/g, "\n");
+  return text
+    .replace(/^\uFEFF/, "")
+    .replace(/\r\n?/g, "\n")
+    .replace(/[\u00A0\u202F]/g, " ")
+    .replace(/^```\w*$/gm, "");
 }

@@ -7,6 +7,12 @@ import { parseQuestionBody } from "./textOptions";
 
 const KEY_SECTION_PATTERN = /^(?:answers|answer\s?key|उत्तरमाला)\s?(?::|$)/i;
 
+/** A label that occurs several times, or before any question, starts no closing section. */
+function findKeyHeading(lines: Line[]): Line | undefined {
+  const headings = lines.slice(1).filter(({ text }) => KEY_SECTION_PATTERN.test(text));
+  return headings.length === 1 ? headings[0] : undefined;
+}
+
 function isPlainText(block?: Block): boolean {
   return block?.number === null && !block.hasOptions && !block.answer;
 }
@@ -61,7 +67,7 @@ function applyKeySection(
 /** Reads numbered or Aiken questions, including those that still need a key. */
 export function readQuestionText(text: string): ImportResult {
   const lines = parseLines(text);
-  const keyHeading = lines.find((line) => KEY_SECTION_PATTERN.test(line.text));
+  const keyHeading = findKeyHeading(lines);
   const questionLines = keyHeading ? lines.slice(0, lines.indexOf(keyHeading)) : lines;
   const blocks = splitBlocks(questionLines);
   const headingBlock = blocks.length > 1 && isPlainText(blocks[0]) ? blocks.shift() : undefined;

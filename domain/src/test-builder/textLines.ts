@@ -27,7 +27,7 @@ const OPTION_PATTERN = /^(?:\([a-j1-9]\)|\[[a-j1-9]\]|[a-j1-9]\)|[a-j]\.(?![a-z]
 const LABEL_PATTERNS: [LabelName, RegExp][] = [
   [
     "answer",
-    /^(?:(?:correct|सही)\s)?(?:answer|ans|उत्तर)\s?(?:\.?\s?(?::-(?=\s|[a-j(])|[:=]|[-–](?=\s|[a-j(]))|\.|(?=\())/i,
+    /^(?:(?:correct|सही)\s)?(?:answers?(?: key)?|ans|उत्तर)\s?(?:\.?\s?(?::-(?=\s|[a-j(])|[:=]|[-–](?=\s|[a-j(]))|\.|(?=\())/i,
   ],
   ["solution", /^(?:solution|sol|explanation|हल)\s?[:.]/i],
   ["chapter", /^(?:chapter|topic|अध्याय)\s?:/i],

@@ -1,3 +1,4 @@
+import { onlineTests } from "@tarang/domain/online-tests";
 import {
   copyBatchTestsContract,
   getResultSheetContract,
@@ -10,6 +11,7 @@ import {
   consumeRateLimit,
   defineCallable,
   defineUserData,
+  getDocument,
   type Feature,
   type RateLimit,
 } from "../core";
@@ -24,7 +26,9 @@ const OWNED_BY_TEACHER = { idField: "teacherId", isExported: true, onPurge: "del
 export const testBuilderFeature: Feature = {
   callables: [
     defineCallable(publishDraftContract, async (context, publication) => {
+      const earlierTest = await getDocument(context, onlineTests, publication.testId);
       await publishTest(context, publication);
+      return { wasPublished: earlierTest !== null };
     }),
     defineCallable(readWorkbookContract, async (context, { bytes }) => {
       await consumeRateLimit(context, WORKBOOK_LIMIT, context.caller.id);

@@ -84,6 +84,13 @@ describe("copying a batch's tests", () => {
   });
 });
 
+test("publishing a draft again reports that it was published", async () => {
+  const input = { testId: "draft1", batchId: BATCH.id, content: buildTestContent() };
+  await backend.call(publishDraftContract, TEACHER, input);
+
+  expect(await backend.call(publishDraftContract, TEACHER, input)).toEqual({ wasPublished: true });
+});
+
 describe("the result sheet", () => {
   const getSheet = ({ id }) => backend.call(getResultSheetContract, TEACHER, { testId: id });
 

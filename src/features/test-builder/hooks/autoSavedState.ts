@@ -10,6 +10,7 @@ export function useAutoSavedState<T extends object>(
 ) {
   const [value, setValue] = useState(initialValue);
   const latest = useRef({ value, isSaved: true });
+  const isMounted = useRef(true);
 
   function flush() {
     if (latest.current.isSaved) return;
@@ -20,6 +21,8 @@ export function useAutoSavedState<T extends object>(
   function change(patch: Partial<T>) {
     latest.current = { value: { ...latest.current.value, ...patch }, isSaved: false };
     setValue(latest.current.value);
+    // An upload may finish after its screen has closed.
+    if (!isMounted.current) flush();
   }
 
   const flushFromEffect = useEffectEvent(flush);
@@ -28,8 +31,10 @@ export function useAutoSavedState<T extends object>(
     return () => clearTimeout(timer);
   }, [value]);
   useEffect(() => {
+    isMounted.current = true;
     const subscription = AppState.addEventListener("change", () => flushFromEffect());
     return () => {
+      isMounted.current = false;
       subscription.remove();
       flushFromEffect();
     };

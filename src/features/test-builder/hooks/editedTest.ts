@@ -104,7 +104,9 @@ export function usePublishTest({ content: { id: testId, batchId }, mode }: Edite
   const outbox = useOutbox();
   return useAction(async (content: TestContent) => {
     if (mode !== "draft") return callFunction(updateTestContract, { testId, content });
-    await callFunction(publishDraftContract, { testId, batchId, content });
+    const { wasPublished } = await callFunction(publishDraftContract, { testId, batchId, content });
+    // The reply to an earlier call was lost, and the draft may have changed since.
+    if (wasPublished) await callFunction(updateTestContract, { testId, content });
     // The deletion queues behind any save in flight, which would otherwise recreate the draft.
     await outbox.put(DRAFT_OUTBOX_KIND, testId, null);
   });
