@@ -10,6 +10,10 @@ import { withDatabaseLog } from "./databaseLog";
 import { PreviewPage } from "./PreviewPage";
 import { createPreviewServices } from "./services/previewServices";
 
+/** Makes the browser's text inputs and switches look like the phone's. */
+const PHONE_CONTROL_STYLES =
+  "input,textarea{outline:none} div:has(+input[role=switch]){background:white!important}";
+
 const app = initializeApp(EMULATOR_FIREBASE_OPTIONS);
 const backend = createEmulatorBackend(
   {
@@ -23,7 +27,7 @@ const backend = createEmulatorBackend(
 // `/` shows the dev panel beside a phone-sized frame, which loads the app alone from `/?app`.
 const parameters = new URLSearchParams(location.search);
 if (parameters.has("app")) {
-  document.head.insertAdjacentHTML("beforeend", "<style>input,textarea{outline:none}</style>");
+  document.head.insertAdjacentHTML("beforeend", `<style>${PHONE_CONTROL_STYLES}</style>`);
   // NetInfo listens to `navigator.connection`, which Chromium does not notify on going offline.
   const { connection } = navigator as { connection?: EventTarget };
   for (const type of ["online", "offline"]) {

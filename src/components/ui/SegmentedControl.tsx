@@ -1,8 +1,14 @@
+import { useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { playHaptic } from "../../lib/haptics";
 import { createStyles, radii, spacing } from "../../theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** More segments than this overflow a phone, and are spaced so that one shows cut off. */
+const MAX_FITTING_COUNT = 4;
+/** How much of the segments before the selected one stays in view. */
+const SCROLL_LEAD = 130;
 
 export interface Option<Value extends string> {
   value: Value;
@@ -22,8 +28,15 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const track = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+  useEffect(() => {
+    track.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_LEAD) });
+  }, [selectedOffset]);
   return (
     <ScrollView
+      ref={track}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -44,7 +57,14 @@ export function SegmentedControl<Value extends string>({
               playHaptic("selection");
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && styles.selected]}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
+            }
+            style={[
+              styles.segment,
+              options.length > MAX_FITTING_COUNT && styles.wideSegment,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="label"
@@ -76,5 +96,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
   },
+  wideSegment: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.card },
 }));
