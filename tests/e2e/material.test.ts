@@ -40,6 +40,12 @@ const test = baseTest.extend({
   },
 });
 
+async function readStoredImage(backend, { batch, student }) {
+  const [{ fileKey }] = await backend.list(materials, { batchId: batch.id });
+  const { url } = await backend.call(getFileUrlContract, student, { fileKey });
+  return sharp(await (await fetch(url)).arrayBuffer()).metadata();
+}
+
 async function openUploadForm(page: Page): Promise<void> {
   await tapButton(page, "Upload material");
   await tapButton(page, "Chapter, Select");
@@ -112,13 +118,34 @@ test("a 12 MB camera photo is stored small, upright and without its location", a
   await tapButton(page, "Upload 1 file");
   await expectText(page, "1 file shared");
 
-  const [{ fileKey }] = await backend.list(materials, { batchId: classroom.batch.id });
-  const { url } = await backend.call(getFileUrlContract, classroom.student, { fileKey });
-  const stored = await sharp(await (await fetch(url)).arrayBuffer()).metadata();
+  const stored = await readStoredImage(backend, classroom);
   expect(stored.format).toBe("jpeg");
   expect(stored.size).toBeLessThanOrEqual(500_000);
   expect(stored.width / stored.height).toBeCloseTo(3 / 4);
   expect(stored.exif).toBeUndefined();
+});
+
+test("a photo is cropped after it is rotated", async ({ backend, classroom, openApp }) => {
+  const page = await openApp(classroom.teacher, classroom.tab);
+  await openUploadForm(page);
+  await pickFiles(page, "Gallery", [await createNotebookPhoto(["g = GM/R²"])]);
+
+  await tapButton(page, "Edit Photo 1");
+  await tapButton(page, "Rotate");
+  await tapButton(page, "Edit Photo 1");
+  await tapButton(page, "Crop");
+  const corner = page.getByRole("img", { name: "Corner of the crop area" }).last();
+  await corner.hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 700, { steps: 10 });
+  await page.mouse.up();
+  await tapButton(page, "Done");
+  await tapButton(page, "Upload 1 file");
+  await expectText(page, "1 file shared");
+
+  const { width, height } = await readStoredImage(backend, classroom);
+  expect(height).toBe(900);
+  expect(width).toBeLessThan(800);
 });
 
 test("a renamed text file is refused with the reason", async ({ classroom, openApp }) => {

@@ -102,6 +102,22 @@ test("each edit starts again from the picked photo", async () => {
   ]);
 });
 
+test("the file whose upload failed is marked", async () => {
+  const { services, pickImages, getDrafts } = await renderPicker();
+  await pickImages("a", "b");
+  services.mediaStore.upload
+    .mockResolvedValueOnce("")
+    .mockRejectedValueOnce(new AppError("imageUnreadable"));
+
+  await act(() =>
+    getDrafts()
+      .uploadAll()
+      .catch(() => {}),
+  );
+
+  expect(screen.getByLabelText("Photo 2 wasn't uploaded")).toBeOnTheScreen();
+});
+
 test("a retry uploads only the files that have not arrived", async () => {
   const { services, pickImages, getDrafts } = await renderPicker();
   const { upload } = services.mediaStore;

@@ -1,7 +1,7 @@
 import { isPdf, type Attachment } from "@tarang/domain/files";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { createStyles, radii, spacing } from "../../theme";
 import { ActionSheet, Icon, Text, Touchable } from "../ui";
 import { CropEditor } from "./CropEditor";
@@ -36,6 +36,8 @@ export function DraftTile({ drafts, attachment, size }: DraftTileProps) {
           fileKey={fileKey}
           label={t("editFile", { name })}
           size={size}
+          // A second edit would start from the image before the running one.
+          isDisabled={drafts.isPreparing}
           onPress={openMenu}
         />
       ) : (
@@ -44,11 +46,21 @@ export function DraftTile({ drafts, attachment, size }: DraftTileProps) {
           onPress={openMenu}
           style={[styles.pdf, { width: size, height: size }]}
         >
-          <Icon name="document-text-outline" size={26} color="primary" />
-          <Text variant="tab" color="primary" align="center" numberOfLines={2}>
+          <Icon name="document-text-outline" size={24} color="primary" />
+          <Text variant="tab" color="primary" numberOfLines={2}>
             {name}
           </Text>
         </Touchable>
+      )}
+      {drafts.failedFileKey === fileKey && (
+        <View
+          accessible
+          role="img"
+          aria-label={t("uploadFailed", { name })}
+          style={[StyleSheet.absoluteFill, styles.failure]}
+        >
+          <Icon name="alert-circle" size={22} color="alert" />
+        </View>
       )}
       {!isLocked && (
         <Touchable
@@ -57,7 +69,7 @@ export function DraftTile({ drafts, attachment, size }: DraftTileProps) {
           onPress={() => drafts.remove(fileKey)}
           style={styles.remove}
         >
-          <Icon name="close" size={16} color="background" />
+          <Icon name="close" size={16} color="paper" />
         </Touchable>
       )}
       <ActionSheet
@@ -104,12 +116,19 @@ export function DraftTile({ drafts, attachment, size }: DraftTileProps) {
 
 const useStyles = createStyles((colors) => ({
   pdf: {
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.xs,
+    justifyContent: "space-between",
+    overflow: "hidden",
     padding: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.primaryContainer,
+  },
+  failure: {
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    borderWidth: 2,
+    borderRadius: radii.md,
+    borderColor: colors.alert,
+    pointerEvents: "none",
   },
   remove: {
     position: "absolute",
@@ -120,6 +139,6 @@ const useStyles = createStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,
-    backgroundColor: colors.heading,
+    backgroundColor: colors.onPaper,
   },
 }));

@@ -14,11 +14,13 @@ export interface ThumbnailProps {
   /** The side of a cropped square. Without it, the whole image shows at the parent's width. */
   size?: number;
   maxHeight?: number;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** A tappable image of the file cache. After a failed download, a tap retries it. */
-export function Thumbnail({ fileKey, label, size, maxHeight = 280, onPress }: ThumbnailProps) {
+export function Thumbnail(props: ThumbnailProps) {
+  const { fileKey, label, size, maxHeight = 280, isDisabled, onPress } = props;
   const { t } = useTranslation(["files", "common"]);
   const styles = useStyles();
   const { uri, error, retry } = useLocalFile(fileKey);
@@ -30,6 +32,7 @@ export function Thumbnail({ fileKey, label, size, maxHeight = 280, onPress }: Th
     <Touchable
       label={hasFailed ? t("retryFile", { name: label }) : label}
       onPress={hasFailed ? retry : onPress}
+      disabled={isDisabled}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[styles.frame, { width: size ?? "100%", height }, uri !== undefined && styles.paper]}
     >
@@ -39,6 +42,7 @@ export function Thumbnail({ fileKey, label, size, maxHeight = 280, onPress }: Th
           source={uri}
           recyclingKey={fileKey}
           contentFit={size ? "cover" : "contain"}
+          contentPosition={size ? "top" : "center"}
           cachePolicy="memory"
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           style={StyleSheet.absoluteFill}

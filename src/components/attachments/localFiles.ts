@@ -15,7 +15,8 @@ export function useLocalFile(fileKey: string) {
     queryFn: () => mediaStore.load(fileKey),
     networkMode: "always",
     refetchOnReconnect: true,
-    // The system may evict the file, so its URI is looked up again for each new screen.
+    // Pinning moves the file and the system may evict it, so each new reader looks it up again.
+    staleTime: 0,
     gcTime: 0,
     meta: { isTransient: true },
   });

@@ -51,6 +51,7 @@ export function useAttachmentDrafts(options: DraftOptions) {
   const [store] = useState(() => new Store(initialAttachments.map(toUploadedDraft)));
   const [preparingCount, setPreparingCount] = useState(0);
   const [progress, setProgress] = useState<number | null>(null);
+  const [failedFileKey, setFailedFileKey] = useState<string | null>(null);
   const drafts = useStore(store);
   const attachments = drafts.map((draft) => draft.attachment);
 
@@ -113,13 +114,17 @@ export function useAttachmentDrafts(options: DraftOptions) {
     const pending = store.get().filter((draft) => !draft.isUploaded);
     const totalBytes = sumBy(pending, ({ attachment }) => attachment.sizeBytes);
     let sentBytes = 0;
+    setFailedFileKey(null);
     try {
       for (const draft of pending) {
         const { fileKey, sizeBytes } = draft.attachment;
         const reportProgress = (fraction: number) =>
           setProgress((sentBytes + fraction * sizeBytes) / totalBytes);
         reportProgress(0);
-        await mediaStore.upload(draft.attachment, kind, reportProgress);
+        await mediaStore.upload(draft.attachment, kind, reportProgress).catch((error: unknown) => {
+          setFailedFileKey(fileKey);
+          throw error;
+        });
         replaceDraft(fileKey, { ...draft, isUploaded: true });
         sentBytes += sizeBytes;
       }
@@ -140,6 +145,8 @@ export function useAttachmentDrafts(options: DraftOptions) {
     isPreparing: preparingCount > 0,
     /** The fraction sent while `uploadAll` runs, and otherwise null. */
     progress,
+    /** The file at which the last `uploadAll` stopped. */
+    failedFileKey,
     pick: (source: AttachmentSource) => pickFiles(source).catch(showErrorToast),
     addImage: (uri: string) => addFiles([{ uri, name: "photo.jpg" }], createImageDraft),
     edit: (fileKey: string, edit: ImageEdit) => prepare(() => editImage(fileKey, edit)),

@@ -23,7 +23,7 @@ function encodeBase64(bytes: Uint8Array): string {
 
 /** The app's side of the PDF page: it supplies the file in parts, and remembers the last page. */
 export function usePdfSession({ fileKey, sizeBytes }: Attachment, onFailure: () => void) {
-  const { fileCache } = useServices();
+  const { fileCache, mediaStore } = useServices();
   const storage = useAccountStorage();
   const frameRef = useRef<{ postMessage(text: string): void }>(null);
   const [position, setPosition] = useState<PdfPosition | null>(null);
@@ -43,6 +43,8 @@ export function usePdfSession({ fileKey, sizeBytes }: Attachment, onFailure: () 
       }
       case "readPart": {
         const { requestId, offset, length } = message;
+        // The file may have been removed from the phone since it was opened.
+        await mediaStore.load(fileKey);
         const bytes = await fileCache.readBytes(fileKey, offset, length);
         return sendToPage({ type: "part", requestId, base64: encodeBase64(bytes) });
       }

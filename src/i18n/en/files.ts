@@ -17,6 +17,7 @@ export const files = {
   removeFile: "Remove {{name}}",
   retryFile: "{{name}} didn't load. Retry",
   draftHint: "{{added}} of {{limit}} added. Tap one to edit it.",
+  uploadFailed: "{{name}} wasn't uploaded",
   preparing: "Preparing…",
   uploading: "Uploading… {{percent}}%",
   downloading: "Downloading… {{percent}}%",

@@ -2,7 +2,7 @@ import type { MaterialErrorCode } from "@tarang/domain/material";
 
 export const material = {
   title: "Material",
-  search: "Search notes and chapters",
+  search: "Search material",
   filter: { all: "All", new: "New", saved: "Saved" },
   filterCount: "{{filter}} ({{total}})",
   typePdf: "PDF",

@@ -17,6 +17,7 @@ export const files: typeof en.files = {
   removeFile: "{{name}} हटाएँ",
   retryFile: "{{name}} लोड नहीं हुई। फिर कोशिश करें",
   draftHint: "{{limit}} में से {{added}} जोड़ी गईं। बदलने के लिए उस पर टैप करें।",
+  uploadFailed: "{{name}} अपलोड नहीं हुई",
   preparing: "तैयार हो रही है…",
   uploading: "अपलोड हो रहा है… {{percent}}%",
   downloading: "डाउनलोड हो रहा है… {{percent}}%",

@@ -2,7 +2,7 @@ import type * as en from "../en/material";
 
 export const material: typeof en.material = {
   title: "सामग्री",
-  search: "नोट्स और अध्याय खोजें",
+  search: "सामग्री खोजें",
   filter: { all: "सभी", new: "नई", saved: "सेव की हुई" },
   filterCount: "{{filter}} ({{total}})",
   typePdf: "PDF",

@@ -31,7 +31,7 @@ test("only material that the student has not opened is new", async () => {
 test("a search by chapter hides the other chapters", async () => {
   await renderTab();
 
-  fireEvent.changeText(await screen.findByLabelText("Search notes and chapters"), "laws");
+  fireEvent.changeText(await screen.findByLabelText("Search material"), "laws");
 
   await waitFor(() => expect(screen.queryByText("Rolling notes")).toBeNull());
   expect(screen.getByText("Friction")).toBeOnTheScreen();
