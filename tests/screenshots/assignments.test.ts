@@ -41,6 +41,11 @@ test("a student's and a parent's assignments", async ({ backend, openApp }) => {
   await tapButton(page, "Submit");
   await expectText(page, "Waiting for your teacher");
   await captureScreen(page, "assignments/submitted");
+
+  const parentPage = await openApp(demo.parent);
+  await tapButton(parentPage, /^Assignments.*submitted/);
+  await expectText(parentPage, "Projectile problems");
+  await captureScreen(parentPage, "assignments/list-parent");
 });
 
 test("setting a first assignment", async ({ backend, openApp }) => {

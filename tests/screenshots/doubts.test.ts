@@ -1,7 +1,9 @@
+import { doubts } from "@tarang/domain/doubts";
 import { seedDemoClass } from "../../dev/seed/demoClass";
 import { createInclinePhoto, seedDoubts } from "../../dev/seed/doubts";
 import { seedEnrollments } from "../../dev/seed/fees";
 import { drawTick } from "../support/doubts/drawing";
+import { buildDoubt } from "../support/doubts/factories";
 import {
   captureScreen,
   createBatch,
@@ -53,6 +55,29 @@ test("a student's doubts", async ({ backend, openApp }) => {
   await tapButton(page, "Send");
   await expectText(page, "Sends when you're online");
   await captureScreen(page, "doubts/thread-offline");
+});
+
+test("a doubt about a test question, with a refused reply", async ({ backend, openApp }) => {
+  const { batch } = await createBatch(backend);
+  const student = await createEnrolledStudent(backend, batch);
+  const question = { text: "A disc rolls at speed $v$. Find its kinetic energy.", imageKey: null };
+  const doubt = buildDoubt({ id: backend.createId(), question }, student, batch);
+  await backend.save(doubts, doubt);
+  const page = await openApp(student, { name: "Doubt", params: { doubtId: doubt.id } });
+  const details = { code: "rateLimited" };
+  await page.route("**/startUpload", (route) =>
+    route.fulfill({
+      status: 400,
+      headers: { "access-control-allow-origin": "*" },
+      json: { error: { status: "FAILED_PRECONDITION", message: details.code, details } },
+    }),
+  );
+
+  await tapButton(page, "Attach a photo");
+  await pickFiles(page, "Gallery", [await createInclinePhoto()]);
+  await tapButton(page, "Send");
+  await expectText(page, "Not sent");
+  await captureScreen(page, "doubts/thread-failed");
 });
 
 test("the teacher's inbox", async ({ backend, openApp }) => {

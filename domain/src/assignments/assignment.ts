@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { addDuration, defineCollection, titleSchema } from "../common";
+import type { Enrollment } from "../courses";
 import type { Attachment } from "../files";
 
 export const MAX_BRIEF_LENGTH = 4000;
@@ -42,6 +43,11 @@ export const assignmentFormSchema = z.object({
     .pipe(z.number().min(1).max(MAX_ASSIGNMENT_MARKS)),
 });
 export type AssignmentDetails = z.output<typeof assignmentFormSchema>;
+
+/** Work that was due before this instant, when the student joined, is not expected of them. */
+export function getExpectedFrom({ activatedAt, joinedAt }: Enrollment): Date {
+  return activatedAt ?? joinedAt;
+}
 
 /** A day before `dueAt`, or halfway to it if it was set less than two days ahead. */
 export function getAssignmentReminderTime(dueAt: Date, setAt: Date): Date {

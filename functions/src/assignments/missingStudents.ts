@@ -1,5 +1,6 @@
 import {
   assignments,
+  getExpectedFrom,
   submissions,
   type Assignment,
   type MissingStudent,
@@ -23,7 +24,7 @@ export async function findMissingStudents(
   ]);
   const submitterIds = new Set(docs.map((document) => document.get("studentId") as string));
   return enrolled
-    .filter(({ activatedAt, joinedAt }) => (activatedAt ?? joinedAt) <= assignment.dueAt)
+    .filter((enrollment) => getExpectedFrom(enrollment) <= assignment.dueAt)
     .filter(({ studentId }) => !submitterIds.has(studentId))
     .map(({ studentId, studentName }) => ({ id: studentId, name: studentName }));
 }

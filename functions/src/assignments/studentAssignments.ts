@@ -1,5 +1,6 @@
 import {
   assignments,
+  getExpectedFrom,
   submissions,
   type Assignment,
   type AssignmentProgress,
@@ -36,12 +37,10 @@ async function listVisibleEnrollments(context: CallerContext, studentId: string)
   return visible.filter(({ status }) => status === "active");
 }
 
-/** Work that was due before the student joined is not expected of them. */
-function queryExpectedAssignments(context: Context, enrollment: Enrollment) {
+function queryAssignments(context: Context, batchId: string, dueFrom: Date) {
   return getCollection(context, assignments)
-    .where("batchId", "==", enrollment.batchId)
-    .where("dueAt", ">=", enrollment.activatedAt ?? enrollment.joinedAt)
-    .orderBy("dueAt", "desc");
+    .where("batchId", "==", batchId)
+    .where("dueAt", ">=", dueFrom);
 }
 
 function listAssignments(
@@ -49,9 +48,15 @@ function listAssignments(
   enrollment: Enrollment,
   scope: keyof typeof MAX_COUNT_PER_BATCH,
 ): Promise<Assignment[]> {
-  const query = queryExpectedAssignments(context, enrollment).limit(MAX_COUNT_PER_BATCH[scope]);
-  const oldestPendingDueAt = addDuration(context.getNow(), { days: -OVERDUE_DAY_COUNT });
-  return listDocuments(scope === "pending" ? query.endAt(oldestPendingDueAt) : query);
+  const isPending = scope === "pending";
+  const expectedFrom = getExpectedFrom(enrollment);
+  const pendingFrom = addDuration(context.getNow(), { days: -OVERDUE_DAY_COUNT });
+  const dueFrom = isPending && pendingFrom > expectedFrom ? pendingFrom : expectedFrom;
+  return listDocuments(
+    queryAssignments(context, enrollment.batchId, dueFrom)
+      .orderBy("dueAt", isPending ? "asc" : "desc")
+      .limit(MAX_COUNT_PER_BATCH[scope]),
+  );
 }
 
 export async function listStudentAssignments(
@@ -82,11 +87,11 @@ export async function listStudentAssignments(
 
 async function countProgress(context: Context, enrollment: Enrollment) {
   const [total, submitted] = await Promise.all([
-    queryExpectedAssignments(context, enrollment).count().get(),
+    queryAssignments(context, enrollment.batchId, getExpectedFrom(enrollment)).count().get(),
     getCollection(context, submissions)
       .where("studentId", "==", enrollment.studentId)
       .where("batchId", "==", enrollment.batchId)
-      .where("dueAt", ">=", enrollment.activatedAt ?? enrollment.joinedAt)
+      .where("dueAt", ">=", getExpectedFrom(enrollment))
       .orderBy("dueAt", "desc")
       .count()
       .get(),

@@ -53,6 +53,7 @@ export function MessageComposer({ drafts, label, onSend }: MessageComposerProps)
           <InputBox
             multiline
             label={label}
+            numberOfLines={text === "" ? 1 : undefined}
             placeholder={label}
             value={text}
             onChangeText={setText}

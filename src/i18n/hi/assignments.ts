@@ -74,13 +74,15 @@ export const assignments: typeof en.assignments = {
   grading: {
     showBrief: "निर्देश",
     marksLabel: "अंक ({{maxMarks}} में से)",
+    marksPlaceholder: "अंक",
+    marksSuffix: "/ {{maxMarks}}",
     feedbackLabel: "आपकी राय (वैकल्पिक)",
     drawOnPage: "पेज {{number}} पर निशान लगाएँ",
     draw: "निशान लगाएँ",
     clearPage: "पेज {{number}} के निशान हटाएँ",
     save: "अंक सहेजें",
     saveAndNext: "सहेजें और आगे",
-    skip: "छोड़ें",
+    skip: "अभी छोड़ें",
     saved: "{{name}}: {{marks}}/{{maxMarks}} सहेजे गए",
   },
 };

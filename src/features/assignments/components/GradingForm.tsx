@@ -14,15 +14,17 @@ import {
   Button,
   Card,
   Column,
+  FieldError,
   Footer,
-  FormTextField,
+  InputBox,
   Pill,
   Row,
   ScrollContent,
   Text,
 } from "../../../components/ui";
-import { formatDateTime } from "../../../lib/format";
+import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
+import { formatDateTime } from "../../../lib/format";
 import { useAppNavigation, useUnsavedChangesGuard } from "../../../lib/navigation";
 import { showToast } from "../../../lib/toast";
 import { useGradeSubmission, useNextSubmission } from "../hooks/grading";
@@ -86,6 +88,7 @@ export function GradingForm({ submission, assignmentId }: GradingFormProps) {
     grade.mutate(input, { onSuccess: finishGrading });
   });
 
+  const marksError = describeFieldError(formState.errors.marks?.message);
   return (
     <>
       <ScrollContent>
@@ -94,12 +97,6 @@ export function GradingForm({ submission, assignmentId }: GradingFormProps) {
           attachments={submission.attachments}
           corrections={corrections}
           onChange={setCorrections}
-        />
-        <FormTextField
-          control={control}
-          name="marks"
-          label={t("grading.marksLabel", { maxMarks })}
-          keyboardType="decimal-pad"
         />
         <Controller
           control={control}
@@ -113,12 +110,32 @@ export function GradingForm({ submission, assignmentId }: GradingFormProps) {
             />
           )}
         />
+        {next && (
+          <Button variant="ghost" size="medium" label={t("grading.skip")} onPress={openNext} />
+        )}
       </ScrollContent>
       <Footer>
+        {marksError && <FieldError message={marksError} />}
         <Row>
-          {next && <Button variant="secondary" label={t("grading.skip")} onPress={openNext} />}
+          <Column isFlexible>
+            <Controller
+              control={control}
+              name="marks"
+              render={({ field: { ref, value, onChange } }) => (
+                <InputBox
+                  ref={ref}
+                  label={t("grading.marksLabel", { maxMarks })}
+                  placeholder={t("grading.marksPlaceholder")}
+                  keyboardType="decimal-pad"
+                  value={value}
+                  onChangeText={onChange}
+                  hasError={marksError !== undefined}
+                  trailing={<Text color="muted">{t("grading.marksSuffix", { maxMarks })}</Text>}
+                />
+              )}
+            />
+          </Column>
           <Button
-            isFlexible
             label={t(next ? "grading.saveAndNext" : "grading.save")}
             isLoading={grade.isPending}
             onPress={submit}

@@ -42,9 +42,11 @@ export function useSubmissionCount(status: Status, assignmentId?: string) {
   const query = useSubmissionQuery(status, assignmentId);
   const count = useCount(query);
   const newest = useLiveList({ ...query, orderBy: [["submittedAt", "desc"]], limit: 1 });
-  const newestId = newest.data?.[0]?.id;
+  const newestId = newest.data && (newest.data[0]?.id ?? null);
   const refetchCount = useEffectEvent(() => void count.refetch());
-  useEffect(() => refetchCount(), [newestId]);
+  useEffect(() => {
+    if (newestId !== undefined) refetchCount();
+  }, [newestId]);
   return count;
 }
 

@@ -12,7 +12,7 @@ import {
   QueryList,
   type ButtonProps,
 } from "../../../components/ui";
-import { formatDateTime, joinDetails } from "../../../lib/format";
+import { formatDay, joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { combineQueries, mapQuery, type PagedQueryState } from "../../../lib/query";
 import { useServerNow } from "../../../lib/serverClock";
@@ -88,7 +88,7 @@ function TeacherRow({ assignment }: { assignment: Assignment }) {
       tone="review"
       title={assignment.title}
       subtitle={joinDetails(
-        formatDateTime(assignment.dueAt),
+        formatDay(assignment.dueAt),
         t("marks", { count: assignment.maxMarks }),
       )}
       trailing={status ? <Pill tone="warning" label={status} /> : null}

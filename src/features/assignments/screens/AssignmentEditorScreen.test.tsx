@@ -1,0 +1,35 @@
+import { assignments } from "@tarang/domain/assignments";
+import { addDuration } from "@tarang/domain/common";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { buildAssignment } from "../../../../tests/support/assignments/factories";
+import { BATCH, TEACHER } from "../../../../tests/support/factories";
+import { AssignmentEditorScreen } from "./AssignmentEditorScreen";
+
+test("an assignment needs a brief or a file", async () => {
+  await renderScreen(AssignmentEditorScreen, { user: TEACHER, params: { batchId: BATCH.id } });
+  fireEvent.changeText(screen.getByLabelText("Title"), "Rolling motion");
+
+  fireEvent.press(screen.getByRole("button", { name: "Post assignment" }));
+
+  expect(await screen.findByText("Write a brief or attach a file.")).toBeOnTheScreen();
+});
+
+test("a past assignment can be renamed without a new reminder", async () => {
+  const assignment = buildAssignment({ dueAt: addDuration(new Date(), { days: -2 }) });
+  const { database } = await renderScreen(AssignmentEditorScreen, {
+    user: TEACHER,
+    params: { assignmentId: assignment.id },
+    documents: [[assignments, assignment]],
+  });
+  fireEvent.changeText(await screen.findByLabelText("Title"), "Torque, revised");
+
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+  await waitFor(() =>
+    expect(database.readDocument(assignments, assignment.id)).toEqual({
+      ...assignment,
+      title: "Torque, revised",
+    }),
+  );
+});

@@ -1,0 +1,71 @@
+import { assignments, submissions } from "@tarang/domain/assignments";
+import { AppError } from "@tarang/domain/common";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { buildAssignment, buildSubmission } from "../../../../tests/support/assignments/factories";
+import { TEACHER } from "../../../../tests/support/factories";
+import { AssignmentScreen } from "./AssignmentScreen";
+
+const assignment = buildAssignment();
+
+function renderAssignment(storedSubmissions, options = {}) {
+  return renderScreen(AssignmentScreen, {
+    params: { assignmentId: assignment.id },
+    documents: [
+      [assignments, assignment],
+      [submissions, ...storedSubmissions],
+    ],
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+test("submitting without a file says what is missing", async () => {
+  await renderAssignment([]);
+
+  await pressButton("Submit");
+
+  expect(await screen.findByText("Add a photo or a PDF of your work.")).toBeOnTheScreen();
+});
+
+test("a retry after a failed submission does not upload the file again", async () => {
+  const submitAssignment = jest.fn().mockRejectedValueOnce(new AppError("unreachable"));
+  const { services } = await renderAssignment([], { callables: { submitAssignment } });
+  await pressButton("PDF");
+  await screen.findByText("notes.pdf");
+  await pressButton("Submit");
+
+  await pressButton("Retry");
+
+  await waitFor(() => expect(submitAssignment).toHaveBeenCalledTimes(2));
+  expect(services.mediaStore.upload).toHaveBeenCalledTimes(1);
+});
+
+test("replacing starts from the submitted pages", async () => {
+  await renderAssignment([buildSubmission()]);
+
+  await pressButton("Replace my work");
+
+  expect(await screen.findByRole("button", { name: "Remove Photo 1" })).toBeOnTheScreen();
+});
+
+test("graded work shows its feedback and cannot be replaced", async () => {
+  const grade = { status: "graded", marks: 17, feedback: "Well done.", gradedAt: new Date() };
+
+  await renderAssignment([buildSubmission(grade)]);
+
+  expect(await screen.findByText("Well done.")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Replace my work" })).toBeNull();
+});
+
+test("the teacher sees who has not submitted", async () => {
+  const listMissingStudents = () => [{ id: "student2", name: "Kabir Rao" }];
+  await renderAssignment([], { user: TEACHER, callables: { listMissingStudents } });
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Not submitted · 1" }));
+
+  expect(await screen.findByText("Kabir Rao")).toBeOnTheScreen();
+});
