@@ -21,7 +21,7 @@ import { createRotationQuestions, INCLINE_FIGURE } from "./online-tests/rotation
 const PAST_TEST_DAY_OFFSETS = [-58, -47, -36, -25, -14, -3];
 
 /** The demo student's chance of a correct answer in each past test. */
-const STUDENT_ACCURACIES = [0.45, 0.55, 0.55, 0.65, 0.75, 0.8];
+const STUDENT_ACCURACIES = [0.45, 0.55, 0.55, 0.65, 0.7, 0.7];
 const CLASSMATE_ACCURACIES = [0.9, 0.8, 0.75, 0.7, 0.65, 0.6, 0.55, 0.5, 0.45, 0.4, 0.35];
 
 /** The last classmate misses the tests from this one on. */

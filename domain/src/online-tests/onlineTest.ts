@@ -55,7 +55,7 @@ export interface OnlineTest extends TestSettings {
   paperVersion: number;
   /** The `paperVersion` that the submitted attempts were last scored against. */
   scoredVersion: number;
-  /** Rises whenever the window moves. */
+  /** Rises whenever the window or the duration changes. */
   scheduleVersion: number;
   /** When the scoring job next has work: at the close, or at once after an edit. */
   scoringDueAt: Date | null;

@@ -46,7 +46,7 @@ function getContent({ test, paper }: TestWithPaper): TestContent {
 }
 
 function getRescheduleFields(test: OnlineTest, window: Window, now: Date): Partial<OnlineTest> {
-  const fields = ["opensAt", "closesAt"] as const;
+  const fields = ["opensAt", "closesAt", "durationMin"] as const;
   if (isEqual(pick(test, fields), pick(window, fields))) return {};
   return {
     scheduleVersion: test.scheduleVersion + 1,

@@ -191,7 +191,7 @@ export const onlineTests = {
     leaderboard: "Leaderboard",
     leaderboardDetail: "See how your batch did",
     review: "Review answers",
-    reviewLocked: "Answers after the test closes",
+    reviewLocked: "The answers and solutions will be here when the test closes.",
   },
   solution: {
     screenTitle: "Solutions",

@@ -170,7 +170,7 @@ export const onlineTests: typeof en.onlineTests = {
     leaderboard: "लीडरबोर्ड",
     leaderboardDetail: "देखें आपके बैच ने कैसा किया",
     review: "उत्तर देखें",
-    reviewLocked: "उत्तर टेस्ट बंद होने के बाद",
+    reviewLocked: "उत्तर और हल टेस्ट बंद होने पर यहाँ दिखेंगे।",
   },
   solution: {
     screenTitle: "हल",

@@ -18,7 +18,7 @@ import { formatDate, joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { useActiveEnrollments } from "../../courses";
 import { useProgressCleanup } from "../hooks/answerSheet";
-import { useSolutions } from "../hooks/papers";
+import { usePaperCleanup, useSolutions } from "../hooks/papers";
 import { ChapterBars } from "./ChapterBars";
 import { ScoreHero } from "./ScoreHero";
 
@@ -50,6 +50,9 @@ function SubmissionNotes({ attempt }: { attempt: Attempt }) {
           icon="cloud-offline-outline"
           message={t("result.late", { count: attempt.lateAnswerCount })}
         />
+      )}
+      {attempt.results === null && (
+        <Banner icon="lock-closed-outline" message={t("result.reviewLocked")} />
       )}
       {attempt.rescoredVersion !== null && (
         <Banner icon="key-outline" message={t("result.rescored")} />
@@ -114,6 +117,7 @@ export function AttemptResult({ attempt, closesAt = attempt.testClosesAt }: Atte
   );
   // Fetched here, so that a result that was seen once can be reviewed offline.
   useSolutions(isReleased ? testId : null, attempt.scoredVersion);
+  usePaperCleanup(testId);
   useProgressCleanup(testId);
   const subtitle = joinDetails(t("result.title"), submittedAt && formatDate(submittedAt));
   return (
@@ -129,15 +133,14 @@ export function AttemptResult({ attempt, closesAt = attempt.testClosesAt }: Atte
         )}
         <NextSteps attempt={attempt} />
       </ScrollContent>
-      <Footer>
-        <Button
-          label={t(isReleased ? "result.review" : "result.reviewLocked")}
-          icon={isReleased ? undefined : "lock-closed-outline"}
-          variant={isReleased ? "primary" : "secondary"}
-          isDisabled={!isReleased}
-          onPress={() => navigation.navigate("TestSolutions", { testId })}
-        />
-      </Footer>
+      {isReleased && (
+        <Footer>
+          <Button
+            label={t("result.review")}
+            onPress={() => navigation.navigate("TestSolutions", { testId })}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

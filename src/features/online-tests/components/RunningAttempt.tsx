@@ -2,13 +2,14 @@ import type { Attempt, StartedAttempt } from "@tarang/domain/online-tests";
 import { useKeepAwake } from "expo-keep-awake";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Header, ProgressBar, QueryView, Screen } from "../../../components/ui";
+import { Header, Pill, ProgressBar, QueryView, Screen } from "../../../components/ui";
 import { combineQueries } from "../../../lib/query";
 import { useAnswerOutbox, useUnsentSubmission } from "../hooks/answerOutbox";
 import { useAnswerSheet, useSavedProgress, type AttemptProgress } from "../hooks/answerSheet";
 import { useHasPassed } from "../hooks/clock";
 import { useLeaveGuard } from "../hooks/leaveGuard";
 import { useRunningPaper } from "../hooks/papers";
+import { useTypesetAhead } from "../hooks/typesetting";
 import { AnswerInput } from "./AnswerInput";
 import { AttemptFooter } from "./AttemptFooter";
 import { AttemptHeader, LowTimeWarning } from "./AttemptHeader";
@@ -35,6 +36,7 @@ function ExamPages({ attempt, paper, sheet, onSubmit }: ExamPagesProps) {
   const openPalette = useCallback(() => setSheetState({ isOpen: true, page: "palette" }), []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useLeaveGuard();
+  useTypesetAhead(paper.questions[questionIndex + 1]);
   return (
     <Screen
       isBannerHidden
@@ -53,7 +55,12 @@ function ExamPages({ attempt, paper, sheet, onSubmit }: ExamPagesProps) {
       <QuestionPage
         questionIndex={questionIndex}
         questionCount={questionCount}
-        marks={<MarksPills question={question} negativeMark={paper.negativeMark} />}
+        marks={
+          <>
+            {entry.isFlagged && <Pill tone="review" icon="flag" label={t("summary.flagged")} />}
+            <MarksPills question={question} negativeMark={paper.negativeMark} />
+          </>
+        }
       >
         <QuestionCard question={question} />
         <AnswerInput

@@ -7,7 +7,7 @@ import {
   type Solutions,
   type StartedAttempt,
 } from "@tarang/domain/online-tests";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { usePrefetchFiles } from "../../../components/attachments";
 import { useAction, type QueryState } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
@@ -38,6 +38,14 @@ function useFetchPaper(testId: string): () => Promise<StartedAttempt> {
     await saveDocument(getPaperFileName(testId), paper).catch(reportError);
     return paper;
   };
+}
+
+/** Erases the paper once the attempt is over. */
+export function usePaperCleanup(testId: string): void {
+  const { documentStore } = useServices();
+  useEffect(() => {
+    documentStore.remove(getPaperFileName(testId)).catch(reportError);
+  }, [documentStore, testId]);
 }
 
 export function useStartAttempt(testId: string, paperVersion: number) {
