@@ -8,7 +8,7 @@ import {
 } from "@tarang/domain/sessions";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { Header, ListSkeleton, QueryView, Screen } from "../../../components/ui";
+import { ConfirmProvider, Header, ListSkeleton, QueryView, Screen } from "../../../components/ui";
 import type { ScreenProps } from "../../../lib/navigation";
 import { useServerNow } from "../../../lib/serverClock";
 import { useServices } from "../../../services";
@@ -74,7 +74,10 @@ export function LiveClassScreen({ route }: ScreenProps<"LiveClass">) {
     <ThemeProvider scheme="dark">
       {isFocused && <StatusBar style="light" />}
       {query.data && !isRefused ? (
-        <ClassFlow session={query.data} shouldStart={route.params.shouldStart ?? false} />
+        // Its own provider keeps the confirmation sheets dark too.
+        <ConfirmProvider>
+          <ClassFlow session={query.data} shouldStart={route.params.shouldStart ?? false} />
+        </ConfirmProvider>
       ) : (
         <Screen header={<Header title="" />}>
           <QueryView query={query} skeleton={<ListSkeleton hasHero rowCount={1} />}>

@@ -1,7 +1,7 @@
 import { NO_MEDIA } from "../../../../src/services/live-class/CallService";
 
 /** `reportState(changes)` plays the provider. The host starts connected, with the camera on. */
-export function createMockCallService() {
+function createMockCallService() {
   let state = {
     connection: "connected",
     hostMedia: { ...NO_MEDIA, camera: "front" },

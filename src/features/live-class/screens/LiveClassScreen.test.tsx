@@ -1,0 +1,181 @@
+import { addDuration, AppError } from "@tarang/domain/common";
+import { classChatStates, classRooms, handRaises } from "@tarang/domain/live-class";
+import { sessions } from "@tarang/domain/sessions";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { STUDENT, TEACHER } from "../../../../tests/support/factories";
+import {
+  buildChatState,
+  buildHand,
+  buildRoom,
+} from "../../../../tests/support/live-class/factories";
+import { buildLiveSession, buildSession } from "../../../../tests/support/sessions/factories";
+import { LiveClassScreen } from "./LiveClassScreen";
+
+const live = buildLiveSession();
+const scheduled = buildSession({ startsAt: addDuration(new Date(), { minutes: 5 }) });
+const DENIED = { requestCapturePermission: async () => false };
+
+function renderClass({ session = live, documents = [], callables = {}, ...options } = {}) {
+  return renderScreen(LiveClassScreen, {
+    params: { sessionId: session.id, shouldStart: true },
+    documents: [[sessions, session], ...documents],
+    callables: {
+      joinSession: () => ({ meetingUrl: null }),
+      getCallCredentials: () => ({ serverUrl: "https://calls.test", token: "token" }),
+      ...callables,
+    },
+    ...options,
+  });
+}
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function renderConnected(options = {}) {
+  const result = await renderClass(options);
+  const { callService } = result.services;
+  await waitFor(() => expect(callService.connect).toHaveBeenCalled());
+  return {
+    ...result,
+    callService,
+    report: (state) => act(async () => callService.reportState(state)),
+  };
+}
+
+async function renderAdmitted(options = {}) {
+  const documents = [[handRaises, buildHand(live, STUDENT, { state: "admitted" })]];
+  const result = await renderConnected({ documents, ...options });
+  await result.report({ canSpeak: true });
+  return result;
+}
+
+describe("a student", () => {
+  test("leaves the lobby for the class when the teacher starts", async () => {
+    const { database } = await renderClass({ session: scheduled });
+    await expectText("Class starts in");
+
+    act(() => database.save(sessions, live));
+
+    await expectText("Raise hand");
+  });
+
+  test("sees their position behind an earlier hand", async () => {
+    const room = buildRoom(live, { handRaisedTimes: [live.startsAt] });
+    await renderConnected({ documents: [[classRooms, room]] });
+
+    await press("Raise hand");
+
+    await expectText("Hand raised. You're number 2 in line.");
+  });
+
+  test("can mute after being admitted", async () => {
+    await renderAdmitted();
+    await expectText("Your mic is on. Everyone can hear you.");
+
+    await press("Mute");
+
+    await expectText("It's your turn, but your mic is off.");
+  });
+
+  test("is offered the settings when admitted without microphone access", async () => {
+    const { services } = await renderAdmitted({ services: DENIED });
+
+    await press("Open settings");
+
+    expect(services.links.openSettings).toHaveBeenCalled();
+  });
+
+  test("waits for a teacher who drops out", async () => {
+    const { report } = await renderConnected();
+
+    await report({ hostMedia: null });
+
+    await expectText("Waiting for teacher");
+  });
+
+  test("is connected again after the provider gives up", async () => {
+    const { report, callService } = await renderConnected();
+
+    await report({ connection: "disconnected" });
+
+    await waitFor(() => expect(callService.connect).toHaveBeenCalledTimes(2));
+  });
+
+  test("stops downloading video with the audio-only switch", async () => {
+    const { callService } = await renderConnected();
+
+    await press("Switch to audio only");
+
+    expect(callService.call.setAudioOnly).toHaveBeenLastCalledWith(true);
+  });
+
+  test("gets landscape in full screen", async () => {
+    const { services } = await renderConnected();
+
+    await press("Full screen");
+
+    expect(services.lockOrientation).toHaveBeenCalledWith("landscape");
+  });
+
+  test("is told how long to wait before the next message", async () => {
+    await renderConnected({
+      documents: [
+        [classRooms, buildRoom(live, { chatIntervalSec: 600 })],
+        [classChatStates, buildChatState(live)],
+      ],
+    });
+
+    await expectText(/You can send again in/);
+  });
+
+  test("keeps a message that could not be sent", async () => {
+    const { database } = await renderConnected();
+    database.commit = () => Promise.reject(new AppError("offline"));
+
+    fireEvent.changeText(screen.getByLabelText("Message the class"), "Why static?");
+    await press("Send");
+
+    await expectText(/You're offline/);
+    expect(screen.getByLabelText("Message the class")).toHaveDisplayValue("Why static?");
+  });
+
+  test("releases the call and the audio when the class ends", async () => {
+    const { database, services, callService } = await renderConnected();
+
+    act(() => database.save(sessions, { ...live, status: "ended", endedAt: new Date() }));
+
+    await expectText("Class has ended");
+    expect(callService.call.leave).toHaveBeenCalled();
+    expect(services.callAudio.stop).toHaveBeenCalled();
+  });
+
+  test("is sent to the details where the app has no call service", async () => {
+    await renderClass({ services: { callService: undefined } });
+
+    await expectText("This class can't open here");
+  });
+});
+
+describe("the teacher", () => {
+  test("stays at the device check when the camera is denied", async () => {
+    const startSession = jest.fn();
+    const callables = { startSession };
+
+    await renderClass({ user: TEACHER, session: scheduled, services: DENIED, callables });
+
+    await expectText("Allow the camera so that students can see you.");
+    expect(startSession).not.toHaveBeenCalled();
+  });
+
+  test("switches to the rear camera", async () => {
+    const { callService } = await renderConnected({ user: TEACHER });
+
+    await press("Use rear camera");
+
+    expect(callService.call.publish).toHaveBeenLastCalledWith({
+      isMicrophoneOn: true,
+      camera: "rear",
+    });
+  });
+});
