@@ -9,7 +9,7 @@ type OpenApp = (user: User, target: Target) => Promise<Page>;
 /** Opens the class on a new phone, and goes on to its recording. */
 export async function openPlayer(openApp: OpenApp, user: User, { id }: Session): Promise<Page> {
   const page = await openApp(user, { name: "Session", params: { sessionId: id } });
-  await tapButton(page, /recording|Resume|Continue watching/i);
+  await tapButton(page, /^(Watch the|Add a) recording/);
   return page;
 }
 
