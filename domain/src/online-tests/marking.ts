@@ -1,6 +1,12 @@
 import { Decimal } from "decimal.js";
-import { groupBy } from "es-toolkit";
-import { getQuestionKind, type Question, type QuestionKind, type QuestionPrompt } from "./question";
+import { groupBy, sortBy } from "es-toolkit";
+import {
+  getQuestionKind,
+  QUESTION_KINDS,
+  type Question,
+  type QuestionKind,
+  type QuestionPrompt,
+} from "./question";
 
 export type Marking = Pick<Question, "marks" | "penaltyMarks" | "partialMarks">;
 
@@ -53,7 +59,10 @@ export interface MarkingGroup {
 }
 
 export function summarizeMarking(questions: QuestionPrompt[], negativeMark: number) {
-  const markings = questions.map((question) => ({
+  const sorted = sortBy(questions, [
+    (question) => QUESTION_KINDS.indexOf(getQuestionKind(question)),
+  ]);
+  const markings = sorted.map((question) => ({
     kind: getQuestionKind(question),
     marks: question.marks,
     penaltyMarks: getPenalty(question, negativeMark),

@@ -7,6 +7,7 @@ export const onlineTests = {
   opensIn: "Opens in {{span}}",
   startsIn: "In {{span}}",
   closesIn: "Closes in {{span}}",
+  start: "Start",
   resume: "Resume",
   states: { inProgress: "In progress", open: "Open now", upcoming: "Upcoming", missed: "Missed" },
   kinds: {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Row, Text, useScreenLayout } from "../../../components/ui";
 import { SCREEN_MARGIN, spacing } from "../../../theme";
@@ -19,6 +19,8 @@ export function QuestionPage({ questionIndex, questionCount, marks, children }: 
   const { footerHeight, bottomPadding } = useScreenLayout();
   const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   useEffect(() => {
+    // A field that kept its focus would go on receiving keys for the next question.
+    Keyboard.dismiss();
     scrollView.current?.scrollTo({ y: 0, animated: false });
   }, [questionIndex]);
   return (

@@ -31,7 +31,7 @@ export function QuestionPalette<State extends string>(props: QuestionPaletteProp
   const presentStates = (Object.keys(tileStyles) as State[]).filter((state) => state in counts);
   return (
     <Column gap="md">
-      <Row isWrapping style={styles.legend}>
+      <View style={styles.legend}>
         {presentStates.map((state) => (
           <Row key={state} gap="xs">
             <View style={[styles.swatch, getTileColors(colors, tileStyles[state])]} />
@@ -40,7 +40,7 @@ export function QuestionPalette<State extends string>(props: QuestionPaletteProp
             </Text>
           </Row>
         ))}
-      </Row>
+      </View>
       <View style={styles.grid}>
         {states.map((state, index) => {
           const { content, icon } = tileStyles[state];
@@ -69,7 +69,7 @@ export function QuestionPalette<State extends string>(props: QuestionPaletteProp
 }
 
 const useStyles = createStyles((colors) => ({
-  legend: { columnGap: spacing.lg },
+  legend: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, columnGap: spacing.lg },
   swatch: { width: 14, height: 14, borderWidth: 1, borderRadius: spacing.xs },
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -spacing.xs },
   cell: {

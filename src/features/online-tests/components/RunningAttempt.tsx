@@ -9,14 +9,13 @@ import { useAnswerSheet, useSavedProgress, type AttemptProgress } from "../hooks
 import { useHasPassed } from "../hooks/clock";
 import { useLeaveGuard } from "../hooks/leaveGuard";
 import { useRunningPaper } from "../hooks/papers";
-import { useTypesetAhead } from "../hooks/typesetting";
-import { AnswerInput } from "./AnswerInput";
 import { AttemptFooter } from "./AttemptFooter";
 import { AttemptHeader, LowTimeWarning } from "./AttemptHeader";
 import { AttemptSheet, type AttemptSheetState } from "./AttemptSheet";
 import { PendingSubmission } from "./PendingSubmission";
-import { MarksPills, QuestionCard } from "./QuestionCard";
+import { MarksPills } from "./QuestionCard";
 import { QuestionPage } from "./QuestionPage";
+import { QuestionStack } from "./QuestionStack";
 
 interface ExamPagesProps {
   attempt: Attempt;
@@ -36,7 +35,6 @@ function ExamPages({ attempt, paper, sheet, onSubmit }: ExamPagesProps) {
   const openPalette = useCallback(() => setSheetState({ isOpen: true, page: "palette" }), []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useLeaveGuard();
-  useTypesetAhead(paper.questions[questionIndex + 1]);
   return (
     <Screen
       isBannerHidden
@@ -62,10 +60,10 @@ function ExamPages({ attempt, paper, sheet, onSubmit }: ExamPagesProps) {
           </>
         }
       >
-        <QuestionCard question={question} />
-        <AnswerInput
-          question={question}
-          value={entry.value}
+        <QuestionStack
+          questions={paper.questions}
+          entries={entries}
+          currentIndex={questionIndex}
           onChange={(value) => changeEntry({ value })}
         />
       </QuestionPage>

@@ -1,11 +1,11 @@
-import { formatMarks, sumMarks, type Attempt } from "@tarang/domain/online-tests";
-import { clamp } from "es-toolkit";
+import { formatMarks, type Attempt } from "@tarang/domain/online-tests";
+import { clamp, round } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { Column, HeroCard, Pill, Row, Text } from "../../../components/ui";
+import { Column, HeroCard, Row, Text } from "../../../components/ui";
 import { formatDateTime } from "../../../lib/format";
-import { useColors } from "../../../theme";
+import { radii, spacing, useColors } from "../../../theme";
 import { useHasPassed } from "../hooks/clock";
 
 const RING_SIZE = 112;
@@ -46,7 +46,8 @@ function ScoreRing({ score, maxScore }: { score: number; maxScore: number }) {
 
 function Standing({ attempt }: { attempt: Attempt }) {
   const { t } = useTranslation("onlineTests");
-  const lead = sumMarks([attempt.score ?? 0, -(attempt.averageScore ?? 0)]);
+  const colors = useColors();
+  const lead = round((attempt.score ?? 0) - (attempt.averageScore ?? 0), 1);
   const comparison = lead > 0 ? "result.aboveAverage" : "result.belowAverage";
   return (
     <>
@@ -61,16 +62,14 @@ function Standing({ attempt }: { attempt: Attempt }) {
       <Text variant="caption" color="onHeroMuted">
         {t("result.percentile", { percentile: attempt.percentile })}
       </Text>
-      <Row>
-        <Pill
-          tone="hero"
-          label={
-            lead === 0
-              ? t("result.atAverage")
-              : t(comparison, { marks: formatMarks(Math.abs(lead)) })
-          }
-        />
-      </Row>
+      {/* Not a Pill, whose single line would be cut off at large text sizes. */}
+      <View style={[styles.comparison, { backgroundColor: colors.heroOverlay }]}>
+        <Text variant="caption" weight="semibold" color="onHero">
+          {lead === 0
+            ? t("result.atAverage")
+            : t(comparison, { marks: formatMarks(Math.abs(lead)) })}
+        </Text>
+      </View>
     </>
   );
 }
@@ -113,6 +112,12 @@ export function ScoreHero({ attempt, closesAt }: { attempt: Attempt; closesAt: D
 
 const styles = StyleSheet.create({
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: "center", justifyContent: "center" },
+  comparison: {
+    alignSelf: "flex-start",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
   // An SVG circle starts at three o'clock.
   drawing: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

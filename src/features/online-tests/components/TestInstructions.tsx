@@ -22,7 +22,13 @@ import {
   Text,
   type IconName,
 } from "../../../components/ui";
-import { formatDateTime, formatTimeSpan, joinDetails } from "../../../lib/format";
+import {
+  formatDate,
+  formatDateTime,
+  formatTime,
+  formatTimeSpan,
+  joinDetails,
+} from "../../../lib/format";
 import { useServerNow } from "../../../lib/serverClock";
 import { useHasPassed } from "../hooks/clock";
 import { InstructionsFooter } from "./InstructionsFooter";
@@ -70,6 +76,7 @@ export function TestInstructions({ test }: { test: OnlineTest }) {
   const now = useServerNow();
   const phase = usePhase(test);
   const availableMs = getDeadline(test, now).getTime() - now.getTime();
+  const isOneDay = formatDate(test.opensAt) === formatDate(test.closesAt);
   const isTimeShort = phase === "open" && availableMs < test.durationMin * 60_000;
   return (
     <Screen header={<Header title={test.title} subtitle={test.batchName} />}>
@@ -89,7 +96,7 @@ export function TestInstructions({ test }: { test: OnlineTest }) {
           <Text variant="caption" color="onHeroMuted" align="center">
             {t("instructions.window", {
               opens: formatDateTime(test.opensAt),
-              closes: formatDateTime(test.closesAt),
+              closes: (isOneDay ? formatTime : formatDateTime)(test.closesAt),
             })}
           </Text>
         </HeroCard>

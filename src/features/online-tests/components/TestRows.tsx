@@ -17,10 +17,13 @@ export function PendingTestRow({ test }: { test: PendingTest }) {
   const navigation = useAppNavigation();
   const now = useServerNow();
   const formatWait = (instant: Date) => formatTimeSpan(instant.getTime() - now.getTime());
-  const status = {
-    inProgress: t("resume"),
-    open: t("closesIn", { span: formatWait(test.closesAt) }),
-    upcoming: t("startsIn", { span: formatWait(test.opensAt) }),
+  const { status, detail } = {
+    inProgress: { status: t("resume"), detail: t("questionCount", { count: test.questionCount }) },
+    open: { status: t("start"), detail: t("closesIn", { span: formatWait(test.closesAt) }) },
+    upcoming: {
+      status: t("startsIn", { span: formatWait(test.opensAt) }),
+      detail: formatDateTime(test.opensAt),
+    },
   }[test.state];
   const { icon, tone } = PENDING_STYLES[test.state];
   return (
@@ -28,12 +31,7 @@ export function PendingTestRow({ test }: { test: PendingTest }) {
       icon={icon}
       tone={tone}
       title={test.title}
-      subtitle={joinDetails(
-        test.state === "upcoming"
-          ? formatDateTime(test.opensAt)
-          : t("questionCount", { count: test.questionCount }),
-        t("duration", { minutes: test.durationMin }),
-      )}
+      subtitle={joinDetails(detail, t("duration", { minutes: test.durationMin }))}
       trailing={<Pill tone={tone} label={status} />}
       spokenStatus={status}
       onPress={() => navigation.navigate("Test", { testId: test.id })}

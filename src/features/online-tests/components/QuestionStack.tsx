@@ -1,0 +1,60 @@
+import type { QuestionPrompt, SheetEntry } from "@tarang/domain/online-tests";
+import { memo, useCallback, useDeferredValue, useLayoutEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../theme";
+import { AnswerInput } from "./AnswerInput";
+import { QuestionCard } from "./QuestionCard";
+
+interface QuestionWithInputProps {
+  question: QuestionPrompt;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+const QuestionWithInput = memo(function QuestionWithInput(props: QuestionWithInputProps) {
+  return (
+    <>
+      <QuestionCard question={props.question} />
+      <AnswerInput {...props} />
+    </>
+  );
+});
+
+interface QuestionStackProps {
+  questions: QuestionPrompt[];
+  entries: SheetEntry[];
+  currentIndex: number;
+  /** Receives the answer to the current question. */
+  onChange: (value: string) => void;
+}
+
+/**
+ * Shows the current question. Its two neighbours are rendered hidden, at low priority, so that
+ * moving to one neither typesets formulas nor mounts a keypad.
+ */
+export function QuestionStack({ questions, entries, currentIndex, onChange }: QuestionStackProps) {
+  const settledIndex = useDeferredValue<number | null>(currentIndex, null);
+  // A handler that keeps its identity lets a neighbour appear without rendering again.
+  const latestOnChange = useRef(onChange);
+  useLayoutEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const changeValue = useCallback((value: string) => latestOnChange.current(value), []);
+
+  return questions.map((question, index) => {
+    const isCurrent = index === currentIndex;
+    const isNeighbour = settledIndex !== null && Math.abs(index - settledIndex) <= 1;
+    if (!isCurrent && !isNeighbour) return null;
+    const value = entries.find(({ questionId }) => questionId === question.id)?.value ?? "";
+    return (
+      <View key={question.id} style={isCurrent ? styles.current : styles.hidden}>
+        <QuestionWithInput question={question} value={value} onChange={changeValue} />
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  current: { gap: spacing.md },
+  hidden: { display: "none" },
+});
