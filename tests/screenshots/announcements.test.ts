@@ -7,7 +7,7 @@ test("announcements", async ({ backend, openApp }) => {
   const { teacher, batch } = await seedDemoClass(backend, [seedAnnouncements]);
   await saveTest(backend, { id: backend.createId() }, batch);
   const page = await openApp(teacher);
-  await tapRow(page, "Announce");
+  await tapButton(page, "See all: Announcements");
   await expectText(page, "Full mock test");
   await captureScreen(page, "announcements/list");
 

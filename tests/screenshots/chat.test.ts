@@ -28,7 +28,7 @@ test("chat", async ({ backend, openApp }) => {
   await expectText(page, /^Teacher$/);
   await captureScreen(page, "chat/new-for-parent");
 
-  await tapButton(page, "Meera Iyer · Teacher");
+  await tapRow(page, "Meera Iyer · Teacher");
   await expectText(page, "Five torque problems");
   await captureScreen(page, "chat/room");
 

@@ -1,7 +1,7 @@
 import { signUp } from "../../dev/seed/accounts";
 import { seedAssignments } from "../../dev/seed/assignments";
 import { seedDemoClass } from "../../dev/seed/demoClass";
-import { seedEnrollments } from "../../dev/seed/fees";
+import { seedEnrollments, seedFeePayments } from "../../dev/seed/fees";
 import { seedTests } from "../../dev/seed/onlineTests";
 import { seedParentLinks } from "../../dev/seed/parents";
 import { seedSessions } from "../../dev/seed/sessions";
@@ -11,6 +11,7 @@ test("a parent's Home and the student's link code", async ({ backend, openApp })
   const { parent, student } = await seedDemoClass(backend, [
     seedEnrollments,
     seedParentLinks,
+    seedFeePayments,
     seedSessions,
     seedTests,
     seedAssignments,

@@ -22,6 +22,7 @@ export const notifications = {
   },
   settings: {
     title: "Notification settings",
+    heading: "Notifications",
     intro: "Choose what alerts you on your phone. Everything still reaches your inbox.",
     remindersOnly:
       "Choose which reminders this phone gives you. All other updates reach your inbox.",

@@ -32,7 +32,7 @@ export const parents = {
     stepsTitle: "Where to find the code",
     steps: {
       openProfile: "Open Tarang on your child's phone and go to Profile.",
-      readCode: "Open the link code for parents. Your child can also share it with you.",
+      readCode: "Tap “Parent link code”. Your child can also share it with you.",
       enterCode: "Enter the code here.",
     },
     action: "Link child",
@@ -53,6 +53,7 @@ export const parents = {
     emptyMessage: "Link your child to see scores, attendance and fees, and to talk to the teacher.",
     notEnrolledTitle: "{{name}} hasn't joined a batch yet",
     notEnrolledMessage: "Scores, attendance and fees will appear here once they enroll.",
+    tasks: "For you",
     records: "Classes and homework",
     attendance: "Attendance",
     attendanceDetails: "{{presentCount}} of {{sessionCount}} classes attended",

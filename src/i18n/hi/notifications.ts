@@ -22,6 +22,7 @@ export const notifications: typeof en.notifications = {
   },
   settings: {
     title: "नोटिफ़िकेशन सेटिंग",
+    heading: "नोटिफ़िकेशन",
     intro: "चुनें कि फ़ोन पर किन बातों का अलर्ट आए। इनबॉक्स में सब कुछ आता रहेगा।",
     remindersOnly: "चुनें कि यह फ़ोन कौन-से रिमाइंडर दे। बाकी सभी अपडेट इनबॉक्स में आएँगे।",
     inboxOnlyTitle: "अपडेट आपके इनबॉक्स में आते हैं",

@@ -31,7 +31,7 @@ export const parents: typeof en.parents = {
     stepsTitle: "कोड कहाँ मिलेगा",
     steps: {
       openProfile: "बच्चे के फ़ोन पर तरंग खोलें और प्रोफ़ाइल में जाएँ।",
-      readCode: "अभिभावकों का लिंक कोड खोलें। बच्चा इसे आपको भेज भी सकता है।",
+      readCode: "“अभिभावक लिंक कोड” दबाएँ। बच्चा इसे आपको भेज भी सकता है।",
       enterCode: "वह कोड यहाँ डालें।",
     },
     action: "जोड़ें",
@@ -50,6 +50,7 @@ export const parents: typeof en.parents = {
     emptyMessage: "अंक, उपस्थिति और फ़ीस देखने और शिक्षक से बात करने के लिए बच्चे को जोड़ें।",
     notEnrolledTitle: "{{name}} अभी किसी बैच में नहीं हैं",
     notEnrolledMessage: "दाख़िले के बाद अंक, उपस्थिति और फ़ीस यहाँ दिखेंगे।",
+    tasks: "आपके लिए",
     records: "क्लास और होमवर्क",
     attendance: "उपस्थिति",
     attendanceDetails: "{{sessionCount}} में से {{presentCount}} क्लास में उपस्थित",

@@ -1,5 +1,5 @@
 import { announcements, type Announcement } from "@tarang/domain/announcements";
-import { uniqBy } from "es-toolkit";
+import { clamp, uniqBy } from "es-toolkit";
 import {
   mapQuery,
   PAGE_SIZE,
@@ -41,5 +41,8 @@ export function useAnnouncements(pageSize = PAGE_SIZE): PagedQueryState<Announce
 }
 
 export function useLatestAnnouncements(): QueryState<Announcement[]> {
-  return useAnnouncements(LATEST_COUNT);
+  const batchCount = useCurrentBatches().data?.length ?? 0;
+  // A post to all batches takes one document per batch.
+  const pageSize = LATEST_COUNT * clamp(batchCount, 1, MAX_BATCH_COUNT);
+  return mapQuery(useAnnouncements(pageSize), (posts) => posts.slice(0, LATEST_COUNT));
 }

@@ -59,7 +59,7 @@ export function NotificationSettingsScreen() {
   const { t } = useTranslation("notifications");
   const settings = combineQueries({ user: useUser(), categories: useAlertCategories() });
   return (
-    <Screen header={<Header title={t("settings.title")} />}>
+    <Screen header={<Header title={t("settings.heading")} />}>
       <QueryView query={settings}>
         {({ user, categories }) =>
           categories.length > 0 ? (

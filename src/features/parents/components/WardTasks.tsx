@@ -2,7 +2,7 @@ import type { ParentLink } from "@tarang/domain/auth";
 import type { Enrollment } from "@tarang/domain/courses";
 import { uniqBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { ListCard, ListSkeleton, QueryView } from "../../../components/ui";
+import { ListCard, ListSkeleton, QueryView, Section } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
 import { combineQueries } from "../../../lib/query";
 import { PendingAssignmentRow, usePendingAssignments } from "../../assignments";
@@ -18,7 +18,7 @@ interface WardTasksProps {
 
 /** What the parent can act on: each batch's next due, unsubmitted work, and the teachers. */
 export function WardTasks({ link: { studentId, studentName }, enrollments }: WardTasksProps) {
-  const { t } = useTranslation("chat");
+  const { t } = useTranslation(["chat", "parents"]);
   const navigation = useAppNavigation();
   const query = combineQueries({
     dues: useOpenDues(studentId),
@@ -34,24 +34,26 @@ export function WardTasks({ link: { studentId, studentName }, enrollments }: War
     <QueryView query={query} skeleton={<ListSkeleton isInline rowCount={2} />}>
       {({ dues, assignments }) =>
         dues.length + assignments.length + teachers.length > 0 && (
-          <ListCard>
-            {uniqBy(dues, ({ batchId }) => batchId).map((due) => (
-              <DueRow key={due.id} due={due} />
-            ))}
-            {assignments.slice(0, MAX_ASSIGNMENT_COUNT).map((assignment) => (
-              <PendingAssignmentRow key={assignment.id} assignment={assignment} />
-            ))}
-            {teachers.map((teacher) => (
-              <ContactRow
-                key={teacher.id}
-                contact={teacher}
-                studentId={studentId}
-                title={t("messageContact", { name: teacher.name })}
-                subtitle={t("relation.teacher", { name: studentName })}
-                onOpened={(params) => navigation.navigate("ChatRoom", params)}
-              />
-            ))}
-          </ListCard>
+          <Section title={t("parents:home.tasks")}>
+            <ListCard>
+              {uniqBy(dues, ({ batchId }) => batchId).map((due) => (
+                <DueRow key={due.id} due={due} />
+              ))}
+              {assignments.slice(0, MAX_ASSIGNMENT_COUNT).map((assignment) => (
+                <PendingAssignmentRow key={assignment.id} assignment={assignment} />
+              ))}
+              {teachers.map((teacher) => (
+                <ContactRow
+                  key={teacher.id}
+                  contact={teacher}
+                  studentId={studentId}
+                  title={t("messageContact", { name: teacher.name })}
+                  subtitle={t("relation.teacher", { name: studentName })}
+                  onOpened={(params) => navigation.navigate("ChatRoom", params)}
+                />
+              ))}
+            </ListCard>
+          </Section>
         )
       }
     </QueryView>

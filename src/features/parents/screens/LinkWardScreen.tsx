@@ -39,7 +39,9 @@ function Instructions() {
       </Text>
       {STEPS.map((step, index) => (
         <Row key={step} gap="md" align="flex-start">
-          <Pill label={String(index + 1)} />
+          <Row justify="center" style={styles.stepNumber}>
+            <Pill label={String(index + 1)} />
+          </Row>
           <Text isFlexible>{t(`link.steps.${step}`)}</Text>
         </Row>
       ))}
@@ -98,6 +100,7 @@ export function LinkWardScreen() {
 }
 
 const styles = StyleSheet.create({
+  stepNumber: { minWidth: spacing.xxl },
   code: {
     fontFamily: fontFamilies.bold,
     fontSize: typography.titleLarge.fontSize,
