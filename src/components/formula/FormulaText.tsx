@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   MAX_FONT_SCALE,
   spacing,
@@ -12,6 +12,7 @@ import { Text } from "../ui";
 import { FormulaSvg } from "./FormulaSvg";
 import { Paragraph, type Appearance } from "./Paragraph";
 import { hasFormatting, parseBlocks, type Block } from "./parseBlocks";
+import { SideScroller } from "./SideScroller";
 import { Table } from "./Table";
 import type { FormulaToken } from "./tokenize";
 import { typesetFormula } from "./typesetFormula";
@@ -28,16 +29,11 @@ function BlockFormula({ formula, appearance }: { formula: FormulaToken; appearan
   const drawing = typesetFormula(formula.tex, formula.isDisplay);
   if (!drawing) return null;
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      style={styles.scroller}
-      contentContainerStyle={[styles.formulaLine, formula.isDisplay && styles.centered]}
-    >
+    <SideScroller isCentered={formula.isDisplay}>
       <View accessible role="img" aria-label={formula.tex}>
         <FormulaSvg drawing={drawing} emSize={appearance.emSize} color={colors[appearance.color]} />
       </View>
-    </ScrollView>
+    </SideScroller>
   );
 }
 
@@ -92,7 +88,4 @@ export const FormulaText = memo(function FormulaText(props: FormulaTextProps) {
 
 const styles = StyleSheet.create({
   blocks: { flexShrink: 1, gap: spacing.sm },
-  scroller: { flexGrow: 0 },
-  formulaLine: { flexGrow: 1, paddingVertical: spacing.xs },
-  centered: { justifyContent: "center" },
 });

@@ -1,8 +1,9 @@
 import { range } from "es-toolkit";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { createStyles, radii, spacing } from "../../theme";
 import { Paragraph, type Appearance } from "./Paragraph";
 import type { Span } from "./parseBlocks";
+import { SideScroller } from "./SideScroller";
 import { typesetFormula } from "./typesetFormula";
 
 const CHARACTER_WIDTH_EM = 0.55;
@@ -25,7 +26,7 @@ export function Table({ rows, appearance }: { rows: Span[][][]; appearance: Appe
     return widthEm * appearance.emSize + 2 * spacing.sm;
   });
   return (
-    <ScrollView horizontal persistentScrollbar style={styles.scroller}>
+    <SideScroller>
       <View role="table" style={styles.table}>
         {rows.map((cells, rowIndex) => (
           <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.laterRow]}>
@@ -41,12 +42,11 @@ export function Table({ rows, appearance }: { rows: Span[][][]; appearance: Appe
           </View>
         ))}
       </View>
-    </ScrollView>
+    </SideScroller>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  scroller: { flexGrow: 0 },
   table: { borderWidth: 1, borderRadius: radii.sm, borderColor: colors.border },
   row: { flexDirection: "row", borderColor: colors.border },
   laterRow: { borderTopWidth: 1 },

@@ -1,2 +1,3 @@
 export { FormulaField } from "./FormulaField";
 export { FormulaText } from "./FormulaText";
+export { useFormulaPreload } from "./useFormulaPreload";

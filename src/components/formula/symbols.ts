@@ -6,7 +6,7 @@ export const SYMBOLS = [
   { name: "fraction", glyph: "a/b", tex: "\\frac{|}{}" },
   { name: "power", glyph: "x²", tex: "^{|}" },
   { name: "subscript", glyph: "x₀", tex: "_{|}" },
-  { name: "squareRoot", glyph: "√", tex: "\\sqrt{|}" },
+  { name: "squareRoot", glyph: "√x", tex: "\\sqrt{|}" },
   { name: "powerOfTen", glyph: "×10ⁿ", tex: "\\times 10^{|}" },
   { name: "vector", glyph: "→", tex: "\\vec{|}" },
   { name: "degree", glyph: "°", tex: "^{\\circ}|" },

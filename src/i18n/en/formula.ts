@@ -1,5 +1,6 @@
 export const formula = {
   preview: "Preview",
+  swipeHint: "Swipe for the rest",
   insertSymbol: "Insert {{name}}",
   symbols: {
     formula: "a formula",

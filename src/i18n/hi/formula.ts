@@ -2,6 +2,7 @@ import type * as en from "../en/formula";
 
 export const formula: typeof en.formula = {
   preview: "ऐसा दिखेगा",
+  swipeHint: "बाकी देखने के लिए खिसकाएँ",
   insertSymbol: "{{name}} जोड़ें",
   symbols: {
     formula: "सूत्र",

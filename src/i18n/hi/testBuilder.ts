@@ -42,7 +42,7 @@ export const testBuilder: typeof en.testBuilder = {
     closes: "बंद होगा: {{time}}",
     attempts_one: "{{count}} विद्यार्थी",
     attempts_other: "{{count}} विद्यार्थी",
-    average: "औसत {{score}}/{{maxScore}}",
+    average: "औसत {{percent}}%",
     emptyTitle: "अभी कोई टेस्ट नहीं",
     emptyMessage: "प्रश्न टाइप करें, पेपर इंपोर्ट करें या उसकी तस्वीरें लगाएँ।",
   },
@@ -226,7 +226,7 @@ export const testBuilder: typeof en.testBuilder = {
     keep: "टेस्ट रहने दें",
   },
   report: {
-    attempted: "टेस्ट दिया",
+    attempted: "विद्यार्थी",
     average: "औसत",
     top: "सर्वाधिक अंक",
     histogram: "अंकों का वितरण",

@@ -43,7 +43,7 @@ export async function enterQuestions(page: Page, entries: QuestionEntry[]): Prom
   for (const [index, entry] of entries.entries()) {
     await page.getByRole("heading", { name: `Question ${index + 1}`, exact: true }).waitFor();
     await enterQuestion(page, entry);
-    await tapButton(page, index === entries.length - 1 ? "Done" : "Add another");
+    await tapButton(page, index === entries.length - 1 ? "Done" : "Add next");
   }
 }
 

@@ -18,7 +18,7 @@ export function ImportErrors({ errors }: { errors: ImportError[] }) {
             <Text variant="label" color="warning">
               {t("import.line", { line, problem: t(`import.errors.${code}`) })}
             </Text>
-            {excerpt !== "" && (
+            {excerpt !== "" && code !== "missingAnswer" && (
               <Text variant="caption" color="muted" numberOfLines={1}>
                 {excerpt}
               </Text>

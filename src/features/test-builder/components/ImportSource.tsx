@@ -1,5 +1,6 @@
 import { MAX_IMPORT_BYTES, readQuestionText, type ImportResult } from "@tarang/domain/test-builder";
 import { useTranslation } from "react-i18next";
+import { useFormulaPreload } from "../../../components/formula";
 import {
   Banner,
   Button,
@@ -22,6 +23,7 @@ export function ImportSource({ text, onChangeText, onRead }: ImportSourceProps) 
   const { t } = useTranslation("testBuilder");
   const readFile = useReadQuestionFile();
   const shareTemplate = useShareTemplate();
+  useFormulaPreload();
   const isEmpty = text.trim() === "";
 
   function pickFile() {

@@ -31,6 +31,7 @@ interface CountBarProps {
 }
 
 function CountBar({ label, count, attemptCount, isCorrect }: CountBarProps) {
+  const { t } = useTranslation("testBuilder");
   const color = isCorrect ? "success" : "muted";
   return (
     <Row>
@@ -38,7 +39,11 @@ function CountBar({ label, count, attemptCount, isCorrect }: CountBarProps) {
         {isCorrect ? `${label} ✓` : label}
       </Text>
       <Column isFlexible>
-        <ProgressBar label={label} fraction={count / attemptCount} color={color} />
+        <ProgressBar
+          label={label || t("key.answer")}
+          fraction={count / attemptCount}
+          color={color}
+        />
       </Column>
       <Text variant="label" align="right" style={styles.barLabel}>
         {count}

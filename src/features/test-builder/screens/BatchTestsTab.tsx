@@ -1,10 +1,5 @@
 import type { Batch } from "@tarang/domain/courses";
-import {
-  formatMarks,
-  getTestPhase,
-  type OnlineTest,
-  type TestPhase,
-} from "@tarang/domain/online-tests";
+import { getTestPhase, type OnlineTest, type TestPhase } from "@tarang/domain/online-tests";
 import type { TestDraft } from "@tarang/domain/test-builder";
 import { sortBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
@@ -71,10 +66,7 @@ function PublishedRow({ test }: { test: OnlineTest }) {
       formatDate(test.closesAt),
       test.summary && t("list.attempts", { count: attemptCount }),
       attemptCount > 0 &&
-        t("list.average", {
-          score: formatMarks(averageScore),
-          maxScore: formatMarks(test.maxScore),
-        }),
+        t("list.average", { percent: Math.round((100 * averageScore) / test.maxScore) }),
     );
   }
 
@@ -103,7 +95,13 @@ export function BatchTestsTab({ batch }: { batch: Batch }) {
     ({ drafts, tests }) => {
       // A draft outlives its publication if the app is killed in between.
       const unpublished = drafts.filter((draft) => !tests.some(({ id }) => id === draft.id));
-      return sortBy([...tests, ...unpublished], [(item) => SECTIONS.indexOf(getSection(item))]);
+      return sortBy(
+        [...tests, ...unpublished],
+        [
+          (item) => SECTIONS.indexOf(getSection(item)),
+          (item) => (getSection(item) === "scheduled" ? item.opensAt.getTime() : 0),
+        ],
+      );
     },
   );
   const newTest = {
