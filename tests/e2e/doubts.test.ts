@@ -102,6 +102,7 @@ test("a follow-up written offline survives a restart and leads the inbox", async
   await tapButton(page, "Send");
   await expectText(page, "Sends when you're online");
   await page.reload();
+  await expectText(page, "You're offline");
   await setOffline(page, false);
 
   const teacherPage = await openApp(teacher);

@@ -44,7 +44,7 @@ export function DoubtRow({ doubt }: { doubt: Doubt }) {
   const title = isTeacher ? studentName : chapter;
   const preview = doubt.text ?? doubt.question?.text;
   const time = formatTimeAgo(status === "open" ? doubt.waitingSince : doubt.updatedAt);
-  const details = joinDetails(isTeacher && chapter, time);
+  const details = joinDetails(time, isTeacher && chapter);
   return (
     <Touchable
       label={joinDetails(title, details, pill.label)}
@@ -54,7 +54,7 @@ export function DoubtRow({ doubt }: { doubt: Doubt }) {
       {isTeacher ? <Avatar name={studentName} /> : <IconTile name={icon} tone={tone} />}
       <Column isFlexible gap="xxs">
         <Row>
-          <Text isFlexible variant="subtitle" numberOfLines={1}>
+          <Text isFlexible variant="subtitle" numberOfLines={2}>
             {title}
           </Text>
           {(!isTeacher || doubt.isFollowUp) && <Pill {...pill} />}
