@@ -29,7 +29,7 @@ const CLASSMATE_NAMES = [
   "Sara Nair",
   "Vihaan Thakur",
   "Mira Joshi",
-  "Arjun Reddy",
+  "Arjun Sharma",
   "Zoya Siddiqui",
   "Harpreet Singh",
   "Tenzin Dolma",

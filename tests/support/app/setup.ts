@@ -16,6 +16,17 @@ jest.mock("react-native-keyboard-controller", () =>
 );
 jest.mock("@expo/vector-icons/Ionicons", () => Object.assign(() => null, { font: {} }));
 
+// The preset's Modal never calls onDismiss, which iOS does once a modal has gone.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { createElement, useEffect, useEffectEvent } = jest.requireActual("react");
+  function Modal({ visible = true, onDismiss, ...props }) {
+    const reportDismissal = useEffectEvent(() => onDismiss?.());
+    useEffect(() => (visible ? () => reportDismissal() : undefined), [visible]);
+    return visible ? createElement("Modal", props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
 // FlashList's own setup file does not load, so its measurements are given here.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 2000 });

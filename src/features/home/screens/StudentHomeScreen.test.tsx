@@ -1,0 +1,24 @@
+import { enrollments } from "@tarang/domain/courses";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { buildEnrollment } from "../../../../tests/support/factories";
+import { StudentHomeScreen } from "./StudentHomeScreen";
+
+const callables = { listStudentAssignments: () => [] };
+
+test("a student without a batch is led to the courses", async () => {
+  const { onNavigate } = await renderScreen(StudentHomeScreen, { callables });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Browse courses" }));
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: "Tabs", params: { screen: "CoursesTab" } });
+});
+
+test("an enrolled student with nothing pending is told so", async () => {
+  await renderScreen(StudentHomeScreen, {
+    callables,
+    documents: [[enrollments, buildEnrollment()]],
+  });
+
+  expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+});
