@@ -27,6 +27,7 @@ test("acceptance 5: a raised hand joins the teacher's queue, and admission turns
   await tapButton(ananya, "Join class");
   await tapButton(teacherPage, "Start class");
   await tapButton(kabir, "Join class");
+  await expectText(teacherPage, "No hands raised.");
 
   await tapButton(ananya, "Raise hand");
   await expectText(teacherPage, "Hands (1)");
@@ -56,9 +57,10 @@ test("a class chats, votes, recovers from a drop and ends", async ({ backend, op
   await expect(findText(student, "Waiting for teacher")).toBeHidden();
 
   await test.step("the teacher moderates a message", async () => {
+    await tapTab(host, "Chat");
+    await expectText(host, "No messages yet.");
     await findField(student, "Message the class").fill("Is the friction static?");
     await tapButton(student, "Send");
-    await tapTab(host, "Chat");
     await tapButton(host, "Ananya Sharma: Is the friction static?");
     await tapButton(host, "Silence Ananya Sharma");
     await expectText(student, "The teacher has paused your messages.");
@@ -71,6 +73,7 @@ test("a class chats, votes, recovers from a drop and ends", async ({ backend, op
     await findField(host, "Option 1").fill("Up the slope");
     await findField(host, "Option 2").fill("Down the slope");
     await tapButton(host, "Ask the class");
+    await expectText(host, "0 votes");
     await tapButton(student, "Up the slope");
     await expectText(host, "1 vote");
   });

@@ -33,6 +33,8 @@ test("a live class", async ({ backend, openApp }) => {
   const host = await openApp(teacher);
   await tapButton(host, "Start class");
   await tapButton(host, "Share screen");
+  await expectText(host, "Sharing screen");
+  await expectText(student, "No messages yet.");
   await backend.save(handRaises, buildHand(session, kabir));
   for (const [author, text] of [
     [kabir, "Is the friction static here?"],

@@ -1,12 +1,13 @@
+import { clamp } from "es-toolkit";
 import { defineCollection } from "../common";
 
 export const MAX_CLASS_MESSAGE_LENGTH = 300;
 export const MIN_CHAT_INTERVAL_SEC = 5;
 /** The window over which `getChatIntervalSec` is given a message count. */
-export const CHAT_WINDOW_MIN = 10;
+export const CHAT_WINDOW_MIN = 30;
 const TARGET_MESSAGES_PER_HOUR = 300;
-/** While the chat is under its target, one student in ten is assumed to be writing. */
-const QUIET_WRITER_SHARE = 0.1;
+/** The share of a class that is assumed to be writing while the chat is quiet. */
+const MIN_WRITER_SHARE = 0.1;
 
 export interface ClassMessage {
   id: string;
@@ -37,8 +38,9 @@ export const classChatStates = defineCollection<ClassChatState>("classChatStates
 
 /** The time between one student's messages that holds the class near its hourly target. */
 export function getChatIntervalSec(participantCount: number, recentMessageCount: number): number {
-  const isBusy = recentMessageCount >= (TARGET_MESSAGES_PER_HOUR * CHAT_WINDOW_MIN) / 60;
-  const writerCount = participantCount * (isBusy ? 1 : QUIET_WRITER_SHARE);
+  const targetCount = (TARGET_MESSAGES_PER_HOUR * CHAT_WINDOW_MIN) / 60;
+  const writerShare = clamp(recentMessageCount / targetCount, MIN_WRITER_SHARE, 1);
+  const writerCount = participantCount * writerShare;
   const intervalSec = Math.round((writerCount * 3600) / TARGET_MESSAGES_PER_HOUR);
   return Math.max(MIN_CHAT_INTERVAL_SEC, intervalSec);
 }

@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   labelled: { paddingHorizontal: spacing.md },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, paddingHorizontal: spacing.xs },
   disabled: { opacity: 0.5 },
 });

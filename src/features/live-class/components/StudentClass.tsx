@@ -51,7 +51,7 @@ export function StudentClass({ session, callService }: StudentClassProps) {
   const connection = useCall(session.id, callService);
   const room = useClassRoom(session).data;
   const poll = useLatestPoll(session).data?.poll;
-  const { hand, toggleHand } = useOwnHand(session.id);
+  const { hand, isHandKnown, toggleHand } = useOwnHand(session.id);
   const microphone = useSpeakerMicrophone(connection, hand);
   const { isAudioOnly, toggleAudioOnly } = useAudioOnly(connection.call);
   const { isFullScreen, toggleFullScreen } = useFullScreen();
@@ -73,6 +73,7 @@ export function StudentClass({ session, callService }: StudentClassProps) {
           icon="hand-left"
           variant={hand ? "highlight" : "overlay"}
           label={handLabel}
+          isDisabled={!isHandKnown}
           onPress={toggleHand}
         />
       )}
@@ -101,6 +102,7 @@ export function StudentClass({ session, callService }: StudentClassProps) {
         icon={hand ? "hand-left" : "hand-left-outline"}
         variant={hand ? "highlight" : "active"}
         label={handLabel}
+        isDisabled={!isHandKnown}
         onPress={toggleHand}
       />
       <ControlButton

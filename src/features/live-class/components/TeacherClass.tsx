@@ -94,6 +94,7 @@ export function TeacherClass({ session, callService, devices }: TeacherClassProp
             icon="share-outline"
             variant={isScreenShared ? "highlight" : "neutral"}
             label={t(isScreenShared ? "controls.stopSharing" : "controls.shareScreen")}
+            isDisabled={connection.call === null}
             onPress={toggleScreenShare}
           />
           <LoudspeakerButton audio={audio} />

@@ -35,7 +35,7 @@ export function useOwnHand(sessionId: string) {
   });
   useEffect(() => () => lowerIfRaised(), []);
 
-  return { hand, toggleHand: () => toggle.mutate() };
+  return { hand, isHandKnown: data !== undefined, toggleHand: () => toggle.mutate() };
 }
 
 /** The speaker first, then the waiting hands in the server's order. */
