@@ -7,5 +7,10 @@ module.exports = {
   ...config,
   name: "Tarang (dev)",
   ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
-  android: { ...config.android, package: `${config.android.package}.dev` },
+  android: {
+    ...config.android,
+    package: `${config.android.package}.dev`,
+    // The fake call uses the microphone, and the developer menu draws over the app.
+    blockedPermissions: [],
+  },
 };

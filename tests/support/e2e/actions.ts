@@ -39,6 +39,8 @@ export function expectText(page: Page, text: Name): Promise<void> {
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   const context = page.context();
   if (isOffline) {
+    // Chromium treats a page fulfilled by a route as public, and would keep it from the emulators.
+    await context.grantPermissions(["local-network-access"]);
     await context.route(
       (url) => url.origin !== PREVIEW_URL,
       (route) => route.abort("internetdisconnected"),
