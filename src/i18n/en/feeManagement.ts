@@ -47,7 +47,11 @@ export const feeManagement = {
       overdue: "Nothing is overdue",
       settled: "No payments yet",
     },
-    emptyMessage: "Each student's instalments appear here once they enroll.",
+    emptyMessage: {
+      open: "Each student's instalments appear here once they enroll.",
+      overdue: "No one has missed a due date.",
+      settled: "Paid and waived instalments appear here.",
+    },
     remind: "Send a reminder",
     remindTitle: "Send a fee reminder?",
     remindMessage:
@@ -145,7 +149,7 @@ export const feeManagement = {
     none: "Add at least one mobile number or e-mail address.",
     tooMany: "Add at most {{limit}} contacts at a time.",
     isPaid: "They've already paid in full",
-    isPaidHint: "They get access at once, with receipts",
+    isPaidHint: "Access and receipts at once",
     submit_one: "Add {{count}} student",
     submit_other: "Add {{count}} students",
     added_one: "{{count}} student added",

@@ -38,8 +38,6 @@ export const fees = {
   enroll: {
     title: "Enroll",
     totalFee: "Total fee",
-    starts: "Starts",
-    ends: "Ends",
     plan: "Fee plan",
     payNow: "Pay now to join",
     freeNote: "This batch is free. You can start as soon as you join.",
@@ -63,11 +61,11 @@ export const fees = {
     title: "Pay fee",
     chooseMethod: "How would you like to pay?",
     online: "Pay online",
-    onlineHint: "UPI, card or net banking. Confirmed at once.",
+    onlineHint: "UPI, card or net banking",
     upi: "UPI to your teacher",
-    upiHint: "Use any UPI app. Your teacher confirms it.",
+    upiHint: "Your teacher confirms it",
     cash: "Cash or bank transfer",
-    cashHint: "Pay your teacher directly.",
+    cashHint: "Pay your teacher directly",
     cashNote:
       "Once your teacher records the payment, your receipt appears here and we'll notify you.",
     submit: "Pay {{amount}}",

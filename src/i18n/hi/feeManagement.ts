@@ -43,7 +43,11 @@ export const feeManagement: typeof en.feeManagement = {
   batch: {
     filter: { open: "बाकी", overdue: "बकाया", settled: "निपटी हुई" },
     emptyTitle: { open: "कोई फ़ीस बाकी नहीं", overdue: "कुछ बकाया नहीं", settled: "अभी कोई भुगतान नहीं" },
-    emptyMessage: "दाख़िले के बाद हर विद्यार्थी की किस्तें यहाँ दिखेंगी।",
+    emptyMessage: {
+      open: "दाख़िले के बाद हर विद्यार्थी की किस्तें यहाँ दिखेंगी।",
+      overdue: "किसी की अंतिम तारीख़ नहीं छूटी है।",
+      settled: "जमा और माफ़ की गई किस्तें यहाँ दिखेंगी।",
+    },
     remind: "याद दिलाएँ",
     remindTitle: "फ़ीस की याद दिलाएँ?",
     remindMessage:

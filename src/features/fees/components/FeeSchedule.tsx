@@ -2,17 +2,10 @@ import { formatMoney } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
 import { sumAmounts, type Instalment } from "@tarang/domain/fees";
 import { useTranslation } from "react-i18next";
-import {
-  Column,
-  HeroCard,
-  ListCard,
-  ListRow,
-  Section,
-  StatRow,
-  Text,
-} from "../../../components/ui";
+import { ListCard, ListRow, Pill, Row, Section, Text } from "../../../components/ui";
 import { formatDate, joinDetails } from "../../../lib/format";
 import { formatInstalment } from "../labels";
+import { AmountHero } from "./AmountHero";
 
 /** The batch, its total fee and each instalment, as a student sees them before the first payment. */
 export function FeeSchedule({ batch, instalments }: { batch: Batch; instalments: Instalment[] }) {
@@ -20,25 +13,20 @@ export function FeeSchedule({ batch, instalments }: { batch: Batch; instalments:
   const isFree = instalments.length === 0;
   return (
     <>
-      <HeroCard>
-        <Column>
-          <Text variant="title" color="onHero">
-            {batch.courseTitle}
-          </Text>
-          <Text color="onHeroMuted">{joinDetails(batch.name, batch.teacherName)}</Text>
-        </Column>
-        <StatRow
-          isOnHero
-          stats={[
-            { label: t("enroll.starts"), value: formatDate(batch.startDate) },
-            { label: t("enroll.ends"), value: formatDate(batch.endDate) },
-            {
-              label: t("enroll.totalFee"),
-              value: isFree ? t("free") : formatMoney(sumAmounts(instalments)),
-            },
-          ]}
-        />
-      </HeroCard>
+      <AmountHero
+        label={t("enroll.totalFee")}
+        amount={isFree ? t("free") : formatMoney(sumAmounts(instalments))}
+        detail={joinDetails(batch.courseTitle, batch.name)}
+      >
+        <Row isWrapping>
+          <Pill
+            tone="hero"
+            icon="calendar-outline"
+            label={`${formatDate(batch.startDate)} – ${formatDate(batch.endDate)}`}
+          />
+          <Pill tone="hero" icon="person-outline" label={batch.teacherName} />
+        </Row>
+      </AmountHero>
       {!isFree && (
         <Section title={t("enroll.plan")}>
           <ListCard>

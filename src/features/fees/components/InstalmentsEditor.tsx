@@ -64,8 +64,8 @@ function InstalmentCard({
           />
         </Row>
       )}
-      <Row align="flex-start">
-        <Column style={{ flex: 4 }}>
+      <Row isWrapping align="flex-start">
+        <Column style={{ flexGrow: 1, flexBasis: 130 }}>
           <FormTextField
             control={control}
             name={`instalments.${index}.amountMinor`}
@@ -75,7 +75,7 @@ function InstalmentCard({
             maxLength={12}
           />
         </Column>
-        <Column style={{ flex: 5 }}>
+        <Column style={{ flexGrow: 1, flexBasis: 180 }}>
           <Controller
             control={control}
             name={`instalments.${index}.dueDate`}

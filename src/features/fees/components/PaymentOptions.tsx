@@ -78,7 +78,7 @@ export function PaymentOptions({
 }: PaymentOptionsProps) {
   const { t } = useTranslation(["fees", "common"]);
   const navigation = useAppNavigation();
-  const methods = compact<Method>([hasGateway && "online", hasUpi && "upi", "cash"]);
+  const methods = compact<Method | false>([hasGateway && "online", hasUpi && "upi", "cash"]);
   const [choice, setChoice] = useState<Method>();
   const method = methods.find((candidate) => candidate === choice) ?? methods[0];
   return (

@@ -156,7 +156,7 @@ export function BatchFeesScreen({ route }: ScreenProps<"BatchFees">) {
                 <EmptyState
                   illustration="magnet"
                   title={t(`batch.emptyTitle.${filter}`)}
-                  message={t("batch.emptyMessage")}
+                  message={t(`batch.emptyMessage.${filter}`)}
                 />
               }
             />

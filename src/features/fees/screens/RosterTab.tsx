@@ -8,8 +8,8 @@ import {
   Button,
   EmptyState,
   Footer,
+  IconTile,
   ListRow,
-  Pill,
   QueryList,
   SearchField,
 } from "../../../components/ui";
@@ -21,7 +21,11 @@ import { useCurrentBatches, type BatchSummary } from "../../courses";
 import { RosterMenu } from "../components/RosterMenu";
 import { useBatchInvitations, useRoster } from "../hooks/roster";
 
-const STATUS_TONES = { pending_payment: "warning", expired: "primary", removed: "danger" } as const;
+const STATUS_ICONS = {
+  pending_payment: { name: "wallet-outline", tone: "warning" },
+  expired: { name: "flag-outline", tone: "primary" },
+  removed: { name: "person-remove-outline", tone: "danger" },
+} as const;
 
 function RosterRow({
   enrollment,
@@ -34,17 +38,16 @@ function RosterRow({
   const navigation = useAppNavigation();
   const { batchId, studentId, studentName } = enrollment;
   const status = enrollment.removedAt ? "removed" : enrollment.status;
-  const pill =
-    status === "active"
-      ? undefined
-      : { label: t(`roster.status.${status}`), tone: STATUS_TONES[status] };
   return (
     <ListRow
       leading={<Avatar name={studentName} />}
       title={studentName}
-      subtitle={t("roster.joined", { date: formatDate(enrollment.joinedAt) })}
-      trailing={pill && <Pill {...pill} />}
-      spokenStatus={pill?.label}
+      subtitle={
+        status === "active"
+          ? t("roster.joined", { date: formatDate(enrollment.joinedAt) })
+          : t(`roster.status.${status}`)
+      }
+      trailing={status !== "active" && <IconTile {...STATUS_ICONS[status]} size={28} />}
       action={
         <RosterMenu key={enrollment.id} enrollment={enrollment} otherBatches={otherBatches} />
       }

@@ -4,6 +4,7 @@ import { range } from "es-toolkit";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import {
   BATCH,
+  buildBatch,
   buildEnrollment,
   buildUser,
   COURSE,
@@ -11,6 +12,7 @@ import {
 } from "../../../../tests/support/factories";
 import { buildDue } from "../../../../tests/support/fees/factories";
 import { DiscountSheet } from "../components/DueSheets";
+import { ManagedDueRow } from "../components/ManagedDueRow";
 import { AddStudentsScreen } from "./AddStudentsScreen";
 import { FeePlanScreen } from "./FeePlanScreen";
 import { RosterTab } from "./RosterTab";
@@ -74,4 +76,34 @@ test("a pasted line without a contact stays in the field after the rest are adde
   await pressButton("Add 1 student");
 
   expect(await screen.findByDisplayValue("Aman 98765")).toBeOnTheScreen();
+});
+
+test("an online payment offers its receipt and no undo", async () => {
+  const due = buildDue({ status: "paid", isOpen: false, receiptId: "T270110-7KQ2M9X" });
+  await renderAsTeacher(() => <ManagedDueRow due={due} />, {});
+
+  await pressButton(/^₹2,000/);
+
+  expect(await screen.findByRole("button", { name: "View receipt" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Mark as unpaid" })).toBeNull();
+});
+
+test("a student is moved to the chosen batch after a confirmation", async () => {
+  const moveStudent = jest.fn();
+  await renderAsTeacher(() => <RosterTab batch={BATCH} />, {
+    documents: [
+      [enrollments, buildEnrollment()],
+      [batches, buildBatch({ id: "batch2", name: "Morning" })],
+    ],
+    callables: { moveStudent },
+  });
+
+  await pressButton(/^More options/);
+  await pressButton(/^Move to another batch/);
+  await pressButton(/^Morning/);
+  await pressButton("Move student");
+
+  await waitFor(() =>
+    expect(moveStudent).toHaveBeenCalledWith(expect.objectContaining({ toBatchId: "batch2" })),
+  );
 });
