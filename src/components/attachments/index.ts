@@ -10,7 +10,7 @@ export { DraftTile } from "./DraftTile";
 export { formatFileSize } from "./formatFileSize";
 export { FullScreenModal } from "./FullScreenModal";
 export { ImageGallery } from "./ImageGallery";
-export { useDownloadProgress, useLocalFile, usePrefetchFiles } from "./localFiles";
+export { useDownloadProgress, usePrefetchFiles } from "./localFiles";
 export { PdfReader } from "./PdfReader";
 export { RemoteImage } from "./RemoteImage";
 export { useKeptFiles, useUploadImage } from "./uploads";

@@ -7,5 +7,10 @@ export function findRenderedPages(page: Page): Locator {
 
 export async function expectPdfPage(page: Page, pageNumber: number, pageCount: number) {
   await expect(page.getByText(`Page ${pageNumber} of ${pageCount}`)).toBeVisible();
-  await expect(findRenderedPages(page).first()).toBeAttached();
+  const section = page
+    .frameLocator("iframe")
+    .last()
+    .locator("section")
+    .nth(pageNumber - 1);
+  await expect(section.locator("canvas")).toBeAttached();
 }
