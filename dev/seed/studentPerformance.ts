@@ -7,7 +7,7 @@ import type { SeedStep } from "./demoClass";
 const POLL_INTERVAL_MS = 200;
 
 /** Refreshes the batch's figures now, or waits for the running job if that holds the batch. */
-export async function buildFigures(driver: BackendDriver, batchId: string): Promise<void> {
+async function buildFigures(driver: BackendDriver, batchId: string): Promise<void> {
   const requestedAt = driver.context.getNow();
   await requestRefresh(driver.context, batchId);
   for (;;) {

@@ -67,7 +67,7 @@ test.describe("a seeded term", () => {
     await tapButton(page, "Insights");
     await expectText(page, "Weakest chapters");
     await captureScreen(page, "student-performance/insights");
-    await tapButton(page, /Missed|fell|Didn't submit/);
+    await tapButton(page, /Missed|fell|assignments missing/);
     await expectText(page, "Attended");
     await captureScreen(page, "student-performance/student-overview");
   });

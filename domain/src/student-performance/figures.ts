@@ -95,7 +95,7 @@ export function countWrongAnswers(results: TestResult[]): number {
   return sumBy(results, ({ wrongCount }) => wrongCount);
 }
 
-export interface ScoreTrend {
+interface ScoreTrend {
   direction: "rising" | "falling" | "steady";
   /** How many of the latest tests each moved in `direction`. */
   streakLength: number;

@@ -17,7 +17,7 @@ export interface PeerGroup {
 export const peerGroups = defineCollection<PeerGroup>("peerGroups");
 
 /** The id is the enrollment's, so a student is in at most one group of a batch. */
-export interface PeerGroupMember {
+interface PeerGroupMember {
   id: string;
   batchId: string;
   groupId: string;

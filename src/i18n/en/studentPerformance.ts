@@ -111,6 +111,7 @@ export const studentPerformance = {
     emptyTitle: "Nothing to fix",
     emptyMessage: "Questions you get wrong or skip in a test collect here for another try.",
     position: "Question {{position}} of {{total}}",
+    answerFirst: "Answer first",
     check: "Check answer",
     reveal: "Show solution",
     next: "Next question",
@@ -140,7 +141,7 @@ export const studentPerformance = {
     emptyMessage: "Students who miss classes or work, or whose scores fall, will show up here.",
     missedClasses: "Missed {{missedCount}} of {{totalCount}} classes",
     missedTests: "Missed {{missedCount}} of the last {{totalCount}} tests",
-    missingAssignments: "Didn't submit {{missedCount}} of the last {{totalCount}} assignments",
+    missingAssignments: "{{missedCount}} of the last {{totalCount}} assignments missing",
     fallingScores: "Scores fell from {{from}} to {{to}}",
   },
   overview: {

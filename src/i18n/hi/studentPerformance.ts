@@ -111,6 +111,7 @@ export const studentPerformance: typeof en.studentPerformance = {
     emptyTitle: "सुधारने को कुछ नहीं",
     emptyMessage: "टेस्ट में गलत हुए या छूटे सवाल दोबारा हल करने के लिए यहाँ जमा होते हैं।",
     position: "सवाल {{position}} / {{total}}",
+    answerFirst: "पहले जवाब दें",
     check: "जवाब जाँचें",
     reveal: "हल दिखाएँ",
     next: "अगला सवाल",

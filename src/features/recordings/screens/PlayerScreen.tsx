@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   ActionMenu,
+  ConfirmProvider,
   EmptyState,
   Header,
   ListSkeleton,
@@ -21,8 +22,19 @@ import { RecordingLinkSheet } from "../components/RecordingLinkSheet";
 import { RecordingPlayer } from "../components/RecordingPlayer";
 import { useRemoveRecording } from "../hooks/recordingLink";
 
+/** Always dark. It has its own `ConfirmProvider`, so that confirmations are dark too. */
 export function PlayerScreen({ route }: ScreenProps<"Player">) {
-  const { sessionId } = route.params;
+  return (
+    <ThemeProvider scheme="dark">
+      <StatusBar style="light" />
+      <ConfirmProvider>
+        <SessionRecording sessionId={route.params.sessionId} />
+      </ConfirmProvider>
+    </ThemeProvider>
+  );
+}
+
+function SessionRecording({ sessionId }: { sessionId: string }) {
   const { t } = useTranslation("recordings");
   const isTeacher = useAccount().role === "teacher";
   const query = useSession(sessionId);
@@ -41,8 +53,7 @@ export function PlayerScreen({ route }: ScreenProps<"Player">) {
     />
   );
   return (
-    <ThemeProvider scheme="dark">
-      <StatusBar style="light" />
+    <>
       {isRecorded ? (
         <RecordingPlayer
           key={JSON.stringify(session.recording, ["recordingId", "url"])}
@@ -61,7 +72,7 @@ export function PlayerScreen({ route }: ScreenProps<"Player">) {
         isOpen={isLinkSheetOpen}
         onClose={() => setIsLinkSheetOpen(false)}
       />
-    </ThemeProvider>
+    </>
   );
 }
 

@@ -38,6 +38,7 @@ export function PracticeQuestion({ item, position, total, onNext }: PracticeQues
   const recordAnswer = useRecordPracticeAnswer();
   const [value, setValue] = useState("");
   const [verdict, setVerdict] = useState<keyof typeof VERDICT_STYLES | null>(null);
+  const hasAnswer = normalizeAnswer(question, value) !== null;
   const positionText = t("practice.position", { position, total });
   const saveAnswer = () => recordAnswer.mutate({ testId, questionId: question.id, value });
 
@@ -88,8 +89,8 @@ export function PracticeQuestion({ item, position, total, onNext }: PracticeQues
             />
             <Button
               isFlexible
-              label={t("practice.check")}
-              isDisabled={normalizeAnswer(question, value) === null}
+              label={t(hasAnswer ? "practice.check" : "practice.answerFirst")}
+              isDisabled={!hasAnswer}
               onPress={checkAnswer}
             />
           </Row>

@@ -51,7 +51,7 @@ export function ScoreTrendChart({ points }: { points: TrendPoint[] }) {
             // The library keeps its first layout and colours.
             key={`${width}${colors.accent}`}
             data={points.map(({ percent }) => toChartValue(percent))}
-            data2={batchPercents.map(toChartValue)}
+            data2={batchPercents.length > 0 ? batchPercents.map(toChartValue) : undefined}
             width={plotWidth}
             height={CHART_HEIGHT}
             spacing={pointSpacing}
