@@ -22,9 +22,15 @@ const FORMULA_SCALE = 1.12;
 /** The most that margins, padding and an option's letter take from the window's width. */
 const MAX_HORIZONTAL_INSET = 128;
 /** A deeper formula would overlap the next line. */
-const MAX_INLINE_DEPTH_EM = 0.7;
+const MAX_INLINE_DEPTH_EM = 0.75;
 
-function BlockFormula({ formula, appearance }: { formula: FormulaToken; appearance: Appearance }) {
+interface BlockFormulaProps {
+  formula: FormulaToken;
+  punctuation: string;
+  appearance: Appearance;
+}
+
+function BlockFormula({ formula, punctuation, appearance }: BlockFormulaProps) {
   const colors = useColors();
   const drawing = typesetFormula(formula.tex, formula.isDisplay);
   if (!drawing) return null;
@@ -33,6 +39,9 @@ function BlockFormula({ formula, appearance }: { formula: FormulaToken; appearan
       <View accessible role="img" aria-label={formula.tex}>
         <FormulaSvg drawing={drawing} emSize={appearance.emSize} color={colors[appearance.color]} />
       </View>
+      <Text variant={appearance.variant} color={appearance.color}>
+        {punctuation}
+      </Text>
     </SideScroller>
   );
 }
@@ -40,7 +49,7 @@ function BlockFormula({ formula, appearance }: { formula: FormulaToken; appearan
 function BlockView({ block, appearance }: { block: Block; appearance: Appearance }) {
   if (block.kind === "paragraph") return <Paragraph spans={block.spans} appearance={appearance} />;
   if (block.kind === "table") return <Table rows={block.rows} appearance={appearance} />;
-  return <BlockFormula formula={block.formula} appearance={appearance} />;
+  return <BlockFormula {...block} appearance={appearance} />;
 }
 
 interface FormulaTextProps {

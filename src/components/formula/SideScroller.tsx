@@ -40,6 +40,6 @@ export function SideScroller({ isCentered = false, children }: SideScrollerProps
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  content: { flexGrow: 1, paddingVertical: spacing.xs },
+  content: { flexGrow: 1, alignItems: "center", paddingVertical: spacing.xs },
   centered: { justifyContent: "center" },
 });

@@ -12,6 +12,9 @@ import { mathjax } from "mathjax-full/js/mathjax.js";
 import { SVG } from "mathjax-full/js/output/svg.js";
 import type { Drawing, Shape } from "./Drawing";
 
+/** In thousandths of an em. Without it, pixel rounding crops the serifs of a bracket. */
+const PADDING = 50;
+
 const MACROS = {
   AA: "\\mathring{\\mathrm{A}}",
   degree: "{}^{\\circ}",
@@ -83,10 +86,10 @@ export function convertTex(tex: string, isDisplay: boolean): Drawing {
   const viewBox = String(adaptor.getAttribute(svg, "viewBox"));
   const [, top = NaN, width = NaN, height = NaN] = viewBox.split(" ").map(Number);
   return {
-    viewBox,
+    viewBox: [0, top - PADDING, width, height + 2 * PADDING].join(" "),
     widthEm: width / 1000,
-    ascentEm: -top / 1000,
-    depthEm: (height + top) / 1000,
+    ascentEm: (PADDING - top) / 1000,
+    depthEm: (height + top + PADDING) / 1000,
     shapes: listChildShapes(adaptor.firstChild(svg) as LiteElement),
   };
 }

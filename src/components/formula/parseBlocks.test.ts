@@ -32,6 +32,13 @@ test("a display formula is a block between two paragraphs", () => {
   expect(kinds).toEqual(["paragraph", "formula", "paragraph"]);
 });
 
+test("the full stop after a display formula stays on its line", () => {
+  expect(parse("$$F = ma$$. Hence")).toMatchObject([
+    { punctuation: "." },
+    { spans: [{ text: "Hence" }] },
+  ]);
+});
+
 test("\\textbf emphasizes its argument only", () => {
   expect(parse("\\textbf{List {I}} of two")).toMatchObject([
     {

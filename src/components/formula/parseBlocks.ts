@@ -10,7 +10,7 @@ export type Span = TextSpan | FormulaToken;
 
 export type Block =
   | { kind: "paragraph"; spans: Span[] }
-  | { kind: "formula"; formula: FormulaToken }
+  | { kind: "formula"; formula: FormulaToken; punctuation: string }
   | { kind: "table"; rows: Span[][][] };
 
 const IGNORED_MARKUP = ["\\begin{center}", "\\end{center}", "\\hline"];
@@ -84,6 +84,7 @@ export function parseBlocks(text: string, needsOwnLine: (formula: FormulaToken) 
   }
 
   for (const token of tokenize(text)) {
+    const lastBlock = blocks.at(-1);
     if (isMarkup(token, isInTable ? "\\end{tabular}" : "\\begin{tabular}")) {
       closeBlock();
       isInTable = !isInTable;
@@ -91,7 +92,12 @@ export function parseBlocks(text: string, needsOwnLine: (formula: FormulaToken) 
       closeBlock();
     } else if (!isInTable && token.kind === "formula" && needsOwnLine(token)) {
       closeBlock();
-      blocks.push({ kind: "formula", formula: token });
+      blocks.push({ kind: "formula", formula: token, punctuation: "" });
+    } else if (token.kind === "text" && pending.length === 0 && lastBlock?.kind === "formula") {
+      // A full stop stays with its formula, and does not start the next line.
+      const [punctuation = ""] = /^ ?[.,;:?।]+(?=\s|$)/.exec(token.source) ?? [];
+      lastBlock.punctuation += punctuation;
+      pending.push({ ...token, source: token.source.slice(punctuation.length) });
     } else {
       pending.push(token);
     }
