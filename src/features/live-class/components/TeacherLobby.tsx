@@ -104,7 +104,7 @@ export function TeacherLobby(props: TeacherLobbyProps) {
           </Text>
         )}
         <Button
-          variant="highlight"
+          variant={canStart ? "highlight" : "secondary"}
           icon="videocam"
           label={t("lobby.start")}
           isDisabled={!canStart}

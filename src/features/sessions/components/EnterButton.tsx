@@ -49,7 +49,7 @@ export function EnterButton({ session, phase, onLinkStarted }: EnterButtonProps)
   return (
     <Column gap="sm">
       <Button
-        variant="highlight"
+        variant={isOpen ? "highlight" : "secondary"}
         icon="videocam"
         label={isTeacher ? teacherLabel : t("enter.join")}
         isDisabled={!isOpen}

@@ -79,8 +79,7 @@ export function OwnAttendanceCard({ session }: { session: Session }) {
   return (
     <ListCard>
       <ListRow
-        icon="checkmark-done"
-        tone="success"
+        icon="time-outline"
         title={t("attendance.yours")}
         subtitle={record ? formatAttendedTime(record) : t("attendance.counting")}
         trailing={record && <AttendancePill isPresent={record.isPresent} />}
