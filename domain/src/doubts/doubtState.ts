@@ -1,7 +1,7 @@
 import type { DoubtState } from "./doubt";
 
 /** The time of each side's newest reply, or null if that side has not replied. */
-export interface ReplyTimes {
+interface ReplyTimes {
   studentRepliedAt: Date | null;
   teacherRepliedAt: Date | null;
 }
