@@ -6,7 +6,12 @@ const config = JSON.parse(JSON.stringify(expo).replaceAll("./assets/", "../../as
 module.exports = {
   ...config,
   name: "Tarang (dev)",
-  ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+  ios: {
+    ...config.ios,
+    bundleIdentifier: `${config.ios.bundleIdentifier}.dev`,
+    // The emulators speak plain HTTP.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } },
+  },
   android: {
     ...config.android,
     package: `${config.android.package}.dev`,
