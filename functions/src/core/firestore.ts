@@ -61,12 +61,12 @@ export async function listDocuments<T>(query: Query<T>): Promise<T[]> {
 }
 
 /** Yields the results of `query` a page at a time, so that memory stays bounded. */
-export async function* iteratePages<T>(query: Query<T>): AsyncGenerator<T[]> {
+export async function* iteratePages<T>(query: Query<T>, pageSize = PAGE_SIZE): AsyncGenerator<T[]> {
   let cursor: QueryDocumentSnapshot<T> | undefined;
   do {
-    const { docs } = await (cursor ? query.startAfter(cursor) : query).limit(PAGE_SIZE).get();
+    const { docs } = await (cursor ? query.startAfter(cursor) : query).limit(pageSize).get();
     if (docs.length > 0) yield docs.map((document) => document.data());
-    cursor = docs[PAGE_SIZE - 1];
+    cursor = docs[pageSize - 1];
   } while (cursor);
 }
 
