@@ -1,4 +1,5 @@
 import { announcements } from "@tarang/domain/announcements";
+import { users } from "@tarang/domain/auth";
 import { buildAnnouncement } from "../support/announcements/factories";
 import {
   createBatch,
@@ -8,6 +9,7 @@ import {
   findButton,
   signInWithCode,
   tapButton,
+  tapTab,
   test,
 } from "../support/e2e";
 import { tapPush, waitForPushToken } from "../support/notifications";
@@ -52,4 +54,18 @@ test("a target that is gone gets a finished screen", async ({ backend, openApp }
   const page = await openApp(student, { name: "Announcement", params: { announcementId: "gone" } });
 
   await expectText(page, "This isn't available");
+});
+
+test("signing out removes the phone's push token", async ({ backend, openApp }) => {
+  const student = await createEnrolledStudent(backend, (await createBatch(backend)).batch);
+  const page = await openApp(student);
+  await waitForPushToken(backend, student);
+
+  await tapTab(page, "Profile");
+  await tapButton(page, "Sign out");
+  await expectText(page, "Sign out of Tarang?");
+  await tapButton(page, "Sign out");
+
+  await expectText(page, "Get code");
+  expect((await backend.get(users, student.id))?.pushTokens).toEqual([]);
 });
