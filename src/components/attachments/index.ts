@@ -13,5 +13,5 @@ export { ImageGallery } from "./ImageGallery";
 export { useDownloadProgress, usePrefetchFiles } from "./localFiles";
 export { PdfReader } from "./PdfReader";
 export { RemoteImage } from "./RemoteImage";
-export { useKeptFiles, useUploadImage } from "./uploads";
+export { useUploadImage } from "./uploads";
 export { useAttachmentDrafts, type AttachmentDrafts } from "./useAttachmentDrafts";
