@@ -11,7 +11,6 @@ import { chunk, difference, isEqual } from "es-toolkit";
 import {
   getCollection,
   getDocument,
-  iteratePages,
   listDocuments,
   processEach,
   type Change,
@@ -27,7 +26,12 @@ import {
   createResultNotice,
   createWardResultNotice,
 } from "./notices";
-import { processConcurrently, queryAttempts, requireInTransaction } from "./testStore";
+import {
+  iterateSubmittedAttempts,
+  processConcurrently,
+  queryAttempts,
+  requireInTransaction,
+} from "./testStore";
 
 const MAX_RESULT_NOTICE_AGE = { days: 7 };
 const MAX_IN_FILTER_SIZE = 30;
@@ -85,7 +89,7 @@ async function announceResult(context: Context, test: OnlineTest, now: Date): Pr
   await notifyUsers(context, createResultNotice(test), () =>
     listStudentIdsWithAttempt(context, test.id),
   );
-  for await (const page of iteratePages(queryAttempts(context, test.id, "submitted"))) {
+  for await (const page of iterateSubmittedAttempts(context, test.id)) {
     await processEach(chunk(page, MAX_IN_FILTER_SIZE), (group) => notifyParents(context, group));
   }
 }

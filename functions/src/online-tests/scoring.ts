@@ -21,7 +21,6 @@ import { isEqual } from "es-toolkit";
 import {
   deleteAll,
   getCollection,
-  iteratePages,
   listDocuments,
   processEach,
   writeInBatches,
@@ -31,6 +30,7 @@ import { notifyUsers } from "../notifications";
 import { createRescoredNotice } from "./notices";
 import { settleRunningAttempts } from "./submission";
 import {
+  iterateSubmittedAttempts,
   loadTestWithPaper,
   queryAttempts,
   requireInTransaction,
@@ -51,7 +51,7 @@ async function computeRanking(context: Context, current: TestWithPaper): Promise
   const { id, batchId, teacherId, maxScore } = current.test;
   const tally = new QuestionTally(current.paper.questions);
   const entries: RankedScore[] = [];
-  for await (const page of iteratePages(queryAttempts(context, id, "submitted"))) {
+  for await (const page of iterateSubmittedAttempts(context, id)) {
     for (const attempt of page) {
       const grade = gradeAttempt(current, attempt);
       tally.addAttempt(attempt.answers, grade);
@@ -94,7 +94,7 @@ function getScoredFields(current: TestWithPaper, ranking: Ranking | null, attemp
  */
 async function updateAttempts(context: Context, current: TestWithPaper, ranking: Ranking | null) {
   const rescoredStudentIds: string[] = [];
-  for await (const page of iteratePages(queryAttempts(context, current.test.id, "submitted"))) {
+  for await (const page of iterateSubmittedAttempts(context, current.test.id)) {
     const updates = page.map((attempt) => ({
       attempt,
       fields: getScoredFields(current, ranking, attempt),

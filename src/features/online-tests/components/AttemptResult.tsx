@@ -18,6 +18,7 @@ import { formatDate, joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { useActiveEnrollments } from "../../courses";
 import { useProgressCleanup } from "../hooks/answerSheet";
+import { useSubmittedAttempts } from "../hooks/attempts";
 import { usePaperCleanup, useSolutions } from "../hooks/papers";
 import { ChapterBars } from "./ChapterBars";
 import { ScoreHero } from "./ScoreHero";
@@ -115,7 +116,8 @@ export function AttemptResult({ attempt, closesAt = attempt.testClosesAt }: Atte
     [({ correctCount, questionCount }) => correctCount / questionCount],
     ["desc"],
   );
-  // Fetched here, so that a result that was seen once can be reviewed offline.
+  // Both are fetched here, so that a result that was seen once can be found and reviewed offline.
+  useSubmittedAttempts();
   useSolutions(isReleased ? testId : null, attempt.scoredVersion);
   usePaperCleanup(testId);
   useProgressCleanup(testId);

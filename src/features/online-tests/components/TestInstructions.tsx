@@ -5,6 +5,7 @@ import {
   type OnlineTest,
 } from "@tarang/domain/online-tests";
 import { useTranslation } from "react-i18next";
+import { useFormulaPreload } from "../../../components/formula";
 import {
   Banner,
   Card,
@@ -75,6 +76,7 @@ export function TestInstructions({ test }: { test: OnlineTest }) {
   const { t } = useTranslation("onlineTests");
   const now = useServerNow();
   const phase = usePhase(test);
+  useFormulaPreload();
   const availableMs = getDeadline(test, now).getTime() - now.getTime();
   const isOneDay = formatDate(test.opensAt) === formatDate(test.closesAt);
   const isTimeShort = phase === "open" && availableMs < test.durationMin * 60_000;
