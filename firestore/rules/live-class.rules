@@ -32,8 +32,7 @@ match /classRooms/{sessionId} {
 }
 
 match /handRaises/{handId} {
-  allow get: if isOwnClassDocument(handId);
-  allow read: if ownsClassSession(resource.data.sessionId);
+  allow read: if isUser(resource.data.studentId) || ownsClassSession(resource.data.sessionId);
   allow create, update: if hasFields(['sessionId', 'studentId', 'studentName', 'raisedAt', 'state'])
     && isInLiveClass(request.resource.data.sessionId)
     && handId == request.resource.data.sessionId + '_' + request.auth.uid
@@ -62,8 +61,7 @@ match /classMessages/{messageId} {
 }
 
 match /classChatStates/{stateId} {
-  allow get: if isOwnClassDocument(stateId);
-  allow read: if ownsClassSession(resource.data.sessionId);
+  allow read: if isUser(resource.data.studentId) || ownsClassSession(resource.data.sessionId);
   allow create: if isValidClassChatState(stateId, request.resource.data);
   allow update: if isValidClassChatState(stateId, request.resource.data)
     && !resource.data.isSilenced
@@ -76,8 +74,7 @@ match /classPolls/{pollId} {
 }
 
 match /pollVotes/{voteId} {
-  allow get: if isOwnClassDocument(voteId);
-  allow read: if ownsBatch(getClassPoll(resource.data.pollId).batchId);
+  allow read: if isUser(resource.data.studentId) || ownsBatch(getClassPoll(resource.data.pollId).batchId);
   allow create: if hasFields(['pollId', 'studentId', 'optionIndex'])
     && isInLiveClass(getClassPoll(request.resource.data.pollId).sessionId)
     && getClassPoll(request.resource.data.pollId).isOpen

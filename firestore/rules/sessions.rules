@@ -6,11 +6,6 @@ function ownsClassSession(sessionId) {
   return hasRole('teacher') && getClassSession(sessionId).teacherId == request.auth.uid;
 }
 
-// For an id of the form {anything}_{studentId}. It also holds while the document is absent.
-function isOwnClassDocument(id) {
-  return hasRole('student') && id.split('_')[1] == request.auth.uid;
-}
-
 function canReadAttendance(attendance) {
   return isUser(attendance.studentId) || isUser(attendance.teacherId) || isParentOf(attendance.studentId);
 }
@@ -34,7 +29,6 @@ match /presences/{presenceId} {
 }
 
 match /attendanceRecords/{recordId} {
-  allow get: if isOwnClassDocument(recordId);
   allow read: if canReadAttendance(resource.data);
 }
 

@@ -8,7 +8,15 @@ import {
   pollVotes,
 } from "@tarang/domain/live-class";
 import { sessions } from "@tarang/domain/sessions";
-import { doc, serverTimestamp, writeBatch } from "firebase/firestore";
+import {
+  collection,
+  doc,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  where,
+  writeBatch,
+} from "firebase/firestore";
 import { access } from "../access/live-class";
 import { ACTORS } from "../support/actors";
 import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
@@ -34,6 +42,20 @@ function commitAs(user, ...writes) {
   for (const [{ name }, { id, ...fields }] of writes) batch.set(doc(firestore, name, id), fields);
   return isAllowed(batch.commit());
 }
+
+describe.each([handRaises, classChatStates, pollVotes])("$name", ({ name }) => {
+  test.each([
+    [STUDENT.name, true, STUDENT],
+    [CLASSMATE.name, false, CLASSMATE],
+  ])("listing a student's own documents as %s is allowed: %s", async (_name, expected, user) => {
+    const own = query(
+      collection(rules.connectAs(user), name),
+      where("studentId", "==", STUDENT.id),
+    );
+
+    expect(await isAllowed(getDocsFromServer(own))).toBe(expected);
+  });
+});
 
 describe("in a live class", () => {
   beforeEach(() => backend.save(sessions, session));

@@ -58,6 +58,7 @@ export const liveClass = {
   hand: {
     next: "Hand raised. You're next.",
     position: "Hand raised. You're number {{position}} in line.",
+    estimate: "Hand raised. You're about number {{position}} in line.",
     farBack: "Hand raised. More than {{count}} are ahead of you.",
     microphoneOn: "Your mic is on. Everyone can hear you.",
     microphoneOff: "It's your turn, but your mic is off.",

@@ -59,6 +59,7 @@ export const liveClass: typeof en.liveClass = {
   hand: {
     next: "हाथ उठा है। अगली बारी आपकी है।",
     position: "हाथ उठा है। कतार में आपका नंबर {{position}} है।",
+    estimate: "हाथ उठा है। कतार में आपका नंबर लगभग {{position}} है।",
     farBack: "हाथ उठा है। आपसे आगे {{count}} से ज़्यादा छात्र हैं।",
     microphoneOn: "आपका माइक चालू है। सब आपको सुन सकते हैं।",
     microphoneOff: "आपकी बारी है, पर आपका माइक बंद है।",

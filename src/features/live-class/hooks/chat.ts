@@ -2,7 +2,7 @@ import { AppError, getErrorCode, joinIds } from "@tarang/domain/common";
 import { classChatStates, classMessages, silenceStudentContract } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { serverTimestamp } from "firebase/firestore";
-import { useAction, useCallableAction, useLiveDocument, useLiveList } from "../../../lib/query";
+import { useAction, useCallableAction, useLiveList } from "../../../lib/query";
 import { setDocument, useServices } from "../../../services";
 import { useAccount, useUser } from "../../auth";
 
@@ -26,8 +26,18 @@ export function useClassMessages({ id, batchId }: Session) {
 }
 
 export function useOwnChatState(sessionId: string) {
-  const id = joinIds(sessionId, useAccount().userId);
-  return useLiveDocument(classChatStates, id, { isTransient: true }).data ?? null;
+  const { userId } = useAccount();
+  const { data } = useLiveList(
+    {
+      collection: classChatStates,
+      where: [
+        ["sessionId", "==", sessionId],
+        ["studentId", "==", userId],
+      ],
+    },
+    { isTransient: true },
+  );
+  return data?.[0] ?? null;
 }
 
 export function useSendClassMessage({ id: sessionId, batchId }: Session) {

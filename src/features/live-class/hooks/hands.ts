@@ -3,7 +3,7 @@ import { handRaises, MAX_QUEUE_LENGTH } from "@tarang/domain/live-class";
 import { sortBy } from "es-toolkit";
 import { serverTimestamp } from "firebase/firestore";
 import { useEffect, useEffectEvent } from "react";
-import { mapQuery, useAction, useLiveDocument, useLiveList } from "../../../lib/query";
+import { mapQuery, useAction, useLiveList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { setDocument, updateDocument, useServices } from "../../../services";
 import { useAccount, useUser } from "../../auth";
@@ -14,8 +14,17 @@ export function useOwnHand(sessionId: string) {
   const { userId: studentId } = useAccount();
   const studentName = useUser().data?.name ?? "";
   const id = joinIds(sessionId, studentId);
-  const { data } = useLiveDocument(handRaises, id, { isTransient: true });
-  const hand = data && data.state !== "lowered" ? data : null;
+  const { data } = useLiveList(
+    {
+      collection: handRaises,
+      where: [
+        ["sessionId", "==", sessionId],
+        ["studentId", "==", studentId],
+      ],
+    },
+    { isTransient: true },
+  );
+  const hand = data?.find(({ state }) => state !== "lowered") ?? null;
 
   const lowerHand = () => database.commit(updateDocument(handRaises, id, { state: "lowered" }));
   const raiseHand = () =>

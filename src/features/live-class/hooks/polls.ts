@@ -8,7 +8,7 @@ import {
   type PollDraft,
 } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
-import { mapQuery, useAction, useLiveDocument, useLiveList } from "../../../lib/query";
+import { mapQuery, useAction, useLiveList } from "../../../lib/query";
 import { setDocument, useServices } from "../../../services";
 import { useAccount } from "../../auth";
 
@@ -35,11 +35,20 @@ export function useOwnVote(pollId: string) {
   const { database } = useServices();
   const { userId: studentId } = useAccount();
   const id = joinIds(pollId, studentId);
-  const { data } = useLiveDocument(pollVotes, id, { isTransient: true });
+  const { data } = useLiveList(
+    {
+      collection: pollVotes,
+      where: [
+        ["pollId", "==", pollId],
+        ["studentId", "==", studentId],
+      ],
+    },
+    { isTransient: true },
+  );
   const vote = useAction((optionIndex: number) =>
     database.commit(setDocument(pollVotes, id, { pollId, studentId, optionIndex })),
   );
-  return { chosenIndex: data?.optionIndex ?? null, castVote: vote.mutate };
+  return { chosenIndex: data?.[0]?.optionIndex ?? null, castVote: vote.mutate };
 }
 
 /** For the teacher: the final counts, or the votes so far. */

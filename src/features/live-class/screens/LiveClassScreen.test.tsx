@@ -66,7 +66,7 @@ describe("a student", () => {
 
     await press("Raise hand");
 
-    await expectText("Hand raised. You're number 2 in line.");
+    await expectText("Hand raised. You're about number 2 in line.");
   });
 
   test("can mute after being admitted", async () => {

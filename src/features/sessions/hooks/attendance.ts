@@ -16,7 +16,6 @@ import {
   useCallableAction,
   useCount,
   useDocument,
-  useLiveDocument,
   useLiveList,
   useLivePagedList,
 } from "../../../lib/query";
@@ -70,7 +69,15 @@ export function useAttendanceHistory(batchId: string, studentId: string, isMisse
 
 /** The signed-in student's record of a session, or null if there is none. */
 export function useOwnAttendance(sessionId: string) {
-  return useLiveDocument(attendanceRecords, joinIds(sessionId, useAccount().userId));
+  const { userId } = useAccount();
+  const query = useLiveList({
+    collection: attendanceRecords,
+    where: [
+      ["sessionId", "==", sessionId],
+      ["studentId", "==", userId],
+    ],
+  });
+  return mapQuery(query, ([record]) => record ?? null);
 }
 
 export function useSessionAttendance(sessionId: string) {
