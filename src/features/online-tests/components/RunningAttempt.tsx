@@ -9,6 +9,7 @@ import { useAnswerSheet, useSavedProgress, type AttemptProgress } from "../hooks
 import { useHasPassed } from "../hooks/clock";
 import { useLeaveGuard } from "../hooks/leaveGuard";
 import { useRunningPaper } from "../hooks/papers";
+import { usePendingTests } from "../hooks/tests";
 import { AttemptFooter } from "./AttemptFooter";
 import { AttemptHeader, LowTimeWarning } from "./AttemptHeader";
 import { AttemptSheet, type AttemptSheetState } from "./AttemptSheet";
@@ -16,6 +17,12 @@ import { PendingSubmission } from "./PendingSubmission";
 import { MarksPills } from "./QuestionCard";
 import { QuestionPage } from "./QuestionPage";
 import { QuestionStack } from "./QuestionStack";
+
+/** Keeps the list that leads here on the phone, for a restart offline after opening by a link. */
+function PendingTestsSubscription() {
+  usePendingTests();
+  return null;
+}
 
 interface ExamPagesProps {
   attempt: Attempt;
@@ -75,6 +82,7 @@ function ExamPages({ attempt, paper, sheet, onSubmit }: ExamPagesProps) {
         onMove={(offset) => openQuestion(questionIndex + offset)}
         onFinish={() => setSheetState({ isOpen: true, page: "summary" })}
       />
+      <PendingTestsSubscription />
       <AttemptSheet
         state={sheetState}
         onChangeState={setSheetState}
