@@ -1,7 +1,7 @@
 import { useReducer, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
-import { captureRef } from "react-native-view-shot";
+import { captureRef, type CaptureOptions } from "react-native-view-shot";
 import { useAction } from "../../lib/query";
 import { PEN_COLORS } from "../../theme";
 import { FullScreenModal } from "../attachments";
@@ -10,6 +10,9 @@ import { Button, IconButton, Row, Text } from "../ui";
 import { DrawingCanvas } from "./DrawingCanvas";
 import { EMPTY_DRAWING, reduceDrawing } from "./drawingState";
 import { DrawingTools, type PenName } from "./DrawingTools";
+
+/** Without `useRenderInContext`, iOS can return a blank image for a view larger than the screen. */
+const CAPTURE_OPTIONS: CaptureOptions = { format: "jpg", quality: 0.95, useRenderInContext: true };
 
 interface DrawingEditorProps {
   fileKey: string;
@@ -27,7 +30,7 @@ export function DrawingEditor({ fileKey, onSave, onClose }: DrawingEditorProps) 
   const exportRef = useRef<View>(null);
   const hasStrokes = drawing.strokes.length > 0;
   const save = useAction(async () => {
-    if (hasStrokes) await onSave(await captureRef(exportRef, { format: "jpg", quality: 0.95 }));
+    if (hasStrokes) await onSave(await captureRef(exportRef, CAPTURE_OPTIONS));
     onClose();
   });
 

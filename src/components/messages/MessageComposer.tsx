@@ -1,9 +1,10 @@
 import type { FileKind } from "@tarang/domain/files";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useUnsavedChangesGuard } from "../../lib/navigation";
 import { useAction } from "../../lib/query";
+import { MAX_FONT_SCALE, spacing, typography } from "../../theme";
 import {
   AttachButton,
   DraftStrip,
@@ -15,6 +16,14 @@ import { hasFormatting } from "../formula/parseBlocks";
 import { Column, IconButton, InputBox, Row } from "../ui";
 import { MAX_MESSAGE_IMAGE_COUNT, MAX_MESSAGE_LENGTH } from "./Message";
 import type { MessageContent } from "./messageOutbox";
+
+const MAX_INPUT_HEIGHT = 120;
+
+/** Replaces `numberOfLines`: Android keeps an input at one line after that prop is removed. */
+function useSingleLineHeight(): number {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return typography.bodyLarge.lineHeight * fontScale + 2 * spacing.md;
+}
 
 /** The composer's photos. The screen holds them, so that it can add one itself. */
 export function useMessageDrafts(kind: FileKind) {
@@ -31,6 +40,7 @@ interface MessageComposerProps {
 export function MessageComposer({ drafts, label, onSend }: MessageComposerProps) {
   const { t } = useTranslation("messages");
   const [text, setText] = useState("");
+  const singleLineHeight = useSingleLineHeight();
   const hasContent = text.trim() !== "" || drafts.attachments.length > 0;
   useUnsavedChangesGuard(hasContent);
   const send = useAction(async () => {
@@ -53,12 +63,11 @@ export function MessageComposer({ drafts, label, onSend }: MessageComposerProps)
           <InputBox
             multiline
             label={label}
-            numberOfLines={text === "" ? 1 : undefined}
             placeholder={label}
             value={text}
             onChangeText={setText}
             maxLength={MAX_MESSAGE_LENGTH}
-            style={styles.input}
+            style={{ maxHeight: text === "" ? singleLineHeight : MAX_INPUT_HEIGHT }}
           />
         </Column>
         <IconButton
@@ -75,5 +84,4 @@ export function MessageComposer({ drafts, label, onSend }: MessageComposerProps)
 
 const styles = StyleSheet.create({
   preview: { maxHeight: 88 },
-  input: { maxHeight: 120 },
 });

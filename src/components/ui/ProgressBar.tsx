@@ -12,7 +12,8 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, color = "accent", height = 8 }: ProgressBarProps) {
   const colors = useColors();
-  const percent = Math.round(clamp(fraction, 0, 1) * 100);
+  // The native `aria-valuenow` is an integer, so it cannot take the NaN of 0 / 0.
+  const percent = Number.isNaN(fraction) ? 0 : Math.round(clamp(fraction, 0, 1) * 100);
   const bar = { height, borderRadius: radii.pill };
   return (
     <View

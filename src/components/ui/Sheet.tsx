@@ -89,6 +89,8 @@ function SheetContent({ isOpen, title, onClose, footer, children }: SheetProps) 
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        // The open keyboard covers the safe area that the panel is padded for.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { paddingTop: insets.top + spacing.xxxl }]}
       >
         <Animated.View

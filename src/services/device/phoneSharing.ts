@@ -6,7 +6,7 @@ import type { Sharing } from "../Services";
 
 /** `fileName` may contain a user's text, such as a batch name with a slash. */
 function getCacheFile(fileName: string): File {
-  return new File(Paths.cache, "shared", fileName.replace(/[/\\:*?"<>|#%[\]]/g, "-"));
+  return new File(Paths.cache, "shared", fileName.replace(/[/\\:*?"<>|#%^`{}[\]]/g, "-"));
 }
 
 export const phoneSharing: Sharing = {
