@@ -21,14 +21,18 @@ export function Banner({ message, icon, tone = "primary", action }: BannerProps)
       style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}
     >
       <Icon name={icon} color={tone} />
-      <Text isFlexible weight="medium" color={tone}>
-        {message}
-      </Text>
-      {action && <Button size="small" {...action} />}
+      <Row isFlexible isWrapping>
+        <Text weight="medium" color={tone} style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button size="small" {...action} />}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radii.lg },
+  // An action that would leave the message less than this width moves below it.
+  message: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,11 +1,14 @@
 import { DateTime } from "luxon";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { formatDatePattern, formatDay, formatTime } from "../../lib/format";
 import { useServices } from "../../services";
 import { Field, FieldButton, type FieldProps } from "./Field";
 import { Row } from "./Layout";
+
+/** In a narrower window, at the user's font scale, an icon would clip a date beside a time. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 interface DateFieldProps<Value> extends FieldProps {
   value: Value;
@@ -20,12 +23,14 @@ interface PickerButtonProps extends DateFieldProps<Date> {
 function PickerButton({ label, mode, text, value, error, onChange }: PickerButtonProps) {
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const icon = mode === "date" ? "calendar-outline" : "time-outline";
   return (
     <>
       <FieldButton
         label={label}
         text={text}
-        icon={mode === "date" ? "calendar-outline" : "time-outline"}
+        icon={width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : undefined}
         hasError={Boolean(error)}
         onPress={() => setIsOpen(true)}
       />

@@ -45,7 +45,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 interface FieldButtonProps {
   label: string;
   text: string;
-  icon: IconName;
+  icon?: IconName;
   onPress: () => void;
   isPlaceholder?: boolean;
   hasError?: boolean;
@@ -75,7 +75,7 @@ export function FieldButton({
       >
         {text}
       </Text>
-      <Icon name={icon} size={18} color="muted" />
+      {icon && <Icon name={icon} size={18} color="muted" />}
     </Touchable>
   );
 }

@@ -32,7 +32,7 @@ export function Header({ title, subtitle, action, onBack }: HeaderProps) {
             role="heading"
             variant="titleSmall"
             align="center"
-            numberOfLines={1}
+            numberOfLines={subtitle ? 1 : 2}
             style={styles.title}
           >
             {title}

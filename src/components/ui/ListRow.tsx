@@ -4,7 +4,7 @@ import { joinDetails } from "../../lib/format";
 import { playHaptic } from "../../lib/haptics";
 import { spacing, useColors, type Tone } from "../../theme";
 import { Icon, IconTile, type IconName } from "./Icon";
-import { Column } from "./Layout";
+import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -29,17 +29,20 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Column isFlexible>
-        <Text variant="subtitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={3}>
-            {subtitle}
+      <Row isFlexible isWrapping style={styles.body}>
+        <Column style={styles.text}>
+          <Text variant="subtitle" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing ?? (onPress && !action && <Icon name="chevron-forward" size={18} color="muted" />)}
+          {subtitle ? (
+            <Text variant="caption" color="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing ??
+          (onPress && !action && <Icon name="chevron-forward" size={18} color="muted" />)}
+      </Row>
     </>
   );
   return (
@@ -96,5 +99,8 @@ const styles = StyleSheet.create({
     minHeight: 56,
     padding: spacing.md,
   },
+  body: { columnGap: spacing.md, rowGap: spacing.xs },
+  // A `trailing` element that would leave the text less than this width moves below it.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   action: { paddingRight: spacing.md },
 });
