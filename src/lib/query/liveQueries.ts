@@ -1,68 +1,29 @@
 import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import type { Collection, Entity } from "@tarang/domain/common";
 import { useEffect, useEffectEvent, useState } from "react";
-import { useServices, type ListQuery, type Observer } from "../../services";
+import { useServices, type ListQuery } from "../../services";
+import { useStore } from "../store";
 import { getDocumentKey, getListKey } from "./queryKeys";
 import { PAGE_SIZE, type PagedQueryState, type QueryState } from "./QueryState";
-
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
+import { getSharedListener, type Watch } from "./SharedListener";
 
 interface LiveOptions {
   /** Keeps short-lived data, such as a class's chat, out of the saved cache. */
   isTransient?: boolean;
 }
 
-type Watch<T> = (observer: Observer<T>) => () => void;
-
-/** Writes a listener's results into the query cache, and subscribes again after a failure. */
 function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: LiveOptions = {}) {
-  const queryClient = useQueryClient();
   const queryKey = [...key, "live"];
-  const keyHash = hashKey(queryKey);
   const { data } = useQuery<T>({ queryKey, queryFn: skipToken, meta: { ...options } });
-  const [failure, setFailure] = useState<{ keyHash: string; error: Error } | null>(null);
-  const [restartCount, setRestartCount] = useState(0);
+  const listener = getSharedListener(useQueryClient(), queryKey);
+  const error = useStore(listener.error);
 
-  const subscribe = useEffectEvent((observer: Observer<T>) =>
-    watch?.({
-      onError: observer.onError,
-      onData(value) {
-        queryClient.setQueryData(queryKey, value);
-        observer.onData(value);
-      },
-    }),
-  );
+  const retainListener = useEffectEvent(() => (watch ? listener.retain(watch) : undefined));
+  useEffect(() => retainListener(), [listener]);
 
-  useEffect(() => {
-    let retryDelayMs = FIRST_RETRY_DELAY_MS;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    const observer: Observer<T> = {
-      onData() {
-        retryDelayMs = FIRST_RETRY_DELAY_MS;
-        setFailure(null);
-      },
-      onError(error) {
-        setFailure({ keyHash, error });
-        clearTimeout(retryTimer);
-        retryTimer = setTimeout(() => {
-          unsubscribe?.();
-          unsubscribe = subscribe(observer);
-        }, retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      },
-    };
-    let unsubscribe = subscribe(observer);
-    return () => {
-      clearTimeout(retryTimer);
-      unsubscribe?.();
-    };
-  }, [keyHash, restartCount]);
-
-  const error = failure?.keyHash === keyHash ? failure.error : null;
   function refetch() {
     // A working listener is already current.
-    if (error) setRestartCount((count) => count + 1);
+    if (error) listener.restart();
     return Promise.resolve();
   }
   return { data, error, refetch };

@@ -6,7 +6,7 @@ import { useAppNavigation } from "../../../lib/navigation";
 import { useServerNow } from "../../../lib/serverClock";
 import { SCREEN_MARGIN, spacing } from "../../../theme";
 import { useAccount, useUser } from "../../auth";
-import { useUnreadItems } from "../hooks/inbox";
+import { useUnreadCount } from "../hooks/inbox";
 
 function getDayPeriod(now: Date) {
   const hour = now.getHours();
@@ -32,7 +32,7 @@ export function HomeHeader() {
   const { t } = useTranslation("notifications");
   const navigation = useAppNavigation();
   const name = useUser().data?.name;
-  const unreadCount = useUnreadItems().length;
+  const unreadCount = useUnreadCount();
   return (
     <Row gap="md" style={styles.header}>
       <Avatar name={name ?? ""} size={44} />

@@ -3,12 +3,19 @@ import {
   inboxItems,
   markInboxItemsReadContract,
   markInboxReadContract,
+  type InboxItem,
 } from "@tarang/domain/notifications";
 import { isEqual } from "es-toolkit";
-import { useEffect, useEffectEvent } from "react";
-import { useCallableAction, useLiveList, useLivePagedList } from "../../../lib/query";
+import { useEffect, useEffectEvent, useRef } from "react";
+import {
+  useCallableAction,
+  useCount,
+  useInvalidate,
+  useLiveList,
+  useLivePagedList,
+} from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
-import { useServices } from "../../../services";
+import { useServices, type ListQuery } from "../../../services";
 import { useAccount } from "../../auth";
 
 /** The badge shows "9+" from here on. */
@@ -23,25 +30,41 @@ export function useInboxItems() {
   });
 }
 
-/** The newest unread items. */
-export function useUnreadItems() {
+function useUnreadQuery(limit: number): ListQuery<InboxItem> {
   const { userId } = useAccount();
-  const { data = [] } = useLiveList({
+  return {
     collection: inboxItems,
     where: [
       ["userId", "==", userId],
       ["isRead", "==", false],
     ],
     orderBy: [["createdAt", "desc"]],
-    limit: MAX_COUNTED_ITEMS,
-  });
-  return data;
+    limit,
+  };
+}
+
+/** A count costs one read but cannot be listened to, so it follows the newest unread item. */
+export function useUnreadCount(): number {
+  const newestId = useLiveList(useUnreadQuery(1)).data?.[0]?.id;
+  const count = useCount(useUnreadQuery(MAX_COUNTED_ITEMS));
+  const countedId = useRef(newestId);
+  const refetchCount = useEffectEvent(() => void count.refetch());
+  useEffect(() => {
+    if (countedId.current !== newestId) refetchCount();
+    countedId.current = newestId;
+  }, [newestId]);
+  return newestId === undefined ? 0 : Math.max(1, count.data ?? 1);
 }
 
 /** Runs in the background: on a failure the items simply stay unread. */
 export function useMarkItemsRead(): (itemIds: string[]) => void {
   const { callFunction } = useServices();
-  return (itemIds) => void callFunction(markInboxItemsReadContract, { itemIds }).catch(reportError);
+  const invalidate = useInvalidate();
+  return (itemIds) =>
+    void callFunction(markInboxItemsReadContract, { itemIds }).then(
+      () => invalidate([inboxItems]),
+      reportError,
+    );
 }
 
 export function useMarkInboxRead() {
@@ -51,7 +74,7 @@ export function useMarkInboxRead() {
 /** Marks the notices that lead to `target` as read, for a screen that is showing it. */
 export function useMarkTargetRead(target: Target): void {
   const markItemsRead = useMarkItemsRead();
-  const itemIds = useUnreadItems()
+  const itemIds = (useLiveList(useUnreadQuery(MAX_COUNTED_ITEMS)).data ?? [])
     .filter((item) => isEqual(item.target, target))
     .map(({ id }) => id);
   const itemIdsKey = itemIds.join();

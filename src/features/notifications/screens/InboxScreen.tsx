@@ -14,7 +14,7 @@ import { useAppNavigation, useOpenTarget } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
 import { InboxRow } from "../components/InboxRow";
 import { NotificationPermissionBanner } from "../components/NotificationPermissionBanner";
-import { useInboxItems, useMarkInboxRead, useMarkItemsRead, useUnreadItems } from "../hooks/inbox";
+import { useInboxItems, useMarkInboxRead, useMarkItemsRead, useUnreadCount } from "../hooks/inbox";
 
 export function InboxScreen() {
   const { t } = useTranslation("notifications");
@@ -22,7 +22,7 @@ export function InboxScreen() {
   const openTarget = useOpenTarget();
   const { role } = useAccount();
   const items = useInboxItems();
-  const hasUnreadItems = useUnreadItems().length > 0;
+  const hasUnreadItems = useUnreadCount() > 0;
   const markItemsRead = useMarkItemsRead();
   const markInboxRead = useMarkInboxRead();
 

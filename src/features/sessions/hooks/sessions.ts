@@ -20,7 +20,7 @@ import { getServerNow } from "../../../lib/serverClock";
 import { useAccount } from "../../auth";
 import { useCurrentBatches } from "../../courses";
 
-const UPCOMING_SESSION_COUNT = 10;
+const UPCOMING_SESSION_COUNT = 5;
 const MAX_PROGRESS_COUNT = 300;
 /** The rules read one enrollment per batch, and a request may make ten lookups. */
 const MAX_BATCHES_PER_QUERY = 8;
