@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 import {
   EmptyState,
   ListCard,
+  ListSkeleton,
   QueryList,
   QueryView,
   Screen,
+  ScrollContent,
   Section,
   TabHeader,
   Text,
@@ -36,6 +38,17 @@ export function CoursesScreen() {
   const catalogue = useCatalogue();
 
   function renderCatalogue(enrollments: Enrollment[]) {
+    // A student's own batches do not wait for the catalogue, which may not be saved for offline use.
+    if (catalogue.data === undefined) {
+      return (
+        <ScrollContent>
+          <MyBatches enrollments={enrollments} />
+          <QueryView query={catalogue} skeleton={<ListSkeleton isInline />}>
+            {() => null}
+          </QueryView>
+        </ScrollContent>
+      );
+    }
     const joinedCourseIds = enrollments
       .filter(({ status }) => status !== "expired")
       .map(({ courseId }) => courseId);
@@ -44,7 +57,7 @@ export function CoursesScreen() {
         layout="cards"
         query={{
           ...catalogue,
-          data: catalogue.data?.filter(({ id }) => !joinedCourseIds.includes(id)),
+          data: catalogue.data.filter(({ id }) => !joinedCourseIds.includes(id)),
         }}
         header={enrollments.length > 0 && <MyBatches enrollments={enrollments} />}
         getSectionTitle={() => t("catalogue.explore")}
