@@ -43,6 +43,24 @@ test.each([
   expect(onStatus).toHaveBeenCalledWith(expect.objectContaining({ state }));
 });
 
+test("a playing video changes its rate at once", () => {
+  const nativePlayer = mockNativePlayer(createVideoPlayer, { playing: true, playbackRate: 1 });
+
+  services.createVideoPlayer(SOURCE, jest.fn()).setRate(1.5);
+
+  expect(nativePlayer.playbackRate).toBe(1.5);
+});
+
+test("a paused video changes its rate only when playback resumes", () => {
+  const nativePlayer = mockNativePlayer(createVideoPlayer, { playing: false, playbackRate: 1 });
+  services.createVideoPlayer(SOURCE, jest.fn()).setRate(1.5);
+  expect(nativePlayer.playbackRate).toBe(1);
+
+  nativePlayer.listeners.playingChange({ isPlaying: true });
+
+  expect(nativePlayer.playbackRate).toBe(1.5);
+});
+
 test("releasing a video player removes its listeners", () => {
   const nativePlayer = mockNativePlayer(createVideoPlayer);
 

@@ -15,6 +15,12 @@ export const createPhoneVideoPlayer: CreateMediaPlayer = ({ url }, onStatus) => 
   const player = createVideoPlayer(url);
   player.preservesPitch = true;
   player.timeUpdateEventInterval = UPDATE_INTERVAL_SEC;
+  let requestedRate = 1;
+
+  /** On iOS, setting the rate also starts a paused player, so the rate waits for playback. */
+  function applyRate(isPlaying: boolean) {
+    if (isPlaying && player.playbackRate !== requestedRate) player.playbackRate = requestedRate;
+  }
 
   function reportStatus({ status = player.status, isPlaying = player.playing }) {
     const durationSec = Number.isFinite(player.duration) ? player.duration : 0;
@@ -25,7 +31,10 @@ export const createPhoneVideoPlayer: CreateMediaPlayer = ({ url }, onStatus) => 
 
   const subscriptions = [
     player.addListener("statusChange", reportStatus),
-    player.addListener("playingChange", reportStatus),
+    player.addListener("playingChange", ({ isPlaying }) => {
+      applyRate(isPlaying);
+      reportStatus({ isPlaying });
+    }),
     player.addListener("timeUpdate", () => reportStatus({})),
   ];
 
@@ -39,7 +48,8 @@ export const createPhoneVideoPlayer: CreateMediaPlayer = ({ url }, onStatus) => 
       player.currentTime = positionSec;
     },
     setRate(rate) {
-      player.playbackRate = rate;
+      requestedRate = rate;
+      applyRate(player.playing);
     },
     release() {
       subscriptions.forEach((subscription) => subscription.remove());
