@@ -11,6 +11,5 @@ export function createPreviewLiveClassServices(): LiveClassServices {
     callService: createFakeCallService(getProvidersUrl(location.hostname)),
     callAudio: { start: noop, setLoudspeakerOn: noop, stop: noop },
     requestCapturePermission: () => Promise.resolve(localStorage.getItem(DENIAL_KEY) === null),
-    keepScreenAwake: () => noop,
   };
 }

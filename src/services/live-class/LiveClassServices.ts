@@ -15,6 +15,4 @@ export interface LiveClassServices {
   callAudio: CallAudio;
   /** Asks if the system still allows asking, and resolves to whether access is granted. */
   requestCapturePermission: (device: CaptureDevice) => Promise<boolean>;
-  /** Keeps the screen on, and returns the function that releases it. */
-  keepScreenAwake: () => () => void;
 }

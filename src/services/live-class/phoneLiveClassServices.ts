@@ -1,11 +1,7 @@
 import { requestRecordingPermissionsAsync } from "expo-audio";
 import { requestCameraPermissionsAsync } from "expo-image-picker";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import InCallManager from "react-native-incall-manager";
-import { reportError } from "../../lib/reportError";
 import type { CallAudio, LiveClassServices } from "./LiveClassServices";
-
-const KEEP_AWAKE_TAG = "live-class";
 
 const callAudio: CallAudio = {
   start() {
@@ -24,10 +20,6 @@ export function createPhoneLiveClassServices(): LiveClassServices {
       const request =
         device === "camera" ? requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
       return (await request()).granted;
-    },
-    keepScreenAwake() {
-      activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(reportError);
-      return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(reportError);
     },
   };
 }

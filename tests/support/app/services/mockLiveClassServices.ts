@@ -37,6 +37,5 @@ export function createMockLiveClassServices() {
     callService: createMockCallService(),
     callAudio: { start: jest.fn(), setLoudspeakerOn: jest.fn(), stop: jest.fn() },
     requestCapturePermission: jest.fn(async () => true),
-    keepScreenAwake: jest.fn(() => () => {}),
   };
 }
