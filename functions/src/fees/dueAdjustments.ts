@@ -4,7 +4,9 @@ import {
   isSettled,
   payments,
   receipts,
+  upiReferenceSchema,
   type FeeDue,
+  type Payment,
   type PaymentMethod,
 } from "@tarang/domain/fees";
 import { getCollection, type CallerContext } from "../core";
@@ -34,6 +36,19 @@ function assertDueOpen(due: FeeDue): void {
   if (!due.isOpen) throw new AppError("dueClosed");
 }
 
+/** The payer's claim of the same transfer. A `reference` that is no UTR, such as a note, matches any. */
+function findUpiClaim(ledger: Ledger, due: FeeDue, reference: string): Payment | undefined {
+  const utr = upiReferenceSchema.safeParse(reference).data;
+  return ledger.unconfirmedPayments.find(
+    ({ feeDueId, status, amountMinor, providerPaymentId }) =>
+      feeDueId === due.id &&
+      status === "claimed" &&
+      amountMinor === due.amountMinor &&
+      (utr === undefined || providerPaymentId === utr),
+  );
+}
+
+/** Confirms a claim of the same transfer, which would otherwise count as a second payment. */
 export function recordOfflinePayment(
   context: CallerContext,
   { feeDueId, method, reference }: { feeDueId: string; method: PaymentMethod; reference: string },
@@ -41,11 +56,16 @@ export function recordOfflinePayment(
   return editOwnedDue(context, feeDueId, (due, ledger, transactionContext) => {
     if (due.status === "paid_offline") return;
     assertDueOpen(due);
-    collectDue(transactionContext, ledger, due, {
+    const claim = method === "upi" ? findUpiClaim(ledger, due, reference) : undefined;
+    const receiptId = collectDue(transactionContext, ledger, due, {
       method,
-      reference: reference || null,
-      paymentId: null,
+      reference: claim?.providerPaymentId ?? (reference || null),
+      paymentId: claim?.id ?? null,
     });
+    if (!claim) return;
+    const payment = { ...claim, status: "paid", receiptId, paidAt: context.getNow() } as const;
+    writeDocument(transactionContext, payments, payment);
+    ledger.unconfirmedPayments = ledger.unconfirmedPayments.filter(({ id }) => id !== claim.id);
   });
 }
 

@@ -1,11 +1,18 @@
 import { AppError } from "@tarang/domain/common";
-import { payments, upiAccounts, type Payment, type PaymentOutcome } from "@tarang/domain/fees";
+import {
+  payments,
+  receipts,
+  upiAccounts,
+  type Payment,
+  type PaymentOutcome,
+} from "@tarang/domain/fees";
 import { pick } from "es-toolkit";
 import {
   consumeRateLimit,
   getCollection,
   getDocument,
   hashText,
+  listDocuments,
   type CallerContext,
 } from "../core";
 import { requireOwnDue } from "./checkout";
@@ -25,6 +32,14 @@ export async function saveUpiId(
     : reference.set({ id, teacherId: id, teacherName: name, upiId }));
 }
 
+/** The dues that the teacher has already settled with the transfer `reference`. */
+async function listSettledDueIds(context: CallerContext, teacherId: string, reference: string) {
+  const query = getCollection(context, receipts).where("reference", "==", reference);
+  return (await listDocuments(query))
+    .filter((receipt) => receipt.teacherId === teacherId && receipt.cancelledAt === null)
+    .map(({ feeDueId }) => feeDueId);
+}
+
 /** Accepted even for a closed due: the money may have been sent, and the teacher has to know. */
 export async function claimUpiPayment(
   context: CallerContext,
@@ -35,6 +50,9 @@ export async function claimUpiPayment(
     throw new AppError("upiUnavailable");
   }
   await consumeRateLimit(context, CLAIMS_PER_PAYER, context.caller.id);
+  const settledDueIds = await listSettledDueIds(context, due.teacherId, reference);
+  if (settledDueIds.includes(feeDueId)) return;
+  if (settledDueIds.length > 0) throw new AppError("upiReferenceUsed");
   // One id per reference, so that one transfer cannot pay two dues.
   const id = hashText(`${due.teacherId}:${reference}`).slice(0, 32);
   await runInTransaction(context, async (transactionContext) => {

@@ -3,6 +3,7 @@ import {
   getFeeTotalsContract,
   payments,
   receipts,
+  recordOfflinePaymentContract,
   reopenDueContract,
   reviewUpiClaimContract,
   setDiscountContract,
@@ -134,6 +135,9 @@ describe("a UPI reference", () => {
     return backend.call(reviewUpiClaimContract, TEACHER, { paymentId: id, isReceived });
   }
 
+  const recordTransfer = (feeDueId, reference = REFERENCE) =>
+    backend.call(recordOfflinePaymentContract, TEACHER, { feeDueId, method: "upi", reference });
+
   test("is refused if the teacher has no UPI id", async () => {
     expect(await getRejectionCode(claimPayment(await enroll()))).toBe("upiUnavailable");
   });
@@ -197,6 +201,40 @@ describe("a UPI reference", () => {
     await payOnline(await enrollAndClaim());
 
     expect(await reviewClaim(true)).toEqual({ status: "paid", refundStatus: "needed" });
+  });
+
+  test.each([REFERENCE, "", "GPay"])(
+    "is confirmed when the teacher records a transfer with reference '%s'",
+    async (reference) => {
+      await recordTransfer(await enrollAndClaim(), reference);
+
+      expect(await backend.list(payments)).toMatchObject([{ status: "paid", refundStatus: null }]);
+      expect(await listDues()).toMatchObject([{ status: "paid_offline", claimedReference: null }]);
+    },
+  );
+
+  test("stays in the queue when the teacher records a different transfer", async () => {
+    await recordTransfer(await enrollAndClaim(), "701000000000");
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "claimed" }]);
+  });
+
+  test("that the teacher has recorded for the same due is not queued", async () => {
+    await backend.save(upiAccounts, UPI_ACCOUNT);
+    const feeDueId = await enroll();
+    await recordTransfer(feeDueId);
+
+    await claimPayment(feeDueId);
+
+    expect(await backend.list(payments)).toEqual([]);
+  });
+
+  test("that the teacher has recorded cannot pay a second due", async () => {
+    await backend.save(upiAccounts, UPI_ACCOUNT);
+    await savePlan(0, 30);
+    await recordTransfer(await enroll());
+
+    expect(await getRejectionCode(claimPayment((await listDues())[1].id))).toBe("upiReferenceUsed");
   });
 
   test("returns to the queue when its confirmation is undone", async () => {
