@@ -31,6 +31,7 @@ match /chatMessages/{messageId} {
   allow create: if hasFields(['threadId', 'parentId', 'teacherId', 'authorId', 'text', 'imageKeys', 'createdAt'])
     && isWrittenByChatMember(getChatThread(request.resource.data.threadId))
     && hasLinkedChatWard(getChatThread(request.resource.data.threadId))
+    && isWithinPostingLimit('chatMessages')
     && request.resource.data.authorId == request.auth.uid
     && request.resource.data.createdAt == request.time
     && isValidChatContent(request.resource.data);

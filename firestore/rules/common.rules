@@ -54,12 +54,23 @@ function isIntBetween(value, minimum, maximum) {
   return value is int && value >= minimum && value <= maximum;
 }
 
+// The pattern alone admits a day that its month lacks, such as 2027-02-31.
 function isCalendarDate(value) {
-  return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+  return value is string
+    && value.matches('2[0-9]{3}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+    && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
 }
 
 // Whether value is a list of at most maxCount short strings, such as ids or file keys.
 function isIdList(value, maxCount) {
   return value is list && value.size() <= maxCount
-    && value.join(',').matches('([A-Za-z0-9_-]{1,200},?)*');
+    && !('' in value)
+    && value.join('').matches('[A-Za-z0-9_-]*')
+    && value.join('').size() <= value.size() * 200;
+}
+
+// A trigger suspends a user who reaches the hourly limit of a collection: see auth/postingLimit.ts.
+function isWithinPostingLimit(collectionName) {
+  let suspension = /databases/$(database)/documents/postingSuspensions/$(collectionName + '_' + request.auth.uid);
+  return !exists(suspension) || get(suspension).data.expiresAt <= request.time;
 }

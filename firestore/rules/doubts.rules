@@ -38,6 +38,7 @@ function canReplyToDoubt(doubt) {
 match /doubts/{doubtId} {
   allow read: if isDoubtParticipant(resource.data);
   allow create: if isEnrolled(request.resource.data.batchId)
+    && isWithinPostingLimit('doubts')
     && doubtId.matches('[A-Za-z0-9]{1,40}')
     && hasFields(['batchId', 'teacherId', 'studentId', 'studentName', 'chapter', 'text', 'imageKeys', 'question', 'status', 'isFollowUp', 'waitingSince', 'updatedAt', 'createdAt'])
     && isValidNewDoubt(request.resource.data);
@@ -47,6 +48,7 @@ match /doubts/{doubtId} {
 match /doubtReplies/{replyId} {
   allow read: if isDoubtParticipant(getDoubt(resource.data.doubtId));
   allow create: if canReplyToDoubt(getDoubt(request.resource.data.doubtId))
+    && isWithinPostingLimit('doubtReplies')
     && replyId.matches('[A-Za-z0-9]{1,40}')
     && hasFields(['doubtId', 'authorId', 'authorName', 'text', 'imageKeys', 'createdAt'])
     && request.resource.data.authorId == request.auth.uid

@@ -12,6 +12,7 @@ import {
 } from "@tarang/domain/auth";
 import { defineCollection } from "@tarang/domain/common";
 import { contactRecords, getContactId } from "../../functions/src/auth/contacts";
+import { postingSuspensions } from "../../functions/src/auth/postingLimit";
 import { ACTOR_NAMES, SIGNED_IN } from "../support/actors";
 import { buildParentLink, STUDENT } from "../support/factories";
 
@@ -54,6 +55,13 @@ export const access = {
       allowed: { get: ["student", "parent"], list: ["student"] },
     },
     { collection: contactRecords, document: contactRecord, listBy: ["userId"], allowed: {} },
+    {
+      collection: postingSuspensions,
+      document: { id: `doubts_${STUDENT.id}`, userId: STUDENT.id, expiresAt: new Date() },
+      listBy: ["userId"],
+      update: { expiresAt: new Date(0) },
+      allowed: {},
+    },
     defineServerOnlyRow("signInCodes"),
     defineServerOnlyRow("invitations"),
     defineServerOnlyRow("rateLimitCounters"),

@@ -26,9 +26,17 @@ test.each([
 test.each([
   ["an end before its start", { startDate: "2027-02-01", endDate: "2027-01-31" }],
   ["a malformed date", { endDate: "31/03/2099" }],
+  ["a day that its month lacks", { endDate: "2099-02-31" }],
+  ["a year before the range of a timestamp", { startDate: "0000-01-01" }],
   ["an id that could be mistaken for a joined id", { id: "batch1_student1" }],
 ])("a batch with %s is refused", async (_description, fields) => {
   expect(await tryCreate("batches", { ...buildOwnBatch(TEACHER), ...fields })).toBe(false);
+});
+
+test("a batch can end on a leap day", async () => {
+  expect(await tryCreate("batches", { ...buildOwnBatch(TEACHER), endDate: "2096-02-29" })).toBe(
+    true,
+  );
 });
 
 test("a batch cannot be moved to another course", async () => {

@@ -35,6 +35,8 @@ test.each([
 test.each([
   ["only nine characters", { text: "Why is it" }],
   ["four photos", { imageKeys: ["a", "b", "c", "d"] }],
+  ["a file key of 201 characters", { imageKeys: ["a".repeat(201)] }],
+  ["an empty file key as its only content", { text: null, imageKeys: [""] }],
   ["the answered status", { status: "answered" }],
   ["a follow-up's priority", { isFollowUp: true }],
   ["a backdated waiting time", { waitingSince: new Date(0) }],

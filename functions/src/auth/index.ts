@@ -12,12 +12,14 @@ import { defineCallable, definePublicCallable, defineUserData, type Feature } fr
 import { getCapabilities } from "./capabilities";
 import { changeContact, contactRecords } from "./contacts";
 import { inviteTeacher } from "./invitations";
+import { postingSuspensions } from "./postingLimit";
 import { completeSignUp, getSignUpStatus, verifyCode } from "./signIn";
 import { requestCode } from "./signInCodes";
 
 export { findUserIdByContact, getContactId, releaseContacts } from "./contacts";
 export { createInvitation } from "./invitations";
 export { canActForStudent, listParentIds } from "./parentAccess";
+export { definePostingLimit } from "./postingLimit";
 export { consumeCode } from "./signInCodes";
 
 export const authFeature: Feature = {
@@ -34,6 +36,12 @@ export const authFeature: Feature = {
   userData: [
     defineUserData({
       collection: contactRecords,
+      idField: "userId",
+      isExported: false,
+      onPurge: "delete",
+    }),
+    defineUserData({
+      collection: postingSuspensions,
       idField: "userId",
       isExported: false,
       onPurge: "delete",

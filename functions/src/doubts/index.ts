@@ -1,4 +1,5 @@
 import { doubtReplies, doubts, setDoubtResolvedContract } from "@tarang/domain/doubts";
+import { definePostingLimit } from "../auth";
 import { defineCallable, defineUserData, type Feature } from "../core";
 import { doubtFilePolicy } from "./filePolicy";
 import { setDoubtResolved } from "./status";
@@ -6,7 +7,11 @@ import { doubtTriggers } from "./triggers";
 
 export const doubtsFeature: Feature = {
   callables: [defineCallable(setDoubtResolvedContract, setDoubtResolved)],
-  triggers: doubtTriggers,
+  triggers: [
+    definePostingLimit(doubts, { authorIdField: "studentId", maxCountPerHour: 30 }),
+    definePostingLimit(doubtReplies, { authorIdField: "authorId", maxCountPerHour: 300 }),
+    ...doubtTriggers,
+  ],
   filePolicies: { doubt: doubtFilePolicy },
   userData: [
     defineUserData({
