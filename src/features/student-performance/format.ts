@@ -9,10 +9,6 @@ export function formatPercent(percent: number | null | undefined): string {
   return `${Math.round(percent)}%`.replace("-", "−");
 }
 
-export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
-}
-
 export function describeAttentionReason(reason: AttentionReason): string {
   const t = i18n.getFixedT(null, "studentPerformance");
   if (reason.kind === "fallingScores") {

@@ -12,7 +12,7 @@ export const onlineTests = {
   states: { inProgress: "In progress", open: "Open now", upcoming: "Upcoming", missed: "Missed" },
   kinds: {
     singleCorrect: "Single correct",
-    multipleCorrect: "Multiple correct",
+    multipleCorrect: "Multi-correct",
     numeric: "Numeric",
   },
   outcomes: {

@@ -28,6 +28,7 @@ export const studentPerformance = {
   studyNext: "Study next: {{chapter}}",
   marksLost_one: "{{marks}} mark lost to wrong answers",
   marksLost_other: "{{marks}} marks lost to wrong answers",
+  wrongAnswers_zero: "No wrong answers so far",
   wrongAnswers_one: "{{count}} wrong answer in all",
   wrongAnswers_other: "{{count}} wrong answers in all",
   empty: {

@@ -160,7 +160,7 @@ export const testBuilder = {
     dropped: "Dropped",
     drop: "Drop this question",
     dropHint: "Everyone gets its full marks.",
-    correct: "Correct key",
+    correct: "Change key",
     correctNumbered: "Correct the key of question {{number}}",
     saveAndRescore: "Save and rescore",
     rescoreHint:
@@ -212,6 +212,7 @@ export const testBuilder = {
     open: "Students can take it now. Your report appears here when it closes.",
     closing: "The test has closed. Your report appears here in a minute or two.",
     cancelled: "Nothing from this test counts. To hold it again, duplicate it from the menu.",
+    started_zero: "No one has started yet",
     started_one: "{{count}} student has started",
     started_other: "{{count}} students have started",
   },

@@ -28,6 +28,7 @@ export const studentPerformance: typeof en.studentPerformance = {
   studyNext: "अब यह पढ़ें: {{chapter}}",
   marksLost_one: "गलत जवाबों से {{marks}} अंक कटा",
   marksLost_other: "गलत जवाबों से {{marks}} अंक कटे",
+  wrongAnswers_zero: "अब तक कोई गलत जवाब नहीं",
   wrongAnswers_one: "कुल {{count}} गलत जवाब",
   wrongAnswers_other: "कुल {{count}} गलत जवाब",
   empty: {

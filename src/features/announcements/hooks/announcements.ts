@@ -8,12 +8,11 @@ import {
   type PagedQueryState,
   type QueryState,
 } from "../../../lib/query";
+import { MAX_BATCHES_PER_QUERY } from "../../../lib/queryLimits";
 import { useAccount } from "../../auth";
 import { useCurrentBatches } from "../../courses";
 
 const LATEST_COUNT = 3;
-/** The rules read one enrollment per batch, and a request may make ten lookups. */
-const MAX_BATCH_COUNT = 8;
 
 export function useAnnouncement(announcementId: string) {
   return useLiveDocument(announcements, announcementId);
@@ -23,7 +22,7 @@ export function useAnnouncement(announcementId: string) {
 export function useAnnouncements(pageSize = PAGE_SIZE): PagedQueryState<Announcement> {
   const { userId, role } = useAccount();
   const batches = useCurrentBatches();
-  const batchIds = (batches.data ?? []).map(({ id }) => id).slice(0, MAX_BATCH_COUNT);
+  const batchIds = (batches.data ?? []).map(({ id }) => id).slice(0, MAX_BATCHES_PER_QUERY);
   const isTeacher = role === "teacher";
   const hasSource = isTeacher || batchIds.length > 0;
   const list = useLivePagedList(
@@ -43,6 +42,6 @@ export function useAnnouncements(pageSize = PAGE_SIZE): PagedQueryState<Announce
 export function useLatestAnnouncements(): QueryState<Announcement[]> {
   const batchCount = useCurrentBatches().data?.length ?? 0;
   // A post to all batches takes one document per batch.
-  const pageSize = LATEST_COUNT * clamp(batchCount, 1, MAX_BATCH_COUNT);
+  const pageSize = LATEST_COUNT * clamp(batchCount, 1, MAX_BATCHES_PER_QUERY);
   return mapQuery(useAnnouncements(pageSize), (posts) => posts.slice(0, LATEST_COUNT));
 }

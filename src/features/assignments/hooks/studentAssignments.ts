@@ -1,26 +1,13 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useQueryClient } from "@tanstack/react-query";
 import {
   getAssignmentProgressContract,
   listStudentAssignmentsContract,
 } from "@tarang/domain/assignments";
-import { useCallback } from "react";
 import { useCallableQuery } from "../../../lib/query";
-
-/** A tab stays mounted, so its stale reads of `contractName` are repeated when it is shown again. */
-function useRefetchOnFocus(contractName: string): void {
-  const queryClient = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      const filters = { queryKey: [contractName], type: "active", stale: true } as const;
-      void queryClient.refetchQueries(filters, { cancelRefetch: false });
-    }, [queryClient, contractName]),
-  );
-}
+import { useRefetchOnFocus } from "../../../lib/refetchOnFocus";
 
 /** For the student or a linked parent. A null `studentId` reads nothing. */
 export function useStudentAssignments(studentId: string | null, scope: "pending" | "all") {
-  useRefetchOnFocus(listStudentAssignmentsContract.name);
+  useRefetchOnFocus(listStudentAssignmentsContract);
   const input = studentId === null ? null : { studentId, scope };
   return useCallableQuery(listStudentAssignmentsContract, input);
 }
@@ -32,6 +19,6 @@ export function usePendingAssignments(studentId: string | null) {
 
 /** For the student, a linked parent, or a teacher, who gets the counts of their own batches. */
 export function useAssignmentProgress(studentId: string | null) {
-  useRefetchOnFocus(getAssignmentProgressContract.name);
+  useRefetchOnFocus(getAssignmentProgressContract);
   return useCallableQuery(getAssignmentProgressContract, studentId === null ? null : { studentId });
 }

@@ -1,26 +1,37 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState, Header, QueryList, Screen } from "../../../components/ui";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
-import { useAccount } from "../../auth";
+import { useAccount, useWardLinks } from "../../auth";
 import { AssignmentRow } from "../components/AssignmentRow";
 import { useStudentAssignments } from "../hooks/studentAssignments";
+
+function WardHeader({ studentId }: { studentId: string }) {
+  const { t } = useTranslation("assignments");
+  const link = useWardLinks().data?.find((ward) => ward.studentId === studentId);
+  return <Header title={t("listTitle")} subtitle={link?.studentName} />;
+}
 
 /** One student's assignments across their batches. A parent sees the status and marks only. */
 export function StudentAssignmentsScreen({ route }: ScreenProps<"StudentAssignments">) {
   const { t } = useTranslation("assignments");
   const navigation = useAppNavigation();
-  const isStudent = useAccount().role === "student";
-  const query = useStudentAssignments(route.params.studentId, "all");
+  const { role } = useAccount();
+  const { studentId } = route.params;
+  const query = useStudentAssignments(studentId, "all");
   const openAssignment = (assignmentId: string) =>
     navigation.navigate("Assignment", { assignmentId });
   return (
-    <Screen header={<Header title={t("listTitle")} />}>
+    <Screen
+      header={
+        role === "parent" ? <WardHeader studentId={studentId} /> : <Header title={t("listTitle")} />
+      }
+    >
       <QueryList
         query={query}
         renderItem={(assignment) => (
           <AssignmentRow
             assignment={assignment}
-            onPress={isStudent ? () => openAssignment(assignment.id) : undefined}
+            onPress={role === "student" ? () => openAssignment(assignment.id) : undefined}
           />
         )}
         empty={

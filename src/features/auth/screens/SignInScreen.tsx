@@ -1,6 +1,7 @@
 import type { ContactKind } from "@tarang/domain/auth";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import {
   Banner,
   Button,
@@ -25,12 +26,19 @@ import { useCapabilities } from "../hooks/capabilities";
 import { useRequestCode } from "../hooks/signIn";
 
 const CONTACT_KINDS: ContactKind[] = ["phone", "email"];
+/** Below this height, in points at the normal text size, the full introduction hides the field. */
+const MIN_HEIGHT_FOR_FULL_INTRODUCTION = 700;
 
 function Introduction() {
   const { t } = useTranslation("auth");
   const otherLanguage = getLanguage() === "en" ? "hi" : "en";
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_INTRODUCTION;
   return (
-    <Column gap="sm" style={{ paddingTop: spacing.xxl, paddingBottom: spacing.lg }}>
+    <Column
+      gap="sm"
+      style={{ paddingTop: isCompact ? spacing.lg : spacing.xxl, paddingBottom: spacing.lg }}
+    >
       <Row justify="space-between" align="flex-start" style={{ marginBottom: spacing.lg }}>
         <Logo />
         <Chip
@@ -39,12 +47,14 @@ function Introduction() {
           onPress={() => updatePreferences({ language: otherLanguage })}
         />
       </Row>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={isCompact ? "titleLarge" : "display"}>
         {t("signIn.title")}
       </Text>
-      <Text variant="bodyLarge" color="muted">
-        {t("signIn.subtitle")}
-      </Text>
+      {!isCompact && (
+        <Text variant="bodyLarge" color="muted">
+          {t("signIn.subtitle")}
+        </Text>
+      )}
     </Column>
   );
 }

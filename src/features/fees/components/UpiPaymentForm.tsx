@@ -61,7 +61,7 @@ export function UpiPaymentForm({ due, account, onSent }: UpiPaymentFormProps) {
             {t("upi.stepPay", { amount: formatMoney(due.amountMinor), name: account.teacherName })}
           </Text>
           <Row>
-            <Text isFlexible selectable variant="bodyLarge" weight="medium">
+            <Text isFlexible selectable variant="bodyLarge" weight="medium" numberOfLines={3}>
               {account.upiId}
             </Text>
             <IconButton

@@ -3,11 +3,13 @@ import { enrollments } from "@tarang/domain/courses";
 import { getFeeTotalsContract } from "@tarang/domain/fees";
 import type { z } from "zod";
 import { useAction, useCallableQuery } from "../../../lib/query";
+import { useRefetchOnFocus } from "../../../lib/refetchOnFocus";
 import { showToast } from "../../../lib/toast";
 import { useServices } from "../../../services";
 
 /** The signed-in teacher's totals, for one batch or for all of them. */
 export function useFeeTotals(batchId: string | null = null) {
+  useRefetchOnFocus(getFeeTotalsContract);
   return useCallableQuery(getFeeTotalsContract, { batchId });
 }
 

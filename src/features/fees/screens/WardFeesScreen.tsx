@@ -1,42 +1,19 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  QueryView,
-  Screen,
-  ScrollContent,
-  TabHeader,
-} from "../../../components/ui";
+import { EmptyState, QueryView, Screen, ScrollContent, TabHeader } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
-import { useWardLinks } from "../../auth";
+import { useSelectedWard, useWardLinks, WardSwitcher } from "../../auth";
 import { StudentFeeList } from "../components/StudentFeeList";
 
 export function WardFeesScreen() {
   const { t } = useTranslation("fees");
   const navigation = useAppNavigation();
   const linksQuery = useWardLinks();
-  const [chosenId, setChosenId] = useState<string>();
   const links = linksQuery.data ?? [];
-  const ward = links.find(({ studentId }) => studentId === chosenId) ?? links[0];
+  const ward = useSelectedWard(links);
   return (
     <Screen
       header={<TabHeader title={t("title")} />}
-      toolbar={
-        ward && (
-          <ChipRow>
-            {links.map(({ studentId, studentName }) => (
-              <Chip
-                key={studentId}
-                label={studentName}
-                isSelected={studentId === ward.studentId}
-                onPress={() => setChosenId(studentId)}
-              />
-            ))}
-          </ChipRow>
-        )
-      }
+      toolbar={ward && <WardSwitcher links={links} />}
     >
       <QueryView query={linksQuery}>
         {() =>
@@ -50,6 +27,7 @@ export function WardFeesScreen() {
                 message={t("list.noWardMessage")}
                 action={{
                   label: t("list.linkWard"),
+                  icon: "add",
                   onPress: () => navigation.navigate("LinkWard"),
                 }}
               />

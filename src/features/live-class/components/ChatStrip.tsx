@@ -4,15 +4,9 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Text, Touchable } from "../../../components/ui";
 import { describeError } from "../../../i18n";
+import { abbreviateName } from "../../../lib/names";
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from "../../../theme";
 import { useClassMessages } from "../hooks/chat";
-
-/** `Kabir R.` */
-function abbreviateName(name: string): string {
-  const [firstName = "", ...otherNames] = name.split(/\s+/);
-  const [initial] = Array.from(otherNames.at(-1) ?? "");
-  return initial ? `${firstName} ${initial}.` : firstName;
-}
 
 function MessageText({
   message,

@@ -48,7 +48,13 @@ export function ControlButton(props: ControlButtonProps) {
     >
       {icon && <Icon name={icon} size={22} color={content} />}
       {isLabelShown && (
-        <Text variant="subtitle" color={content} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        <Text
+          variant="subtitle"
+          color={content}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+        >
           {label}
         </Text>
       )}

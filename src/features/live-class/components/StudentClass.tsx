@@ -2,12 +2,12 @@ import { MIN_CHAT_INTERVAL_SEC } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { useFullScreen } from "../../../lib/fullScreen";
 import { useAppNavigation } from "../../../lib/navigation";
 import type { CallService } from "../../../services/live-class/CallService";
 import { useClassRoom } from "../../sessions";
 import { useAudioOnly, useCall, useCallAudio } from "../hooks/call";
 import { useSpeakerMicrophone, type SpeakerMicrophone } from "../hooks/devices";
-import { useFullScreen } from "../hooks/fullScreen";
 import { useOwnHand } from "../hooks/hands";
 import { useLatestPoll } from "../hooks/polls";
 import { StudentComposer } from "./ChatComposer";
@@ -122,7 +122,7 @@ export function StudentClass({ session, callService }: StudentClassProps) {
       stage={stage}
       controls={controls}
     >
-      <ScrollView style={{ flexGrow: 0 }}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
         <Gutter>
           {hand && (
             <HandBanner

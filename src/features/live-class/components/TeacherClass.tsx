@@ -1,10 +1,8 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import type { Session } from "@tarang/domain/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "../../../components/ui";
-import { useConfirm } from "../../../lib/confirm";
-import { useAppNavigation } from "../../../lib/navigation";
+import { useLeaveConfirmation } from "../../../lib/leaveConfirmation";
 import type { CallService } from "../../../services/live-class/CallService";
 import { useClassRoom, useEndSession } from "../../sessions";
 import { useCall, useCallAudio } from "../hooks/call";
@@ -21,22 +19,6 @@ import { PollPanel } from "./PollPanel";
 import { Stage } from "./Stage";
 
 const PANELS = ["hands", "chat", "people", "poll"] as const;
-
-function useLeaveConfirmation(): void {
-  const { t } = useTranslation("liveClass");
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  async function confirmLeaving(action: NavigationAction) {
-    const isConfirmed = await confirm({
-      title: t("leave.title"),
-      message: t("leave.message"),
-      confirmLabel: t("leave.confirm"),
-      cancelLabel: t("leave.stay"),
-    });
-    if (isConfirmed) navigation.dispatch(action);
-  }
-  usePreventRemove(true, ({ data }) => void confirmLeaving(data.action));
-}
 
 function TeacherPanels({ session }: { session: Session }) {
   const { t } = useTranslation("liveClass");
@@ -75,7 +57,12 @@ export function TeacherClass({ session, callService, devices }: TeacherClassProp
   const { isScreenShared, toggleScreenShare } = usePublishedDevices(connection, devices);
   const { confirmEnd, isEnding } = useEndSession(session);
   const isAnyDeviceDenied = Object.values(devices.statuses).includes("denied");
-  useLeaveConfirmation();
+  useLeaveConfirmation({
+    title: t("leave.title"),
+    message: t("leave.message"),
+    confirmLabel: t("leave.confirm"),
+    cancelLabel: t("leave.stay"),
+  });
   return (
     <ClassLayout
       session={session}

@@ -6,8 +6,8 @@ import {
   type Session,
   type SessionPhase,
 } from "@tarang/domain/sessions";
+import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
 import { ConfirmProvider, Header, ListSkeleton, QueryView, Screen } from "../../../components/ui";
 import type { ScreenProps } from "../../../lib/navigation";
 import { useServerNow } from "../../../lib/serverClock";
@@ -44,25 +44,31 @@ function TeacherFlow({ phase, shouldStart, ...props }: FlowProps & { shouldStart
   return <TeacherLobby {...props} phase={phase} devices={devices} shouldStart={shouldStart} />;
 }
 
-function ClassFlow({ session, shouldStart }: { session: Session; shouldStart: boolean }) {
-  const { callService, keepScreenAwake } = useServices();
+function OpenClass({ shouldStart, ...flow }: FlowProps & { shouldStart: boolean }) {
   const isTeacher = useAccount().role === "teacher";
-  const phase = getSessionPhase(session, useServerNow(PHASE_CHECK_INTERVAL_MS));
-  const isOver = phase === "over";
-  useEffect(() => (isOver ? undefined : keepScreenAwake()), [isOver, keepScreenAwake]);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  if (isTeacher) return <TeacherFlow {...flow} shouldStart={shouldStart} />;
+  return <StudentFlow {...flow} />;
+}
 
-  if (isOver) {
+function ClassFlow({ session, shouldStart }: { session: Session; shouldStart: boolean }) {
+  const { callService } = useServices();
+  const phase = getSessionPhase(session, useServerNow(PHASE_CHECK_INTERVAL_MS));
+
+  if (phase === "over") {
     const wasHeld = session.endedAt !== null && session.status !== "cancelled";
     return <ClassClosed session={session} reason={wasHeld ? "ended" : "cancelled"} />;
   }
   if (!callService || session.mode === "link") {
     return <ClassClosed session={session} reason="unavailable" />;
   }
-  const flow = { session, phase, callService };
-  return isTeacher ? (
-    <TeacherFlow {...flow} shouldStart={shouldStart} />
-  ) : (
-    <StudentFlow {...flow} />
+  return (
+    <OpenClass
+      session={session}
+      phase={phase}
+      callService={callService}
+      shouldStart={shouldStart}
+    />
   );
 }
 

@@ -17,6 +17,7 @@ import {
   Footer,
   QueryList,
   SearchField,
+  type ButtonProps,
 } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
 import { mapQuery } from "../../../lib/query";
@@ -57,6 +58,11 @@ export function MaterialTab({ batch }: { batch: Batch }) {
   const [searchText, setSearchText] = useState("");
   const [filter, setFilter] = useState<Filter>("all");
   const allItems = query.data ?? [];
+  const uploadAction: ButtonProps = {
+    label: t("upload.title"),
+    icon: "cloud-upload-outline",
+    onPress: () => navigation.navigate("UploadMaterial", { batchId: batch.id }),
+  };
 
   function formatFilter(name: Filter): string {
     const total = name === "all" ? 0 : allItems.filter(predicates[name]).length;
@@ -83,6 +89,7 @@ export function MaterialTab({ batch }: { batch: Batch }) {
         illustration="prism"
         title={t("empty.title")}
         message={t(isTeacher ? "empty.teacher" : "empty.student")}
+        action={isTeacher ? uploadAction : undefined}
       />
     );
 
@@ -125,13 +132,9 @@ export function MaterialTab({ batch }: { batch: Batch }) {
           />
         )}
       />
-      {isTeacher && (
+      {isTeacher && allItems.length > 0 && (
         <Footer>
-          <Button
-            label={t("upload.title")}
-            icon="cloud-upload-outline"
-            onPress={() => navigation.navigate("UploadMaterial", { batchId: batch.id })}
-          />
+          <Button {...uploadAction} />
         </Footer>
       )}
     </>

@@ -6,10 +6,11 @@ import {
   type Question,
 } from "@tarang/domain/online-tests";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { FormulaText } from "../../../components/formula";
-import { Banner, Card, Column, Divider, Row, Text } from "../../../components/ui";
+import { Banner, Card, Column, ListCard, Row, Text } from "../../../components/ui";
 import { joinDetails } from "../../../lib/format";
-import type { Tone } from "../../../theme";
+import { spacing, type Tone } from "../../../theme";
 import { OptionRow } from "./OptionRow";
 import { OUTCOME_STYLES } from "./tileStyles";
 
@@ -74,21 +75,20 @@ function MarkedNumber({ question, value }: SolutionViewProps) {
   const keys = [firstKey, ...alternativeAnswers.map((key) => formatNumber(key) + margin)];
   const { outcome } = scoreAnswer(question, value, 0);
   return (
-    <Card>
-      <Row justify="space-between">
+    <ListCard>
+      <Row justify="space-between" style={styles.answerRow}>
         <Text color="muted">{t("solution.yourAnswer")}</Text>
         <Text variant="subtitle" color={OUTCOME_STYLES[outcome].tone}>
           {value === "" ? t("solution.noAnswer") : value}
         </Text>
       </Row>
-      <Divider />
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.answerRow}>
         <Text color="muted">{t("solution.key")}</Text>
         <Text variant="subtitle" color="success" align="right">
           {keys.join(t("solution.or"))}
         </Text>
       </Row>
-    </Card>
+    </ListCard>
   );
 }
 
@@ -111,3 +111,7 @@ export function SolutionView({ question, value }: SolutionViewProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  answerRow: { padding: spacing.lg },
+});

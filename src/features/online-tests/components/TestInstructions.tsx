@@ -91,8 +91,8 @@ export function TestInstructions({ test }: { test: OnlineTest }) {
             isOnHero
             stats={[
               { label: t("instructions.questions"), value: test.questionCount },
-              { label: t("instructions.minutes"), value: test.durationMin },
               { label: t("instructions.marks"), value: formatMarks(test.maxScore) },
+              { label: t("instructions.minutes"), value: test.durationMin },
             ]}
           />
           <Text variant="caption" color="onHeroMuted" align="center">

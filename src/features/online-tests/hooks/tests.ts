@@ -14,12 +14,10 @@ import {
   useLiveList,
   type QueryState,
 } from "../../../lib/query";
+import { MAX_BATCHES_PER_QUERY } from "../../../lib/queryLimits";
 import { useServerNow } from "../../../lib/serverClock";
 import { useAccount } from "../../auth";
 import { useActiveEnrollments } from "../../courses";
-
-/** The rules may look up 10 documents for a query: the account, and an enrollment per batch. */
-const MAX_BATCH_COUNT = 9;
 
 export type PendingTestState = "inProgress" | "open" | "upcoming";
 const PENDING_ORDER: PendingTestState[] = ["inProgress", "open", "upcoming"];
@@ -35,7 +33,9 @@ export function useTest(testId: string) {
 /** One page of the tests with `status` in the student's active batches, nearest closing first. */
 function useBatchTests(status: "published" | "ranked"): QueryState<OnlineTest[]> {
   const enrollments = useActiveEnrollments(useAccount().userId);
-  const batchIds = (enrollments.data ?? []).slice(0, MAX_BATCH_COUNT).map(({ batchId }) => batchId);
+  const batchIds = (enrollments.data ?? [])
+    .slice(0, MAX_BATCHES_PER_QUERY)
+    .map(({ batchId }) => batchId);
   const tests = useLiveList(
     batchIds.length === 0
       ? null

@@ -21,10 +21,9 @@ import { useSchemaForm } from "../../../lib/form";
 import { useAppNavigation } from "../../../lib/navigation";
 import { showToast } from "../../../lib/toast";
 import { fontFamilies, spacing, typography } from "../../../theme";
-import { useWardLinks } from "../../auth";
+import { selectedWardStore, useWardLinks } from "../../auth";
 import { LinkRow } from "../components/LinkRow";
 import { useLinkWard } from "../hooks/links";
-import { selectedWardStore } from "../hooks/selectedWard";
 
 const STEPS = ["openProfile", "readCode", "enterCode"] as const;
 /** Leaves room for the spaces of a pasted code. */

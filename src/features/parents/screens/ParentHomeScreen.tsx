@@ -3,14 +3,12 @@ import type { ParentLink } from "@tarang/domain/auth";
 import { useTranslation } from "react-i18next";
 import { EmptyState, ListSkeleton, QueryView, Screen, ScrollContent } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
-import { useWardLinks } from "../../auth";
+import { useSelectedWard, useWardLinks, WardSwitcher } from "../../auth";
 import { useEnrollments } from "../../courses";
 import { HomeHeader, NotificationPermissionBanner } from "../../notifications";
 import { WardProgress } from "../../student-performance";
 import { WardRecords } from "../components/WardRecords";
-import { WardSwitcher } from "../components/WardSwitcher";
 import { WardTasks } from "../components/WardTasks";
-import { useSelectedWard } from "../hooks/selectedWard";
 
 function WardOverview({ link }: { link: ParentLink }) {
   const { t } = useTranslation("parents");

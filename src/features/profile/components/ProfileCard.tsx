@@ -18,6 +18,8 @@ import { useSchemaForm } from "../../../lib/form";
 import { useUpdateUser } from "../../auth";
 
 const nameFormSchema = z.object({ name: nameSchema });
+/** A longer name takes a smaller size, so that it wraps between words. */
+const MAX_LARGE_NAME_LENGTH = 20;
 
 export function ProfileCard({ user }: { user: User }) {
   const { t } = useTranslation(["profile", "common"]);
@@ -38,7 +40,11 @@ export function ProfileCard({ user }: { user: User }) {
       <Row gap="lg">
         <Avatar name={user.name} size={60} />
         <Column isFlexible gap="xs" align="flex-start">
-          <Text variant="title" color="onHero" numberOfLines={2}>
+          <Text
+            variant={user.name.length > MAX_LARGE_NAME_LENGTH ? "subtitle" : "title"}
+            color="onHero"
+            numberOfLines={3}
+          >
             {user.name}
           </Text>
           <Pill tone="hero" label={t(`common:role.${user.role}`)} />

@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ListCard, ListRow, Screen, ScrollContent, SwitchRow } from "../../../components/ui";
+import { useFullScreen } from "../../../lib/fullScreen";
 import { useStore } from "../../../lib/store";
 import { useAccount } from "../../auth";
-import { useFullScreen, usePlayback } from "../hooks/playback";
+import { usePlayback } from "../hooks/playback";
 import type { Playback } from "../Playback";
 import { FullScreenOverlay } from "./FullScreenOverlay";
 import { PlaybackControls } from "./PlaybackControls";
@@ -21,12 +22,12 @@ export function RecordingPlayer({ session, header }: RecordingPlayerProps) {
   const { t } = useTranslation("recordings");
   const { role } = useAccount();
   const playback = usePlayback(session);
-  const [isFullScreen, setIsFullScreen] = useFullScreen();
+  const { isFullScreen, toggleFullScreen } = useFullScreen();
   const controls = (
     <PlaybackControls
       playback={playback}
       isFullScreen={isFullScreen}
-      onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
+      onToggleFullScreen={toggleFullScreen}
     />
   );
   // The stage keeps its place in the tree in both layouts, so the video is never mounted again.

@@ -1,9 +1,7 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { getPlaybackUrlContract } from "@tarang/domain/recordings";
 import type { Session } from "@tarang/domain/sessions";
 import { useEffect, useState } from "react";
 import { subscribeToReconnect } from "../../../lib/network";
-import { reportError } from "../../../lib/reportError";
 import { useServices } from "../../../services";
 import { Playback } from "../Playback";
 import { useSavedPosition } from "./watchProgress";
@@ -31,17 +29,4 @@ export function usePlayback(session: Session): Playback {
     };
   }, [playback]);
   return playback;
-}
-
-/** Full screen is landscape. Android's back button leaves it before it leaves the screen. */
-export function useFullScreen() {
-  const { lockOrientation } = useServices();
-  const [isFullScreen, setIsFullScreen] = useState(false);
-  usePreventRemove(isFullScreen, () => setIsFullScreen(false));
-  useEffect(() => {
-    if (!isFullScreen) return;
-    lockOrientation("landscape").catch(reportError);
-    return () => void lockOrientation("portrait").catch(reportError);
-  }, [isFullScreen, lockOrientation]);
-  return [isFullScreen, setIsFullScreen] as const;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { HELD_STATUSES, type Session } from "@tarang/domain/sessions";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
@@ -24,9 +25,10 @@ import { useRemoveRecording } from "../hooks/recordingLink";
 
 /** Always dark. It has its own `ConfirmProvider`, so that confirmations are dark too. */
 export function PlayerScreen({ route }: ScreenProps<"Player">) {
+  const isFocused = useIsFocused();
   return (
     <ThemeProvider scheme="dark">
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <ConfirmProvider>
         <SessionRecording sessionId={route.params.sessionId} />
       </ConfirmProvider>

@@ -1,12 +1,11 @@
 import type { WeeklyRepeat } from "@tarang/domain/sessions";
-import { range, xor } from "es-toolkit";
 import { DateTime } from "luxon";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Chip, DateField, Field, ListCard, Row, SwitchRow } from "../../../components/ui";
+import { DateField, Field, ListCard, SwitchRow } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
-import { formatDatePattern } from "../../../lib/format";
 import type { PlanControl } from "./SessionFields";
+import { WeekdayPicker } from "./WeekdayPicker";
 
 const DEFAULT_SERIES_WEEKS = 4;
 
@@ -17,11 +16,6 @@ function createDefaultRepeat(startsAt: Date, lastDate: string | undefined): Week
     weekdays: [start.weekday],
     untilDate: lastDate !== undefined && lastDate < untilDate ? lastDate : untilDate,
   };
-}
-
-function formatWeekday(weekday: number): string {
-  const monday = DateTime.now().startOf("week");
-  return formatDatePattern(monday.plus({ days: weekday - 1 }).toJSDate(), "ccc");
 }
 
 /** `lastDate` is the batch's end, which the suggested series stays within. */
@@ -48,18 +42,10 @@ export function RepeatField({ control, lastDate }: { control: PlanControl; lastD
             label={t("form.weekdays")}
             error={describeFieldError(formState.errors.repeat?.weekdays?.message)}
           >
-            <Row isWrapping>
-              {range(1, 8).map((weekday) => (
-                <Chip
-                  key={weekday}
-                  label={formatWeekday(weekday)}
-                  isSelected={repeat.weekdays.includes(weekday)}
-                  onPress={() =>
-                    field.onChange({ ...repeat, weekdays: xor(repeat.weekdays, [weekday]) })
-                  }
-                />
-              ))}
-            </Row>
+            <WeekdayPicker
+              value={repeat.weekdays}
+              onChange={(weekdays) => field.onChange({ ...repeat, weekdays })}
+            />
           </Field>
           <DateField
             label={t("form.until")}

@@ -16,14 +16,13 @@ import {
   useLivePagedList,
   type QueryState,
 } from "../../../lib/query";
+import { MAX_BATCHES_PER_QUERY } from "../../../lib/queryLimits";
 import { getServerNow } from "../../../lib/serverClock";
 import { useAccount } from "../../auth";
 import { useCurrentBatches } from "../../courses";
 
 const UPCOMING_SESSION_COUNT = 5;
 const MAX_PROGRESS_COUNT = 300;
-/** The rules read one enrollment per batch, and a request may make ten lookups. */
-const MAX_BATCHES_PER_QUERY = 8;
 
 export type SessionFilter = "upcoming" | "recorded" | "past";
 

@@ -13,6 +13,7 @@ import {
   ListRow,
   Pill,
   QueryList,
+  type ButtonProps,
 } from "../../../components/ui";
 import { formatDatePattern } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
@@ -56,6 +57,12 @@ export function SessionsTab({ batch }: { batch: Batch }) {
   const [filter, setFilter] = useState<SessionFilter>("upcoming");
   const query = useBatchSessions(batch.id, filter);
   const watchedFractions = useWatchedFractions(filter === "recorded" ? batch.id : null);
+  const canSchedule = isTeacher && !hasBatchEnded(batch, getServerNow());
+  const scheduleAction: ButtonProps = {
+    icon: "add",
+    label: t("form.scheduleTitle"),
+    onPress: () => navigation.navigate("ScheduleSession", { batchId: batch.id }),
+  };
 
   function renderRow(session: Session) {
     if (filter === "upcoming") return <UpcomingSessionRow session={session} />;
@@ -89,16 +96,13 @@ export function SessionsTab({ batch }: { batch: Batch }) {
             illustration={filter === "recorded" ? "prism" : "pendulum"}
             title={t(`list.empty.${filter}`)}
             message={t(`list.${isTeacher ? "teacherHint" : "studentHint"}.${filter}`)}
+            action={canSchedule ? scheduleAction : undefined}
           />
         }
       />
-      {isTeacher && !hasBatchEnded(batch, getServerNow()) && (
+      {canSchedule && Boolean(query.data?.length) && (
         <Footer>
-          <Button
-            icon="add"
-            label={t("form.scheduleTitle")}
-            onPress={() => navigation.navigate("ScheduleSession", { batchId: batch.id })}
-          />
+          <Button {...scheduleAction} />
         </Footer>
       )}
     </>

@@ -2,8 +2,8 @@ import { formatMarks } from "@tarang/domain/online-tests";
 import type { LeaderboardEntry } from "@tarang/domain/student-performance";
 import { View } from "react-native";
 import { Column, getInitials, HeroCard, Row, Text } from "../../../components/ui";
+import { abbreviateName } from "../../../lib/names";
 import { createStyles, radii, spacing } from "../../../theme";
-import { getFirstName } from "../format";
 import { EntryContainer } from "./LeaderboardRow";
 
 export const PODIUM_SIZE = 3;
@@ -14,12 +14,6 @@ const STEPS = [
   { entryIndex: 0, height: 76 },
   { entryIndex: 2, height: 40 },
 ];
-
-/** `Diya P.` */
-function abbreviateName(name: string): string {
-  const [, lastInitial] = Array.from(getInitials(name));
-  return lastInitial ? `${getFirstName(name)} ${lastInitial}.` : name;
-}
 
 export function Podium({ entries }: { entries: LeaderboardEntry[] }) {
   const styles = useStyles();

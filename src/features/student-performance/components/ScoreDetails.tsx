@@ -7,9 +7,9 @@ import {
 } from "@tarang/domain/student-performance";
 import { useTranslation } from "react-i18next";
 import { ListCard, ListRow } from "../../../components/ui";
+import { getFirstName } from "../../../lib/names";
 import { useAppNavigation } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
-import { getFirstName } from "../format";
 import { ChapterSection } from "./ChapterSection";
 import { RankHistory } from "./RankHistory";
 import { ScoreTrendCard, toTrendPoints } from "./ScoreTrendCard";

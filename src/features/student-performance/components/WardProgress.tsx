@@ -6,11 +6,12 @@ import {
 } from "@tarang/domain/student-performance";
 import { useTranslation } from "react-i18next";
 import { Column, HeroCard, QueryView, Skeleton, StatRow, Text } from "../../../components/ui";
+import { getFirstName } from "../../../lib/names";
 import { useAppNavigation } from "../../../lib/navigation";
 import { radii } from "../../../theme";
 import { useAssignmentProgress } from "../../assignments";
 import { useAttendanceSummary } from "../../sessions";
-import { formatPercent, getFirstName, NO_FIGURE } from "../format";
+import { formatPercent, NO_FIGURE } from "../format";
 import { useSummaries } from "../hooks/summaries";
 import { ChapterSection } from "./ChapterSection";
 import { ScoreTrendCard, toTrendPoints } from "./ScoreTrendCard";

@@ -15,11 +15,11 @@ import {
 } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
 import { joinDetails } from "../../../lib/format";
+import { getFirstName } from "../../../lib/names";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { mapQuery } from "../../../lib/query";
 import { useBatch } from "../../courses";
 import { MIN_SPLIT_COUNT, SplitBatchSheet } from "../components/SplitBatchSheet";
-import { getFirstName } from "../format";
 import { useDeletePeerGroup, useGroupedRoster, type GroupedStudent } from "../hooks/peerGroups";
 
 const PREVIEW_NAME_COUNT = 3;

@@ -3,7 +3,7 @@ import { applyKeyList, MAX_KEY_LIST_LENGTH } from "@tarang/domain/test-builder";
 import { attempt } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Pill, Row, Sheet, SwitchRow, TextField } from "../../../components/ui";
+import { Button, ListCard, Pill, Row, Sheet, SwitchRow, TextField } from "../../../components/ui";
 import { describeError } from "../../../i18n";
 import { formatKey } from "./formatKey";
 
@@ -57,12 +57,14 @@ export function KeyListSheet({ questions, onApply, ...sheet }: KeyListSheetProps
         }}
       />
       {AMBIGUOUS_DIGIT_PATTERN.test(text) && (
-        <SwitchRow
-          title={t("keyList.digitsAreOptions")}
-          subtitle={t("keyList.digitsHint")}
-          value={areDigitsOptions}
-          onChange={setAreDigitsOptions}
-        />
+        <ListCard>
+          <SwitchRow
+            title={t("keyList.digitsAreOptions")}
+            subtitle={t("keyList.digitsHint")}
+            value={areDigitsOptions}
+            onChange={setAreDigitsOptions}
+          />
+        </ListCard>
       )}
       <Row isWrapping>
         {keyed?.map(

@@ -4,6 +4,7 @@ import {
   type OnlineTest,
   type TestReport,
 } from "@tarang/domain/online-tests";
+import { round } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import {
   Button,
@@ -32,7 +33,7 @@ function ReportSummary({ report }: { report: TestReport }) {
           isOnHero
           stats={[
             { label: t("report.attempted"), value: report.attemptCount },
-            { label: t("report.average"), value: formatMarks(report.averageScore) },
+            { label: t("report.average"), value: formatMarks(round(report.averageScore, 1)) },
             { label: t("report.top"), value: formatMarks(report.topScore) },
           ]}
         />

@@ -103,7 +103,7 @@ function QuestionEditor({ edited, questionId, ...props }: QuestionEditorProps) {
         {areProblemsShown && firstProblem && <FieldError message={firstProblem} />}
         <Row>
           <Button
-            isFlexible
+            isFlexible={!canGoOn}
             variant={canGoOn ? "secondary" : "primary"}
             label={t("common:done")}
             onPress={finish}

@@ -1,6 +1,7 @@
 import type { ParentLink } from "@tarang/domain/auth";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "../../../components/ui";
+import { getFirstName } from "../../../lib/names";
 import { useAppNavigation } from "../../../lib/navigation";
 import { selectedWardStore, useSelectedWard } from "../hooks/selectedWard";
 
@@ -13,7 +14,7 @@ export function WardSwitcher({ links }: { links: ParentLink[] }) {
       {links.map((link) => (
         <Chip
           key={link.id}
-          label={link.studentName.split(" ")[0] ?? link.studentName}
+          label={getFirstName(link.studentName)}
           isSelected={link === selectedLink}
           onPress={() => selectedWardStore.set(link.studentId)}
         />
