@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   Card,
+  Column,
   FieldError,
   Footer,
   FormTextField,
@@ -61,9 +62,11 @@ export function UpiPaymentForm({ due, account, onSent }: UpiPaymentFormProps) {
             {t("upi.stepPay", { amount: formatMoney(due.amountMinor), name: account.teacherName })}
           </Text>
           <Row>
-            <Text isFlexible selectable variant="bodyLarge" weight="medium" numberOfLines={3}>
-              {account.upiId}
-            </Text>
+            <Column isFlexible>
+              <Text selectable variant="bodyLarge" weight="medium">
+                {account.upiId}
+              </Text>
+            </Column>
             <IconButton
               icon="copy-outline"
               label={t("upi.copy")}

@@ -3,11 +3,11 @@ import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
   Chip,
-  ChipRow,
   DateTimeField,
   Field,
   FormTextField,
   ListCard,
+  Row,
   SwitchRow,
   TextField,
 } from "../../../components/ui";
@@ -33,7 +33,7 @@ export function SessionFields({ control }: { control: PlanControl }) {
       />
       <DateTimeField label={t("form.start")} value={start.value} onChange={start.onChange} />
       <Field label={t("form.length")}>
-        <ChipRow>
+        <Row isWrapping>
           {DURATIONS_MIN.map((count) => (
             <Chip
               key={count}
@@ -42,7 +42,7 @@ export function SessionFields({ control }: { control: PlanControl }) {
               onPress={() => duration.onChange(count)}
             />
           ))}
-        </ChipRow>
+        </Row>
       </Field>
     </>
   );

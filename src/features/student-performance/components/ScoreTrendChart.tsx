@@ -91,7 +91,7 @@ export function ScoreTrendChart({ points }: { points: TrendPoint[] }) {
 
 /** Labels the latest test, and as many earlier ones as fit. */
 function DateLabels({ points, pointSpacing }: { points: TrendPoint[]; pointSpacing: number }) {
-  const step = Math.ceil((LABEL_WIDTH - spacing.sm) / pointSpacing);
+  const step = Math.ceil((LABEL_WIDTH - spacing.xs) / pointSpacing);
   return points.map(
     ({ date }, index) =>
       (points.length - 1 - index) % step === 0 && (
