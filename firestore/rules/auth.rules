@@ -13,3 +13,7 @@ match /users/{userId} {
 match /parentLinks/{linkId} {
   allow read: if isUser(resource.data.parentId) || isUser(resource.data.studentId);
 }
+
+match /postingSuspensions/{suspensionId} {
+  allow get: if isUser(suspensionId.split('_')[1]);
+}

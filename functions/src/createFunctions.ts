@@ -9,13 +9,7 @@ import { setGlobalOptions, type GlobalOptions } from "firebase-functions/options
 import { onSchedule } from "firebase-functions/scheduler";
 import SuperJSON, { type SuperJSONResult } from "superjson";
 import type { Callable, Context, Endpoint } from "./core";
-import {
-  callables,
-  endpoints,
-  runScheduledJobs,
-  runTriggers,
-  triggerCollections,
-} from "./features";
+import { callables, endpoints, jobs, runTriggers, triggerCollections } from "./features";
 
 interface FunctionsSettings {
   /** Called on the first request, because secrets are not readable at deployment. */
@@ -67,6 +61,17 @@ function createTriggerFunction(collectionName: string, getContext: GetContext) {
   );
 }
 
+/** Each job is a function of its own, so that one that times out delays no other. */
+function createJobFunction(job: (context: Context) => Promise<void>, getContext: GetContext) {
+  const options = {
+    schedule: "every 1 minutes",
+    timeoutSeconds: 540,
+    maxInstances: 1,
+    concurrency: 1,
+  };
+  return onSchedule(options, () => job(getContext()));
+}
+
 /** Builds every deployed function, by name, around the services that an entry point hands in. */
 export function createFunctions({ createDependencies, secrets = [] }: FunctionsSettings) {
   setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: 10, memory: "512MiB", secrets });
@@ -76,12 +81,10 @@ export function createFunctions({ createDependencies, secrets = [] }: FunctionsS
     return { ...firebase, ...createDependencies(firebase), getNow: () => new Date() };
   });
 
-  const functions: Record<string, unknown> = {
-    runScheduledJobs: onSchedule(
-      { schedule: "every 1 minutes", timeoutSeconds: 540, maxInstances: 1, concurrency: 1 },
-      () => runScheduledJobs(getContext()),
-    ),
-  };
+  const functions: Record<string, unknown> = {};
+  for (const [name, job] of Object.entries(jobs)) {
+    functions[`${name}Job`] = createJobFunction(job, getContext);
+  }
   for (const callable of callables) {
     functions[callable.contract.name] = createCallableFunction(callable, getContext);
   }

@@ -70,6 +70,7 @@ export function runTriggers(
   return processEach(matching, (trigger) => trigger.run(context, change));
 }
 
+/** Runs each job once, as the schedule does every minute. */
 export function runScheduledJobs(context: Context): Promise<void> {
   return processEach(Object.values(jobs), (job) => job(context));
 }

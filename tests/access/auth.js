@@ -9,10 +9,10 @@ import {
   requestCodeContract,
   users,
   verifyCodeContract,
+  postingSuspensions,
 } from "@tarang/domain/auth";
 import { defineCollection } from "@tarang/domain/common";
 import { contactRecords, getContactId } from "../../functions/src/auth/contacts";
-import { postingSuspensions } from "../../functions/src/auth/postingLimit";
 import { ACTOR_NAMES, SIGNED_IN } from "../support/actors";
 import { buildParentLink, STUDENT } from "../support/factories";
 
@@ -60,7 +60,7 @@ export const access = {
       document: { id: `doubts_${STUDENT.id}`, userId: STUDENT.id, expiresAt: new Date() },
       listBy: ["userId"],
       update: { expiresAt: new Date(0) },
-      allowed: {},
+      allowed: { get: ["student"] },
     },
     defineServerOnlyRow("signInCodes"),
     defineServerOnlyRow("invitations"),

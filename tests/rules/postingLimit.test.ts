@@ -1,8 +1,8 @@
+import { postingSuspensions } from "@tarang/domain/auth";
 import { chatThreads } from "@tarang/domain/chat";
 import { addDuration, joinIds } from "@tarang/domain/common";
 import { doubts } from "@tarang/domain/doubts";
 import { doc, serverTimestamp, setDoc } from "firebase/firestore";
-import { postingSuspensions } from "../../functions/src/auth/postingLimit";
 import { isAllowed, setUpRules } from "../support/backend";
 import { buildChatMessage, buildThread } from "../support/chat/factories";
 import { buildDoubt, buildDoubtReply } from "../support/doubts/factories";

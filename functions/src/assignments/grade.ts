@@ -7,7 +7,7 @@ import {
 import { AppError } from "@tarang/domain/common";
 import { isEqual, pick } from "es-toolkit";
 import type { z } from "zod";
-import { getCollection, type CallerContext } from "../core";
+import { getCollection, runTransaction, type CallerContext } from "../core";
 import { requireOwnedFiles } from "../files";
 
 export async function gradeSubmission(
@@ -20,7 +20,7 @@ export async function gradeSubmission(
   await requireOwnedFiles(context, correctionKeys, "submission");
 
   const reference = getCollection(context, submissions).doc(input.submissionId);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     const submission = (await transaction.get(reference)).data();
     if (!submission) throw new AppError("notFound");
     if (submission.teacherId !== context.caller.id) throw new AppError("forbidden");

@@ -1,6 +1,6 @@
 import { assignments, type Assignment } from "@tarang/domain/assignments";
 import { isEqual } from "es-toolkit";
-import { getCollection, listDocuments, processEach, type Context } from "../core";
+import { getCollection, listDocuments, processEach, runTransaction, type Context } from "../core";
 import { notifyUsers } from "../notifications";
 import { findMissingStudents } from "./missingStudents";
 import { buildAssignmentNotice } from "./notices";
@@ -10,7 +10,7 @@ const MAX_REMINDERS_PER_RUN = 100;
 /** Keeps a `remindAt` that the teacher has rescheduled since `assignment` was read. */
 function clearReminder(context: Context, assignment: Assignment): Promise<void> {
   const reference = getCollection(context, assignments).doc(assignment.id);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const current = (await transaction.get(reference)).data();
     if (isEqual(current?.remindAt, assignment.remindAt)) {
       transaction.update(reference, { remindAt: null });

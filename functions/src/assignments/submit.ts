@@ -7,7 +7,7 @@ import {
 import { AppError, joinIds } from "@tarang/domain/common";
 import { isEqual } from "es-toolkit";
 import type { z } from "zod";
-import { getCollection, requireDocument, type CallerContext } from "../core";
+import { getCollection, requireDocument, runTransaction, type CallerContext } from "../core";
 import { requireActiveEnrollment } from "../courses";
 import { requireOwnedFiles } from "../files";
 
@@ -23,7 +23,7 @@ export async function submitAssignment(
   await requireOwnedFiles(context, fileKeys, "submission");
 
   const reference = getCollection(context, submissions).doc(joinIds(assignmentId, caller.id));
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const existing = (await transaction.get(reference)).data();
     // A retry changes nothing, so it cannot turn a submission that was on time into a late one.
     if (existing?.comment === comment && isEqual(existing.attachments, attachments)) {

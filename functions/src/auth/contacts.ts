@@ -1,10 +1,11 @@
 import { getContactKind, users } from "@tarang/domain/auth";
-import { AppError, defineCollection } from "@tarang/domain/common";
+import { addDuration, AppError, defineCollection } from "@tarang/domain/common";
 import {
   deleteAll,
   getCollection,
   getDocument,
   hashText,
+  runTransaction,
   type CallerContext,
   type Context,
 } from "../core";
@@ -15,9 +16,13 @@ interface ContactRecord {
   id: string;
   contact: string;
   userId: string;
+  /** Set until sign-up completes, so that a TTL policy removes an abandoned one. */
+  expiresAt: Date | null;
 }
 
 export const contactRecords = defineCollection<ContactRecord>("contacts");
+
+const SIGN_UP_LIFETIME_DAYS = 7;
 
 export function getContactId(contact: string): string {
   return hashText(contact);
@@ -32,11 +37,12 @@ export async function findUserIdByContact(context: Pick<Context, "firestore">, c
 /** Returns the id of the account that owns `contact`, reserving a random one if there is none. */
 export function reserveUserId(context: Context, contact: string): Promise<string> {
   const reference = getCollection(context, contactRecords).doc(getContactId(contact));
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const existing = (await transaction.get(reference)).data();
     if (existing) return existing.userId;
     const userId = getCollection(context, users).doc().id;
-    transaction.create(reference, { id: reference.id, contact, userId });
+    const expiresAt = addDuration(context.getNow(), { days: SIGN_UP_LIFETIME_DAYS });
+    transaction.create(reference, { id: reference.id, contact, userId, expiresAt });
     return userId;
   });
 }
@@ -56,7 +62,7 @@ export async function changeContact(
   const userId = context.caller.id;
   const kind = getContactKind(contact);
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     const id = getContactId(contact);
     const ownerId = (await transaction.get(records.doc(id))).data()?.userId;
     if (ownerId === userId) return;
@@ -65,7 +71,7 @@ export async function changeContact(
     }
     const previousContact = (await transaction.get(accounts.doc(userId))).data()?.[kind];
     if (previousContact) transaction.delete(records.doc(getContactId(previousContact)));
-    transaction.set(records.doc(id), { id, contact, userId });
+    transaction.set(records.doc(id), { id, contact, userId, expiresAt: null });
     transaction.update(accounts.doc(userId), { [kind]: contact });
   });
 }

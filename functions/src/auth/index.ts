@@ -7,12 +7,12 @@ import {
   inviteTeacherContract,
   requestCodeContract,
   verifyCodeContract,
+  postingSuspensions,
 } from "@tarang/domain/auth";
 import { defineCallable, definePublicCallable, defineUserData, type Feature } from "../core";
 import { getCapabilities } from "./capabilities";
 import { changeContact, contactRecords } from "./contacts";
 import { inviteTeacher } from "./invitations";
-import { postingSuspensions } from "./postingLimit";
 import { completeSignUp, getSignUpStatus, verifyCode } from "./signIn";
 import { requestCode } from "./signInCodes";
 

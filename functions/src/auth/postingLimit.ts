@@ -1,16 +1,8 @@
-import { defineCollection, joinIds, type Collection, type Entity } from "@tarang/domain/common";
+import { postingSuspensions } from "@tarang/domain/auth";
+import { joinIds, type Collection, type Entity } from "@tarang/domain/common";
 import { defineTrigger, getCollection, type Trigger } from "../core";
 
 const WINDOW_MS = 60 * 60_000;
-
-/** Until `expiresAt`, the rules refuse the user's posts. The id is `{collectionName}_{userId}`. */
-interface PostingSuspension {
-  id: string;
-  userId: string;
-  expiresAt: Date;
-}
-
-export const postingSuspensions = defineCollection<PostingSuspension>("postingSuspensions");
 
 /**
  * Limits the documents that one user creates in `collection` per fixed window of an hour. Rules

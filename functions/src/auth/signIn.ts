@@ -1,6 +1,12 @@
 import { getContactKind, users } from "@tarang/domain/auth";
 import { AppError, type Language, type Role } from "@tarang/domain/common";
-import { getCollection, listDocuments, type Context, type PublicContext } from "../core";
+import {
+  getCollection,
+  listDocuments,
+  runTransaction,
+  type Context,
+  type PublicContext,
+} from "../core";
 import { contactRecords, reserveUserId } from "./contacts";
 import { invitations, isInvited } from "./invitations";
 import { consumeCode } from "./signInCodes";
@@ -37,11 +43,12 @@ export async function completeSignUp(
   const reference = getCollection(context, users).doc(userId);
   const isInvitedTeacher = await isInvited(context, contact);
 
-  const storedRole = await context.firestore.runTransaction(async (transaction) => {
+  const storedRole = await runTransaction(context, async (transaction) => {
     const existing = (await transaction.get(reference)).data();
     if (existing) return existing.role;
     if (role === "teacher" && !isInvitedTeacher) throw new AppError("notInvited");
     transaction.delete(getCollection(context, invitations).doc(contactId));
+    transaction.update(getCollection(context, contactRecords).doc(contactId), { expiresAt: null });
     transaction.create(reference, {
       id: userId,
       role,

@@ -5,6 +5,7 @@ import {
   consumeRateLimit,
   getCollection,
   isSignatureValid,
+  runTransaction,
   signMessage,
   type Context,
   type PublicContext,
@@ -61,7 +62,7 @@ export async function consumeCode(context: Context, contact: string, code: strin
   const now = context.getNow();
 
   // The error is returned, because throwing would roll back the count of the failed guess.
-  const error = await context.firestore.runTransaction(async (transaction) => {
+  const error = await runTransaction(context, async (transaction) => {
     const stored = (await transaction.get(reference)).data();
     if (!stored?.codeHash || stored.codeExpiresAt <= now) return new AppError("codeExpired");
 

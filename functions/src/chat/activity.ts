@@ -10,7 +10,7 @@ import {
 } from "@tarang/domain/chat";
 import { addDuration, joinIds } from "@tarang/domain/common";
 import type { Transaction } from "firebase-admin/firestore";
-import { getCollection, getDocument, type Change, type Context } from "../core";
+import { getCollection, getDocument, runTransaction, type Change, type Context } from "../core";
 import { notifyUsers, type Notice } from "../notifications";
 import { describeNewMessage } from "./notices";
 
@@ -56,7 +56,7 @@ async function countUnreadMessages(
 /** Derives the summary from the messages and markers, so the order of events does not matter. */
 function summarizeThread(context: Context, threadId: string): Promise<ChatThread | undefined> {
   const reference = getCollection(context, chatThreads).doc(threadId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const thread = (await transaction.get(reference)).data();
     if (!thread) return undefined;
     const latest = (await transaction.get(queryMessages(context, thread).limit(1))).docs[0]?.data();

@@ -7,6 +7,7 @@ import {
   listDocuments,
   processEach,
   requireDocument,
+  runTransaction,
   type CallerContext,
   type Change,
   type Context,
@@ -24,7 +25,7 @@ export async function openChatThread(
   const ward = { studentId, studentName: (await requireDocument(context, users, studentId)).name };
   const reference = getCollection(context, chatThreads).doc(joinIds(parent.id, teacher.id));
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     if ((await transaction.get(reference)).exists) return transaction.update(reference, ward);
     return transaction.create(reference, {
       id: reference.id,

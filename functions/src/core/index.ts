@@ -4,3 +4,4 @@ export * from "./feature";
 export * from "./firestore";
 export * from "./rateLimit";
 export * from "./signature";
+export * from "./transaction";

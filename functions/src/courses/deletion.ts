@@ -6,7 +6,7 @@ import { materials } from "@tarang/domain/material";
 import { onlineTests } from "@tarang/domain/online-tests";
 import { sessions } from "@tarang/domain/sessions";
 import { testDrafts } from "@tarang/domain/test-builder";
-import { getCollection, requireDocument, type CallerContext } from "../core";
+import { getCollection, requireDocument, runTransaction, type CallerContext } from "../core";
 import { requireOwnedBatch } from "./access";
 
 /** A batch with a document in any of these is closed by its end date, and never deleted. */
@@ -23,7 +23,7 @@ const BATCH_CONTENT: Collection<Entity>[] = [
 
 export async function deleteBatch(context: CallerContext, { batchId }: { batchId: string }) {
   await requireOwnedBatch(context, batchId);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     const snapshots = await Promise.all(
       BATCH_CONTENT.map((collection) =>
         transaction.get(
@@ -40,7 +40,7 @@ export async function deleteBatch(context: CallerContext, { batchId }: { batchId
 export async function deleteCourse(context: CallerContext, { courseId }: { courseId: string }) {
   const course = await requireDocument(context, courses, courseId);
   if (course.teacherId !== context.caller.id) throw new AppError("forbidden");
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     const query = getCollection(context, batches).where("courseId", "==", courseId).limit(1);
     if (!(await transaction.get(query)).empty) throw new AppError("courseHasBatches");
     transaction.delete(getCollection(context, courses).doc(courseId));

@@ -1,7 +1,7 @@
 import { AppError } from "@tarang/domain/common";
 import { applyReplies, doubtReplies, doubts, type Doubt } from "@tarang/domain/doubts";
 import type { Transaction } from "firebase-admin/firestore";
-import { getCollection, type CallerContext, type Context } from "../core";
+import { getCollection, runTransaction, type CallerContext, type Context } from "../core";
 
 async function getLastReplyTime(
   context: Context,
@@ -22,7 +22,7 @@ async function getLastReplyTime(
 /** Brings the doubt's status in line with its replies. Returns null if the doubt is gone. */
 export function updateStatusFromReplies(context: Context, doubtId: string): Promise<Doubt | null> {
   const reference = getCollection(context, doubts).doc(doubtId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const doubt = (await transaction.get(reference)).data();
     if (!doubt) return null;
     const [studentRepliedAt, teacherRepliedAt] = await Promise.all([
@@ -40,7 +40,7 @@ export function setDoubtResolved(
   { doubtId, isResolved }: { doubtId: string; isResolved: boolean },
 ): Promise<void> {
   const reference = getCollection(context, doubts).doc(doubtId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const doubt = (await transaction.get(reference)).data();
     if (!doubt) throw new AppError("notFound");
     if (![doubt.studentId, doubt.teacherId].includes(context.caller.id)) {

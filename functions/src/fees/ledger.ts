@@ -10,9 +10,9 @@ import {
   type FeeDue,
   type Payment,
 } from "@tarang/domain/fees";
-import { cloneDeep, isEqual, retry, sortBy } from "es-toolkit";
+import { cloneDeep, isEqual, sortBy } from "es-toolkit";
 import type { Query, Transaction } from "firebase-admin/firestore";
-import { getCollection, type Context } from "../core";
+import { getCollection, runTransaction, type Context } from "../core";
 
 export type TransactionContext<Base extends Context = Context> = Base & {
   transaction: Transaction;
@@ -34,24 +34,11 @@ export interface Ledger {
   stored: Entity[];
 }
 
-const CLOSED_TRANSACTION_RETRY_COUNT = 3;
-
-/** A read that lost a lock conflict can be resent in its aborted transaction, which the SDK does not retry. */
-function isTransactionClosed(error: unknown): boolean {
-  return String(error).includes("Transaction is invalid or closed");
-}
-
 export function runInTransaction<Base extends Context, Result>(
   context: Base,
   run: (context: TransactionContext<Base>) => Promise<Result>,
 ): Promise<Result> {
-  return retry(
-    () => context.firestore.runTransaction((transaction) => run({ ...context, transaction })),
-    {
-      retries: CLOSED_TRANSACTION_RETRY_COUNT,
-      shouldRetry: isTransactionClosed,
-    },
-  );
+  return runTransaction(context, (transaction) => run({ ...context, transaction }));
 }
 
 /** An empty `id`, as the purge leaves behind, names no document. */

@@ -9,7 +9,13 @@ import {
 } from "@tarang/domain/files";
 import { filetypemime } from "magic-bytes.js";
 import type { z } from "zod";
-import { consumeRateLimit, getCollection, getDocument, type CallerContext } from "../core";
+import {
+  consumeRateLimit,
+  getCollection,
+  getDocument,
+  runTransaction,
+  type CallerContext,
+} from "../core";
 
 /** An upload that has started and is not yet verified. The id is the `fileKey`. */
 type PendingUpload = Omit<FileRecord, "nextCheckAt" | "isUnreferenced">;
@@ -34,7 +40,7 @@ function claimFileKey(context: CallerContext, { fileKey, ...file }: StartUploadI
   const recordReference = getCollection(context, fileRecords).doc(fileKey);
   const pendingReference = getCollection(context, pendingUploads).doc(fileKey);
   const ownerId = context.caller.id;
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const record = (await transaction.get(recordReference)).data();
     const claim = record ?? (await transaction.get(pendingReference)).data();
     if (claim && claim.ownerId !== ownerId) throw new AppError("forbidden");

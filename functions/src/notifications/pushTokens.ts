@@ -1,13 +1,13 @@
 import { users } from "@tarang/domain/auth";
 import { MAX_PUSH_TOKEN_COUNT } from "@tarang/domain/notifications";
 import { FieldValue } from "firebase-admin/firestore";
-import { getCollection, type CallerContext } from "../core";
+import { getCollection, runTransaction, type CallerContext } from "../core";
 
 /** Moves the token to the caller, so that a phone never gets a previous account's pushes. */
 export function registerPushToken(context: CallerContext, { token }: { token: string }) {
   const userCollection = getCollection(context, users);
   const callerReference = userCollection.doc(context.caller.id);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const holders = await transaction.get(
       userCollection.where("pushTokens", "array-contains", token),
     );

@@ -14,7 +14,7 @@ import {
 } from "@tarang/domain/online-tests";
 import { isEqual, pick } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
-import { getCollection, type CallerContext, type Context } from "../core";
+import { getCollection, runTransaction, type CallerContext, type Context } from "../core";
 import { createPaper, getContentFields } from "./testDocuments";
 import { settleRunningAttempts } from "./submission";
 import { queryAttempts, readTestWithPaper, type TestWithPaper } from "./testStore";
@@ -26,7 +26,7 @@ function editOwnedTest(
   testId: string,
   edit: (transaction: Transaction, current: TestWithPaper) => void | Promise<void>,
 ): Promise<void> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const current = await readTestWithPaper(context, transaction, testId);
     if (current.test.teacherId !== context.caller.id) throw new AppError("forbidden");
     await edit(transaction, current);

@@ -13,6 +13,7 @@ import {
   getDocument,
   listDocuments,
   processEach,
+  runTransaction,
   type Change,
   type Context,
 } from "../core";
@@ -96,7 +97,7 @@ async function announceResult(context: Context, test: OnlineTest, now: Date): Pr
 
 /** Leaves a test that was rescheduled or ranked meanwhile, as that set its next notice. */
 function scheduleNextNotice(context: Context, notified: OnlineTest, now: Date): Promise<void> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const test = await requireInTransaction(context, transaction, onlineTests, notified.id);
     if (!isEqual(test.noticeDueAt, notified.noticeDueAt) || test.status !== notified.status) return;
     transaction.update(getCollection(context, onlineTests).doc(test.id), {

@@ -5,7 +5,7 @@ import {
   type OnlineTest,
   type TestContent,
 } from "@tarang/domain/online-tests";
-import { getCollection, type CallerContext } from "../core";
+import { getCollection, runTransaction, type CallerContext } from "../core";
 import { requireOwnedBatch } from "../courses";
 import { createPaper, createTest } from "./testDocuments";
 
@@ -23,7 +23,7 @@ export async function publishTest(
 ): Promise<OnlineTest> {
   const batch = await requireOwnedBatch(context, batchId);
   const testReference = getCollection(context, onlineTests).doc(testId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const published = (await transaction.get(testReference)).data();
     if (published && published.teacherId !== context.caller.id) throw new AppError("forbidden");
     if (published) return published;

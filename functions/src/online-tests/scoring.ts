@@ -23,6 +23,7 @@ import {
   getCollection,
   listDocuments,
   processEach,
+  runTransaction,
   writeInBatches,
   type Context,
 } from "../core";
@@ -115,7 +116,7 @@ async function updateAttempts(context: Context, current: TestWithPaper, ranking:
 
 /** Records the run, unless the test changed meanwhile: it then stays due, and is scored again. */
 function completeScoring(context: Context, scored: OnlineTest, ranking: Ranking | null) {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const test = await requireInTransaction(context, transaction, onlineTests, scored.id);
     const isUnchanged =
       isEqual(test.scoringDueAt, scored.scoringDueAt) &&

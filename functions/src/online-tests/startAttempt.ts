@@ -12,7 +12,7 @@ import {
   type StartedAttempt,
 } from "@tarang/domain/online-tests";
 import type { Transaction } from "firebase-admin/firestore";
-import { getCollection, type CallerContext } from "../core";
+import { getCollection, runTransaction, type CallerContext } from "../core";
 import { requireActiveEnrollment } from "../courses";
 import { readTestWithPaper } from "./testStore";
 
@@ -46,7 +46,7 @@ export function startAttempt(
   context: CallerContext,
   { testId }: { testId: string },
 ): Promise<StartedAttempt> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const { test, paper } = await readTestWithPaper(context, transaction, testId);
     await requireActiveEnrollment(context, test.batchId);
     if (test.status === "cancelled") throw new AppError("testCancelled");

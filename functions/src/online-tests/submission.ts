@@ -17,7 +17,7 @@ import {
 } from "@tarang/domain/online-tests";
 import { isEqual, memoize } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
-import { getCollection, type CallerContext, type Context } from "../core";
+import { getCollection, runTransaction, type CallerContext, type Context } from "../core";
 import {
   loadTestWithPaper,
   processConcurrently,
@@ -74,7 +74,7 @@ function settleAttempt(
   testWithPaper: TestWithPaper,
   submission: Submission,
 ): Promise<Attempt> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const [attempt, sheet] = await Promise.all([
       requireInTransaction(context, transaction, attempts, attemptId),
       requireInTransaction(context, transaction, answerSheets, attemptId),

@@ -6,6 +6,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import {
   consumeRateLimit,
   getCollection,
+  runTransaction,
   type CallerContext,
   type Context,
   type RateLimit,
@@ -50,7 +51,7 @@ async function saveNewCode(context: CallerContext, transaction: Transaction) {
 /** Creates the code on first use. */
 export function getLinkCode(context: CallerContext): Promise<{ code: string }> {
   const reference = getCollection(context, linkCodes).doc(context.caller.id);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const current = (await transaction.get(reference)).data();
     return current ? { code: current.code } : saveNewCode(context, transaction);
   });
@@ -58,5 +59,5 @@ export function getLinkCode(context: CallerContext): Promise<{ code: string }> {
 
 export async function regenerateLinkCode(context: CallerContext): Promise<{ code: string }> {
   await consumeRateLimit(context, REGENERATION_LIMIT, context.caller.id);
-  return context.firestore.runTransaction((transaction) => saveNewCode(context, transaction));
+  return runTransaction(context, (transaction) => saveNewCode(context, transaction));
 }

@@ -7,6 +7,7 @@ import {
   deleteAll,
   getCollection,
   getDocument,
+  runTransaction,
   type CallerContext,
   type Change,
   type Context,
@@ -39,7 +40,7 @@ export async function linkWard(context: CallerContext, { code }: { code: string 
   const { caller: parent } = context;
   for (const limit of GUESS_LIMITS) await consumeRateLimit(context, limit, parent.id);
 
-  return context.firestore.runTransaction(async (transaction): Promise<ParentLink> => {
+  return runTransaction(context, async (transaction): Promise<ParentLink> => {
     const student = await requireStudentByCode(context, transaction, code);
     const studentLinks = await transaction.get(queryLinks(context, "studentId", student.id));
     const wardLinks = await transaction.get(queryLinks(context, "parentId", parent.id));

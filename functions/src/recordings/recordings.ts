@@ -17,6 +17,7 @@ import {
   deleteAll,
   getCollection,
   requireDocument,
+  runTransaction,
   type CallerContext,
 } from "../core";
 import { requireActiveEnrollment } from "../courses";
@@ -32,7 +33,7 @@ async function replaceRecording(
   recording: SessionRecording | null,
 ): Promise<void> {
   const reference = getCollection(context, sessions).doc(sessionId);
-  const hasChanged = await context.firestore.runTransaction(async (transaction) => {
+  const hasChanged = await runTransaction(context, async (transaction) => {
     const session = (await transaction.get(reference)).data();
     if (!session) throw new AppError("notFound", { collection: sessions.name });
     assertOwnsSession(context, session);

@@ -1,6 +1,6 @@
 import { defineCollection } from "@tarang/domain/common";
 import { sessions } from "@tarang/domain/sessions";
-import { getCollection, type Context, type Endpoint } from "../core";
+import { getCollection, runTransaction, type Context, type Endpoint } from "../core";
 import type { FinishedRecording } from "../services/CallProvider";
 
 /** Has the session's id. It keeps a repeated webhook from restoring a removed recording. */
@@ -12,7 +12,7 @@ const recordingDeliveries = defineCollection<{ id: string; receivedAt: Date }>(
 function storeRecording(context: Context, { callId, recordingId }: FinishedRecording) {
   const sessionReference = getCollection(context, sessions).doc(callId);
   const deliveryReference = getCollection(context, recordingDeliveries).doc(callId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const session = (await transaction.get(sessionReference)).data();
     const delivery = await transaction.get(deliveryReference);
     if (!session || delivery.exists) return 200;

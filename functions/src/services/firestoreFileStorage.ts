@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { chunk, range } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
+import { runTransaction } from "../core/transaction";
 import type { Context } from "../core";
 import { FILE_HEADER_LENGTH, type FileStorage } from "./FileStorage";
 import { SignedUrlFileStorage, type BlobStore } from "./SignedUrlFileStorage";
@@ -51,7 +52,7 @@ function createFirestoreBlobStore(firestore: Firestore): BlobStore {
         chunkIds: await writeChunks(fileKey, bytes),
         header: bytes.subarray(0, FILE_HEADER_LENGTH),
       };
-      const stored = await firestore.runTransaction(async (transaction) => {
+      const stored = await runTransaction({ firestore }, async (transaction) => {
         const existing = await transaction.get(manifests.doc(fileKey));
         if (!existing.exists) transaction.create(existing.ref, manifest);
         return (existing.data() as Manifest | undefined) ?? manifest;

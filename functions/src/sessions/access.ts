@@ -1,7 +1,7 @@
 import { AppError } from "@tarang/domain/common";
 import { sessions, type Session } from "@tarang/domain/sessions";
 import type { Transaction } from "firebase-admin/firestore";
-import { getCollection, requireDocument, type CallerContext } from "../core";
+import { getCollection, requireDocument, runTransaction, type CallerContext } from "../core";
 
 export async function requireOwnedSession(context: CallerContext, sessionId: string) {
   const session = await requireDocument(context, sessions, sessionId);
@@ -15,7 +15,7 @@ export function changeOwnedSession<Result>(
   sessionId: string,
   change: (transaction: Transaction, session: Session) => Result | Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const session = (await transaction.get(getCollection(context, sessions).doc(sessionId))).data();
     if (!session) throw new AppError("notFound");
     if (session.teacherId !== context.caller.id) throw new AppError("forbidden");

@@ -18,6 +18,7 @@ import {
   listDocuments,
   processEach,
   requireDocument,
+  runTransaction,
   type CallerContext,
   type Context,
 } from "../core";
@@ -69,7 +70,7 @@ export async function settleAttendance(context: Context, session: Session): Prom
     if (areAbsencesReported(session, context.getNow())) await notifyAbsences(context, session);
   }
   const reference = getCollection(context, sessions).doc(session.id);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     const current = (await transaction.get(reference)).data();
     // A cancellation or a confirmation that arrived meanwhile needs another run.
     const isUnchanged =

@@ -18,7 +18,13 @@ import {
 import { chunk } from "es-toolkit";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
-import { getCollection, listDocuments, type CallerContext, type Context } from "../core";
+import {
+  getCollection,
+  listDocuments,
+  runTransaction,
+  type CallerContext,
+  type Context,
+} from "../core";
 import { listActiveEnrollments } from "../courses";
 import { changeOwnedSession } from "./access";
 
@@ -89,7 +95,7 @@ async function buildRecords(context: Context, session: Session): Promise<Attenda
 export async function createMissingRecords(context: Context, session: Session): Promise<void> {
   const collection = getCollection(context, attendanceRecords);
   for (const records of chunk(await buildRecords(context, session), RECORDS_PER_TRANSACTION)) {
-    await context.firestore.runTransaction(async (transaction) => {
+    await runTransaction(context, async (transaction) => {
       const current = await transaction.get(getCollection(context, sessions).doc(session.id));
       if (current.data()?.status === "cancelled") return;
       const snapshots = await transaction.getAll(...records.map(({ id }) => collection.doc(id)));
@@ -108,7 +114,7 @@ export async function withdrawRecords(context: Context, session: Session): Promi
     .limit(RECORDS_PER_TRANSACTION);
   let withdrawnCount: number;
   do {
-    withdrawnCount = await context.firestore.runTransaction(async (transaction) => {
+    withdrawnCount = await runTransaction(context, async (transaction) => {
       const { docs } = await transaction.get(page);
       for (const document of docs) {
         const record = document.data();

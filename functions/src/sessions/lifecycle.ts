@@ -15,6 +15,7 @@ import {
   listDocuments,
   processEach,
   requireDocument,
+  runTransaction,
   type CallerContext,
   type Context,
 } from "../core";
@@ -86,7 +87,7 @@ export async function joinSession(context: CallerContext, { sessionId }: Session
   const now = context.getNow();
   assertJoinable(session, now);
   const reference = getCollection(context, presences).doc(joinIds(sessionId, caller.id));
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     transaction.set(reference, {
       ...recordJoin((await transaction.get(reference)).data(), now),
       id: reference.id,
@@ -110,7 +111,7 @@ async function wasHeld(context: Context, session: Session): Promise<boolean> {
 
 function closeIfOverdue(context: Context, sessionId: string): Promise<void> {
   const reference = getCollection(context, sessions).doc(sessionId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const session = (await transaction.get(reference)).data();
     if (!session || !OPEN_STATUSES.includes(session.status)) return;
     const closeAt = getAutoCloseAt(session);

@@ -16,7 +16,13 @@ import {
 } from "@tarang/domain/sessions";
 import type { Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
-import { consumeRateLimit, getCollection, requireDocument, type CallerContext } from "../core";
+import {
+  consumeRateLimit,
+  getCollection,
+  requireDocument,
+  runTransaction,
+  type CallerContext,
+} from "../core";
 import { requireOwnedBatch } from "../courses";
 import { changeOwnedSession } from "./access";
 
@@ -87,7 +93,7 @@ export async function scheduleSessions(
     lastChange: index === 0 ? createChange("created", starts.length) : null,
   }));
   const collection = getCollection(context, sessions);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     if ((await transaction.get(collection.doc(`${input.requestId}-0`))).exists) return;
     for (const session of planned) {
       transaction.create(collection.doc(session.id), session);

@@ -1,5 +1,5 @@
 import { addDuration, defineCollection } from "@tarang/domain/common";
-import { getCollection, listDocuments, processEach, type Context } from "../core";
+import { getCollection, listDocuments, processEach, runTransaction, type Context } from "../core";
 import { refreshBatch } from "./refreshBatch";
 
 /** Longer than the job's timeout, so that only a crashed refresh is taken over. */
@@ -23,7 +23,7 @@ export const refreshRequests = defineCollection<RefreshRequest>("performanceRefr
 export async function requestRefresh(context: Context, batchId: string): Promise<void> {
   const reference = getCollection(context, refreshRequests).doc(batchId);
   if ((await reference.get()).data()?.isStale) return;
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context, async (transaction) => {
     const request = (await transaction.get(reference)).data();
     if (request?.isStale) return;
     const isRunning = request?.isRunning ?? false;
@@ -34,7 +34,7 @@ export async function requestRefresh(context: Context, batchId: string): Promise
 
 function acquireLease(context: Context, batchId: string): Promise<boolean> {
   const reference = getCollection(context, refreshRequests).doc(batchId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const request = (await transaction.get(reference)).data();
     if (!request || request.runAt > context.getNow()) return false;
     const runAt = addDuration(context.getNow(), { minutes: LEASE_MIN });
@@ -45,7 +45,7 @@ function acquireLease(context: Context, batchId: string): Promise<boolean> {
 
 function releaseLease(context: Context, batchId: string, nextRunAt: Date | null): Promise<void> {
   const reference = getCollection(context, refreshRequests).doc(batchId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const isStale = (await transaction.get(reference)).data()?.isStale ?? false;
     const runAt = isStale ? context.getNow() : nextRunAt;
     if (runAt === null) transaction.delete(reference);

@@ -11,7 +11,13 @@ import {
   type DraftContent,
 } from "@tarang/domain/test-builder";
 import { DateTime } from "luxon";
-import { getCollection, getDocument, listDocuments, type CallerContext } from "../core";
+import {
+  getCollection,
+  getDocument,
+  listDocuments,
+  runTransaction,
+  type CallerContext,
+} from "../core";
 import { requireOwnedBatch } from "../courses";
 
 const COPY_ID_LENGTH = 20;
@@ -53,7 +59,7 @@ function createCopy(source: DraftContent, fromBatch: Batch, toBatch: Batch): Dra
 function saveCopy(context: CallerContext, copy: DraftContent): Promise<boolean> {
   const { draft, paper } = toDraftDocuments(copy, context.getNow());
   const draftReference = getCollection(context, testDrafts).doc(copy.id);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const snapshots = await Promise.all([
       transaction.get(draftReference),
       transaction.get(getCollection(context, onlineTests).doc(copy.id)),

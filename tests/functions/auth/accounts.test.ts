@@ -6,7 +6,11 @@ import {
   users,
 } from "@tarang/domain/auth";
 import { signUp } from "../../../dev/seed/accounts";
-import { findUserIdByContact, reserveUserId } from "../../../functions/src/auth/contacts";
+import {
+  contactRecords,
+  findUserIdByContact,
+  reserveUserId,
+} from "../../../functions/src/auth/contacts";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
 import { TEACHER } from "../../support/factories";
 
@@ -40,6 +44,16 @@ test("a role is picked once", async () => {
   await completeSignUp(caller, "parent");
 
   expect(await getRoleClaim(caller)).toBe("student");
+});
+
+test("a contact expires only until its sign-up is complete", async () => {
+  const caller = await verifyContact(EMAIL);
+  const [reserved] = await backend.list(contactRecords);
+
+  await completeSignUp(caller, "student");
+
+  const [completed] = await backend.list(contactRecords);
+  expect([reserved.expiresAt > backend.now, completed.expiresAt]).toEqual([true, null]);
 });
 
 test("the teacher role is refused without an invitation", async () => {

@@ -1,7 +1,7 @@
+import { postingSuspensions } from "@tarang/domain/auth";
 import { chatMessages } from "@tarang/domain/chat";
 import { doubtReplies, doubts } from "@tarang/domain/doubts";
 import { range } from "es-toolkit";
-import { postingSuspensions } from "../../../functions/src/auth/postingLimit";
 import { setUpBackend } from "../../support/backend";
 import { buildChatMessage } from "../../support/chat/factories";
 import { buildDoubt, buildDoubtReply } from "../../support/doubts/factories";
