@@ -9,7 +9,7 @@ export class AccountStorage {
   private readonly prefix: string;
   private isClosed = false;
 
-  constructor(userId: string) {
+  constructor(readonly userId: string) {
     this.prefix = `${KEY_PREFIX}${userId}:`;
   }
 
