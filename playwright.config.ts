@@ -23,6 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "tests/e2e" },
+    { name: "faults", testDir: "tests/faults" },
     { name: "bench", testDir: "bench", timeout: 1_200_000 },
     { name: "production", testDir: "tests/production" },
     {

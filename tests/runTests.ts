@@ -19,7 +19,8 @@ import { ProcessGroup, runUntilInterrupted } from "../dev/stack/ProcessGroup";
 import { getBundleOptions } from "../scripts/functionsBundle";
 import { assertQueriesAreIndexed } from "./support/indexUsage";
 
-const USAGE = "Usage: npm test -- [domain|app|rules|functions|e2e|production] [runner arguments]";
+const USAGE =
+  "Usage: npm test -- [domain|app|rules|functions|e2e|faults|production] [runner arguments]";
 
 const dataDirectory = mkdtempSync(join(tmpdir(), "tarang-"));
 const previewDirectory = join(dataDirectory, "preview");
@@ -65,12 +66,12 @@ async function runPlaywright(project: string, args: string[]): Promise<void> {
   await assertQueriesAreIndexed(PROJECT_ID);
 }
 
-async function runOnDevStack(project: string, args: string[]): Promise<void> {
+async function runOnDevStack(projects: string[], args: string[]): Promise<void> {
   await servePreview();
   buildSync(getBundleOptions("dev/functions/index.ts", "dev/functions/build"));
-  await runWithBackend("dev/functions", () => {
+  await runWithBackend("dev/functions", async () => {
     group.start("jobs", ["tsx", "dev/stack/runJobs.ts"]);
-    return runPlaywright(project, args);
+    for (const project of projects) await runPlaywright(project, args);
   });
 }
 
@@ -84,7 +85,7 @@ async function runAllSuites(): Promise<void> {
   await runWithBackend(undefined, () =>
     runJest(["domain", "ios", "android", "rules", "functions"], []),
   );
-  await runOnDevStack("e2e", []);
+  await runOnDevStack(["e2e", "faults"], []);
   await runOnProductionFunctions([]);
 }
 
@@ -94,10 +95,11 @@ const SUITES: Record<string, (args: string[]) => Promise<void>> = {
   app: (args) => runJest(["ios", "android"], args),
   rules: (args) => runWithBackend(undefined, () => runJest(["rules"], args)),
   functions: (args) => runWithBackend(undefined, () => runJest(["functions"], args)),
-  e2e: (args) => runOnDevStack("e2e", args),
+  e2e: (args) => runOnDevStack(["e2e"], args),
+  faults: (args) => runOnDevStack(["faults"], args),
   production: runOnProductionFunctions,
-  screenshots: (args) => runOnDevStack("screenshots", args),
-  bench: (args) => runOnDevStack("bench", [...args, "--workers", "1"]),
+  screenshots: (args) => runOnDevStack(["screenshots"], args),
+  bench: (args) => runOnDevStack(["bench"], [...args, "--workers", "1"]),
 };
 
 async function runTests(): Promise<void> {
