@@ -1,4 +1,3 @@
 export { Conversation } from "./Conversation";
 export type { Message } from "./Message";
 export { useMessageDrafts } from "./MessageComposer";
-export { useMessageSender } from "./messageOutbox";

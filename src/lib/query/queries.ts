@@ -1,4 +1,4 @@
-import { skipToken, useInfiniteQuery, useQueries, useQuery } from "@tanstack/react-query";
+import { skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import type { Collection, Contract, Entity } from "@tarang/domain/common";
 import { useMemo } from "react";
 import type { z } from "zod";
@@ -26,23 +26,6 @@ export function useList<T extends Entity>(query: ListQuery<T> | null): QueryStat
     queryKey: getListKey("list", query),
     queryFn: query === null ? skipToken : () => database.getList(query),
   });
-}
-
-/** Runs `queries` in parallel, typically one per batch, and concatenates their results. */
-export function useLists<T extends Entity>(queries: ListQuery<T>[] | undefined): QueryState<T[]> {
-  const { database } = useServices();
-  const results = useQueries({
-    queries: (queries ?? []).map((query) => ({
-      queryKey: getListKey("list", query),
-      queryFn: () => database.getList(query),
-    })),
-  });
-  const hasData = queries !== undefined && results.every((result) => result.data !== undefined);
-  return {
-    data: hasData ? results.flatMap((result) => result.data ?? []) : undefined,
-    error: results.find((result) => result.error)?.error ?? null,
-    refetch: () => Promise.all(results.map((result) => result.refetch())),
-  };
 }
 
 export function useCount<T extends Entity>(query: ListQuery<T> | null): QueryState<number> {

@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { Icon, Row, Text, Touchable } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
@@ -16,27 +17,33 @@ export function QuickActions() {
   const styles = useStyles();
   return (
     <Row isWrapping align="stretch">
-      {ACTIONS.map(({ key, icon, route }) => (
-        <Touchable
-          key={key}
-          label={t(`teacher.actions.${key}`)}
-          onPress={() => navigation.navigate(route, {})}
-          style={styles.action}
-        >
-          <Icon name={icon} size={22} color="primary" />
-          <Text variant="caption" weight="medium" color="heading">
-            {t(`teacher.actions.${key}`)}
-          </Text>
-        </Touchable>
+      {/* Pairs wrap together, so large text gives two rows of two. */}
+      {chunk(ACTIONS, 2).map((pair, pairIndex) => (
+        <Row key={pairIndex} align="stretch" style={styles.pair}>
+          {pair.map(({ key, icon, route }) => (
+            <Touchable
+              key={key}
+              label={t(`teacher.actions.${key}`)}
+              onPress={() => navigation.navigate(route, {})}
+              style={styles.action}
+            >
+              <Icon name={icon} size={22} color="primary" />
+              <Text variant="caption" weight="medium" color="heading">
+                {t(`teacher.actions.${key}`)}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
       ))}
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  pair: { flexGrow: 1 },
   action: {
     flexGrow: 1,
-    minWidth: "22%",
+    minWidth: 76,
     alignItems: "center",
     gap: spacing.xs,
     paddingVertical: spacing.md,
