@@ -1,11 +1,11 @@
-import { useIsRestoring } from "@tanstack/react-query";
+import { useIsRestoring, useQueryClient } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState, type ReactNode } from "react";
 import { AccountContext, type Account } from "../features/auth";
-import { AccountStorage, AccountStorageContext } from "../lib/accountStorage";
+import { AccountStorage, AccountStorageContext, useAccountStorage } from "../lib/accountStorage";
 import { subscribeToReconnect } from "../lib/network";
 import { Outbox, OutboxContext, useOutbox } from "../lib/outbox";
-import { createPersistOptions, createQueryClient } from "../lib/query";
+import { createPersistOptions, createQueryClient, saveCacheOnBackground } from "../lib/query";
 import { reportError } from "../lib/reportError";
 
 function createScope(account: Account) {
@@ -31,6 +31,13 @@ function RestoreGate({ children }: { children: ReactNode }) {
       .then(() => setIsOutboxRestored(true));
     return subscribeToReconnect(() => outbox.flush());
   }, [outbox]);
+  const queryClient = useQueryClient();
+  const storage = useAccountStorage();
+  useEffect(
+    // Before it is restored, the cache is empty and would overwrite the saved one.
+    () => (isCacheRestoring ? undefined : saveCacheOnBackground(queryClient, storage)),
+    [isCacheRestoring, queryClient, storage],
+  );
   return isOutboxRestored && !isCacheRestoring ? children : null;
 }
 

@@ -1,18 +1,20 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient, type Query } from "@tanstack/react-query";
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
+import { focusManager, QueryClient, type Query } from "@tanstack/react-query";
+import {
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
 import { orderBy } from "es-toolkit";
 import SuperJSON from "superjson";
 import type { AccountStorage } from "../accountStorage";
-import { isConnectionError } from "../reportError";
+import { isConnectionError, reportError } from "../reportError";
 
 /** Below the 24.8 days at which a timer's delay overflows. */
 const MAX_CACHE_AGE_MS = 24 * 24 * 60 * 60 * 1000;
 /** At up to three bytes a character, this stays under Android's 2 MB for one stored value. */
 const MAX_SAVED_CHARACTERS = 600_000;
+const SAVE_INTERVAL_MS = 1000;
 /** Change it when a cached shape changes; the saved cache is then read again from the server. */
 const CACHE_VERSION = "1";
 
@@ -56,11 +58,13 @@ function serializeCache(client: PersistedClient): string {
 
 export function createPersistOptions(
   storage: AccountStorage,
+  throttleTime = SAVE_INTERVAL_MS,
 ): Omit<PersistQueryClientOptions, "queryClient"> {
   return {
     persister: createAsyncStoragePersister({
       storage,
       key: "query-cache",
+      throttleTime,
       serialize: serializeCache,
       deserialize: (text) => SuperJSON.parse(text),
     }),
@@ -71,4 +75,15 @@ export function createPersistOptions(
         query.state.data !== undefined && query.meta?.isTransient !== true,
     },
   };
+}
+
+/** Saves are throttled, and the system may kill an app in the background before the next one. */
+export function saveCacheOnBackground(
+  queryClient: QueryClient,
+  storage: AccountStorage,
+): () => void {
+  return focusManager.subscribe((isFocused) => {
+    if (isFocused) return;
+    persistQueryClientSave({ ...createPersistOptions(storage, 0), queryClient }).catch(reportError);
+  });
 }
