@@ -48,11 +48,11 @@ const servePreview = once(async () => {
   await group.run([
     "expo",
     "export",
-    "dev/preview",
     "--platform",
     "web",
     "--output-dir",
     previewDirectory,
+    "dev/preview",
   ]);
   express().use(express.static(previewDirectory)).listen(PORTS.preview, LOOPBACK_HOST);
 });

@@ -22,7 +22,9 @@ import { expectPdfPage } from "../support/files/pdfReader";
 import { pickFiles } from "../support/files/pickers";
 import { createScannedPdf } from "../support/files/sampleFiles";
 
-const TEACHER_EMAIL = "meera@example.com";
+const RUN_ID = Date.now();
+const TEACHER_EMAIL = `meera${RUN_ID}@example.com`;
+const COURSE_TITLE = `Gravitation ${RUN_ID}`;
 const MEETING_URL = "https://meet.example.com/physics";
 const TRANSFER_TIMEOUT_MS = 90_000;
 
@@ -72,20 +74,20 @@ test("production services: a class runs with SMTP and no other provider", async 
 
   await test.step("an invited teacher uploads a 25 MB PDF and schedules a class by link", async () => {
     await signUpByEmail(teacher, TEACHER_EMAIL, "Meera Iyer");
-    await createCourseInApp(teacher, { title: "Gravitation", fee: "2000", batchName: "Evening" });
+    await createCourseInApp(teacher, { title: COURSE_TITLE, fee: "2000", batchName: "Evening" });
     await tapButton(teacher, "Back");
     await tapTab(teacher, "Today");
     await uploadPdf(teacher, pdf);
     await teacher.reload();
     await scheduleClassByLink(teacher);
-    const [{ teacherId }] = await backend.list(batches);
+    const [{ teacherId }] = await backend.list(batches, { courseTitle: COURSE_TITLE });
     await backend.call(saveUpiIdContract, { id: teacherId }, { upiId: "meera@examplebank" });
   });
 
   await test.step("a student signs in by e-mail and has a UPI payment confirmed", async () => {
-    await signUpByEmail(student, "ananya@example.com", "Ananya Sharma");
+    await signUpByEmail(student, `ananya${RUN_ID}@example.com`, "Ananya Sharma");
     await tapButton(student, "Browse courses");
-    await tapButton(student, "Enroll in Gravitation");
+    await tapButton(student, `Enroll in ${COURSE_TITLE}`);
     await tapButton(student, "Enroll");
     await tapButton(student, "Enroll and pay ₹2,000");
     await payByUpi(student, "701048291736");

@@ -1,2 +1,1 @@
 export * from "./announcement";
-export type * from "./errorCodes";

@@ -1,3 +1,2 @@
 export * from "./contracts";
 export * from "./thread";
-export type * from "./errorCodes";

@@ -1,14 +1,11 @@
-import type { AnnouncementsErrorCode } from "../announcements/errorCodes";
 import type { AssignmentsErrorCode } from "../assignments/errorCodes";
 import type { AuthErrorCode } from "../auth/errorCodes";
-import type { ChatErrorCode } from "../chat/errorCodes";
 import type { CoursesErrorCode } from "../courses/errorCodes";
 import type { DoubtsErrorCode } from "../doubts/errorCodes";
 import type { FeesErrorCode } from "../fees/errorCodes";
 import type { FilesErrorCode } from "../files/errorCodes";
 import type { LiveClassErrorCode } from "../live-class/errorCodes";
 import type { MaterialErrorCode } from "../material/errorCodes";
-import type { NotificationsErrorCode } from "../notifications/errorCodes";
 import type { OnlineTestsErrorCode } from "../online-tests/errorCodes";
 import type { ParentsErrorCode } from "../parents/errorCodes";
 import type { ProfileErrorCode } from "../profile/errorCodes";
@@ -34,17 +31,14 @@ export type CommonErrorCode = (typeof COMMON_ERROR_CODES)[number];
 
 export type ErrorCode =
   | CommonErrorCode
-  | AnnouncementsErrorCode
   | AssignmentsErrorCode
   | AuthErrorCode
-  | ChatErrorCode
   | CoursesErrorCode
   | DoubtsErrorCode
   | FeesErrorCode
   | FilesErrorCode
   | LiveClassErrorCode
   | MaterialErrorCode
-  | NotificationsErrorCode
   | OnlineTestsErrorCode
   | ParentsErrorCode
   | ProfileErrorCode

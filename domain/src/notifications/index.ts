@@ -2,4 +2,3 @@ export * from "./contracts";
 export * from "./inboxItem";
 export * from "./localReminder";
 export * from "./pushData";
-export type * from "./errorCodes";

@@ -1,5 +1,3 @@
-import type { AnnouncementsErrorCode } from "@tarang/domain/announcements";
-
 export const announcements = {
   title: "Announcement",
   new: "New announcement",
@@ -62,5 +60,3 @@ export const announcements = {
     done: "Announcement deleted",
   },
 };
-
-export const announcementsErrors: Record<AnnouncementsErrorCode, string> = {};

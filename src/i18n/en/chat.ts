@@ -1,5 +1,3 @@
-import type { ChatErrorCode } from "@tarang/domain/chat";
-
 export const chat = {
   newChat: "New chat",
   messageContact: "Message {{name}}",
@@ -50,5 +48,3 @@ export const chat = {
   },
   noWard: { title: "Link your child first", message: "Then you can message their teachers." },
 };
-
-export const chatErrors: Record<ChatErrorCode, string> = {};

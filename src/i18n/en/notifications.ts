@@ -1,5 +1,3 @@
-import type { NotificationsErrorCode } from "@tarang/domain/notifications";
-
 export const notifications = {
   channelName: "Updates and reminders",
   greeting: { morning: "Good morning", afternoon: "Good afternoon", evening: "Good evening" },
@@ -47,5 +45,3 @@ export const notifications = {
     assignmentDue: "The assignment is due tomorrow at {{time}}.",
   },
 };
-
-export const notificationsErrors: Record<NotificationsErrorCode, string> = {};

@@ -45,5 +45,3 @@ export const announcements: typeof en.announcements = {
     done: "घोषणा हटा दी गई",
   },
 };
-
-export const announcementsErrors: typeof en.announcementsErrors = {};

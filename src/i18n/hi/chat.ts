@@ -41,5 +41,3 @@ export const chat: typeof en.chat = {
   },
   noWard: { title: "पहले बच्चे को जोड़ें", message: "फिर आप उनके शिक्षकों को संदेश भेज सकेंगे।" },
 };
-
-export const chatErrors: typeof en.chatErrors = {};

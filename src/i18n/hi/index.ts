@@ -1,8 +1,8 @@
 import type { ErrorCode } from "@tarang/domain/common";
-import { announcements, announcementsErrors } from "./announcements";
+import { announcements } from "./announcements";
 import { assignments, assignmentsErrors } from "./assignments";
 import { auth, authErrors } from "./auth";
-import { chat, chatErrors } from "./chat";
+import { chat } from "./chat";
 import { common, commonErrors } from "./common";
 import { courses, coursesErrors } from "./courses";
 import { doubts, doubtsErrors } from "./doubts";
@@ -13,7 +13,7 @@ import { home } from "./home";
 import { liveClass, liveClassErrors } from "./liveClass";
 import { material, materialErrors } from "./material";
 import { messages } from "./messages";
-import { notifications, notificationsErrors } from "./notifications";
+import { notifications } from "./notifications";
 import { onlineTests, onlineTestsErrors } from "./onlineTests";
 import { parents, parentsErrors } from "./parents";
 import { profile, profileErrors } from "./profile";
@@ -23,10 +23,8 @@ import { studentPerformance, studentPerformanceErrors } from "./studentPerforman
 import { testBuilder, testBuilderErrors } from "./testBuilder";
 
 const errors: Record<ErrorCode, string> = {
-  ...announcementsErrors,
   ...assignmentsErrors,
   ...authErrors,
-  ...chatErrors,
   ...commonErrors,
   ...coursesErrors,
   ...doubtsErrors,
@@ -34,7 +32,6 @@ const errors: Record<ErrorCode, string> = {
   ...filesErrors,
   ...liveClassErrors,
   ...materialErrors,
-  ...notificationsErrors,
   ...onlineTestsErrors,
   ...parentsErrors,
   ...profileErrors,

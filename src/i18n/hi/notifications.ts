@@ -46,5 +46,3 @@ export const notifications: typeof en.notifications = {
     assignmentDue: "असाइनमेंट कल {{time}} तक जमा करना है।",
   },
 };
-
-export const notificationsErrors: typeof en.notificationsErrors = {};
