@@ -2,11 +2,31 @@ import { joinIds } from "@tarang/domain/common";
 import { handRaises, MAX_QUEUE_LENGTH } from "@tarang/domain/live-class";
 import { sortBy } from "es-toolkit";
 import { serverTimestamp } from "firebase/firestore";
-import { useEffect, useEffectEvent } from "react";
-import { mapQuery, useAction, useLiveList } from "../../../lib/query";
+import { useEffect, useEffectEvent, useState } from "react";
+import { mapQuery, useAction, useList, useLiveDocument, useLiveList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { setDocument, updateDocument, useServices } from "../../../services";
 import { useAccount, useUser } from "../../auth";
+
+/** Most students never raise a hand, so a hand's document is listened to only once it exists. */
+function useStoredHand(sessionId: string, studentId: string) {
+  const [isRaisedHere, setIsRaisedHere] = useState(false);
+  const earlierHands = useList({
+    collection: handRaises,
+    where: [
+      ["sessionId", "==", sessionId],
+      ["studentId", "==", studentId],
+    ],
+  }).data;
+  const isStored = isRaisedHere || Boolean(earlierHands?.length);
+  const id = isStored ? joinIds(sessionId, studentId) : null;
+  const { data } = useLiveDocument(handRaises, id, { isTransient: true });
+  return {
+    hand: data && data.state !== "lowered" ? data : null,
+    isHandKnown: (isStored ? data : earlierHands) !== undefined,
+    markHandStored: () => setIsRaisedHere(true),
+  };
+}
 
 /** `hand` is null while it is down. Leaving the class lowers it. */
 export function useOwnHand(sessionId: string) {
@@ -14,37 +34,29 @@ export function useOwnHand(sessionId: string) {
   const { userId: studentId } = useAccount();
   const studentName = useUser().data?.name ?? "";
   const id = joinIds(sessionId, studentId);
-  const { data } = useLiveList(
-    {
-      collection: handRaises,
-      where: [
-        ["sessionId", "==", sessionId],
-        ["studentId", "==", studentId],
-      ],
-    },
-    { isTransient: true },
-  );
-  const hand = data?.find(({ state }) => state !== "lowered") ?? null;
+  const { hand, isHandKnown, markHandStored } = useStoredHand(sessionId, studentId);
 
   const lowerHand = () => database.commit(updateDocument(handRaises, id, { state: "lowered" }));
   const raiseHand = () =>
-    database.commit(
-      setDocument(handRaises, id, {
-        sessionId,
-        studentId,
-        studentName,
-        raisedAt: serverTimestamp(),
-        state: "raised",
-      }),
-    );
-  const toggle = useAction(hand ? lowerHand : raiseHand);
+    database
+      .commit(
+        setDocument(handRaises, id, {
+          sessionId,
+          studentId,
+          studentName,
+          raisedAt: serverTimestamp(),
+          state: "raised",
+        }),
+      )
+      .then(markHandStored);
+  const toggle = useAction(hand ? lowerHand : raiseHand, { invalidates: [handRaises] });
 
   const lowerIfRaised = useEffectEvent(() => {
     if (hand) lowerHand().catch(reportError);
   });
   useEffect(() => () => lowerIfRaised(), []);
 
-  return { hand, isHandKnown: data !== undefined, toggleHand: () => toggle.mutate() };
+  return { hand, isHandKnown, toggleHand: () => toggle.mutate() };
 }
 
 /** The speaker first, then the waiting hands in the server's order. */
