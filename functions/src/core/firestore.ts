@@ -3,6 +3,7 @@ import { chunk } from "es-toolkit";
 import type {
   CollectionReference,
   DocumentData,
+  FirestoreDataConverter,
   Query,
   QueryDocumentSnapshot,
   WriteBatch,
@@ -13,15 +14,21 @@ type FirestoreContext = Pick<Context, "firestore">;
 
 const PAGE_SIZE = 500;
 
+export function createConverter<T extends Entity>(
+  collection: Collection<T>,
+): FirestoreDataConverter<T> {
+  return {
+    toFirestore: ({ id: _id, ...data }: DocumentData) => data,
+    fromFirestore: (snapshot) => collection.toEntity(snapshot.id, snapshot.data()),
+  };
+}
+
 /** A typed reference. `create` and `set` take a whole entity, whose `id` is not stored. */
 export function getCollection<T extends Entity>(
   { firestore }: FirestoreContext,
   collection: Collection<T>,
 ): CollectionReference<T> {
-  return firestore.collection(collection.name).withConverter<T>({
-    toFirestore: ({ id: _id, ...data }: DocumentData) => data,
-    fromFirestore: (snapshot) => collection.toEntity(snapshot.id, snapshot.data()),
-  });
+  return firestore.collection(collection.name).withConverter(createConverter(collection));
 }
 
 export async function getDocument<T extends Entity>(

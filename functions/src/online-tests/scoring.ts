@@ -31,6 +31,8 @@ import { notifyUsers } from "../notifications";
 import { createRescoredNotice } from "./notices";
 import { settleRunningAttempts } from "./submission";
 import {
+  iterateAttemptsById,
+  iterateSubmittedAnswers,
   iterateSubmittedAttempts,
   loadTestWithPaper,
   queryAttempts,
@@ -43,7 +45,7 @@ interface Ranking {
   report: TestReport;
 }
 
-function gradeAttempt({ test, paper }: TestWithPaper, attempt: Attempt): Grade {
+function gradeAttempt({ test, paper }: TestWithPaper, attempt: Pick<Attempt, "answers">): Grade {
   return gradeAnswers(paper.questions, attempt.answers, test.negativeMark);
 }
 
@@ -52,7 +54,7 @@ async function computeRanking(context: Context, current: TestWithPaper): Promise
   const { id, batchId, teacherId, maxScore } = current.test;
   const tally = new QuestionTally(current.paper.questions);
   const entries: RankedScore[] = [];
-  for await (const page of iterateSubmittedAttempts(context, id)) {
+  for await (const page of iterateSubmittedAnswers(context, id)) {
     for (const attempt of page) {
       const grade = gradeAttempt(current, attempt);
       tally.addAttempt(attempt.answers, grade);
@@ -95,7 +97,10 @@ function getScoredFields(current: TestWithPaper, ranking: Ranking | null, attemp
  */
 async function updateAttempts(context: Context, current: TestWithPaper, ranking: Ranking | null) {
   const rescoredStudentIds: string[] = [];
-  for await (const page of iterateSubmittedAttempts(context, current.test.id)) {
+  const pages = ranking
+    ? iterateAttemptsById(context, [...ranking.standings.keys()])
+    : iterateSubmittedAttempts(context, current.test.id);
+  for await (const page of pages) {
     const updates = page.map((attempt) => ({
       attempt,
       fields: getScoredFields(current, ranking, attempt),
