@@ -1,4 +1,5 @@
 import type { SheetEntry } from "@tarang/domain/online-tests";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { Footer, Button, IconButton, Row } from "../../../components/ui";
@@ -7,7 +8,7 @@ import { Footer, Button, IconButton, Row } from "../../../components/ui";
 const MIN_WIDTH_FOR_LABELS = 380;
 
 interface AttemptFooterProps {
-  entry: SheetEntry;
+  isFlagged: boolean;
   isFirst: boolean;
   isLast: boolean;
   onChange: (change: Partial<SheetEntry>) => void;
@@ -15,13 +16,13 @@ interface AttemptFooterProps {
   onFinish: () => void;
 }
 
-export function AttemptFooter(props: AttemptFooterProps) {
-  const { entry, isFirst, isLast, onChange, onMove, onFinish } = props;
+export const AttemptFooter = memo(function AttemptFooter(props: AttemptFooterProps) {
+  const { isFlagged, isFirst, isLast, onChange, onMove, onFinish } = props;
   const { t } = useTranslation("onlineTests");
   const { width, fontScale } = useWindowDimensions();
-  const flagIcon = entry.isFlagged ? "flag" : "flag-outline";
-  const flagLabel = t(entry.isFlagged ? "attempt.unflag" : "attempt.flag");
-  const toggleFlag = () => onChange({ isFlagged: !entry.isFlagged });
+  const flagIcon = isFlagged ? "flag" : "flag-outline";
+  const flagLabel = t(isFlagged ? "attempt.unflag" : "attempt.flag");
+  const toggleFlag = () => onChange({ isFlagged: !isFlagged });
   return (
     <Footer>
       <Row>
@@ -55,4 +56,4 @@ export function AttemptFooter(props: AttemptFooterProps) {
       </Row>
     </Footer>
   );
-}
+});

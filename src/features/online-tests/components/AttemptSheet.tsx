@@ -4,7 +4,7 @@ import {
   type QuestionPrompt,
   type SheetEntry,
 } from "@tarang/domain/online-tests";
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, Row, Sheet, StatRow, Text } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
@@ -91,7 +91,12 @@ interface AttemptSheetProps extends PaletteProps {
 }
 
 /** The palette, and the summary before Submit. They share a sheet, as iOS shows one at a time. */
-export function AttemptSheet({ state, onChangeState, onSubmit, ...palette }: AttemptSheetProps) {
+export const AttemptSheet = memo(function AttemptSheet({
+  state,
+  onChangeState,
+  onSubmit,
+  ...palette
+}: AttemptSheetProps) {
   const { t } = useTranslation("onlineTests");
   const navigation = useAppNavigation();
   const actionAfterClosing = useRef<(() => void) | null>(null);
@@ -143,4 +148,4 @@ export function AttemptSheet({ state, onChangeState, onSubmit, ...palette }: Att
       )}
     </Sheet>
   );
-}
+});

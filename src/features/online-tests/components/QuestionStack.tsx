@@ -1,6 +1,7 @@
 import type { QuestionPrompt, SheetEntry } from "@tarang/domain/online-tests";
-import { memo, useCallback, useDeferredValue, useLayoutEffect, useRef } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStableCallback } from "../../../lib/stableCallback";
 import { spacing } from "../../../theme";
 import { AnswerInput } from "./AnswerInput";
 import { QuestionCard } from "./QuestionCard";
@@ -29,32 +30,31 @@ interface QuestionStackProps {
 }
 
 /**
- * Shows the current question. Its two neighbours are rendered hidden, at low priority, so that
- * moving to one neither typesets formulas nor mounts a keypad.
+ * Shows the current question. Its two neighbours are rendered and laid out hidden, at low
+ * priority, so that moving to one neither typesets formulas nor mounts a keypad.
  */
 export function QuestionStack({ questions, entries, currentIndex, onChange }: QuestionStackProps) {
   const settledIndex = useDeferredValue<number | null>(currentIndex, null);
   // A handler that keeps its identity lets a neighbour appear without rendering again.
-  const latestOnChange = useRef(onChange);
-  useLayoutEffect(() => {
-    latestOnChange.current = onChange;
-  });
-  const changeValue = useCallback((value: string) => latestOnChange.current(value), []);
+  const changeValue = useStableCallback(onChange);
 
-  return questions.map((question, index) => {
+  const pages = questions.map((question, index) => {
     const isCurrent = index === currentIndex;
     const isNeighbour = settledIndex !== null && Math.abs(index - settledIndex) <= 1;
     if (!isCurrent && !isNeighbour) return null;
     const value = entries.find(({ questionId }) => questionId === question.id)?.value ?? "";
     return (
-      <View key={question.id} style={isCurrent ? styles.current : styles.hidden}>
-        <QuestionWithInput question={question} value={value} onChange={changeValue} />
+      <View key={question.id} aria-hidden={!isCurrent} style={!isCurrent && styles.hidden}>
+        <View style={styles.content}>
+          <QuestionWithInput question={question} value={value} onChange={changeValue} />
+        </View>
       </View>
     );
   });
+  return <View>{pages}</View>;
 }
 
 const styles = StyleSheet.create({
-  current: { gap: spacing.md },
-  hidden: { display: "none" },
+  content: { gap: spacing.md },
+  hidden: { position: "absolute", top: 0, width: "100%", height: 0, overflow: "hidden" },
 });

@@ -1,9 +1,10 @@
 import type { Attempt, StartedAttempt } from "@tarang/domain/online-tests";
 import { useKeepAwake } from "expo-keep-awake";
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { memo, useCallback, useDeferredValue, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Header, Pill, ProgressBar, QueryView, Screen } from "../../../components/ui";
 import { combineQueries } from "../../../lib/query";
+import { useStableCallback } from "../../../lib/stableCallback";
 import { useAnswerOutbox, useUnsentSubmission } from "../hooks/answerOutbox";
 import { useAnswerSheet, useSavedProgress, type AttemptProgress } from "../hooks/answerSheet";
 import { useHasPassed } from "../hooks/clock";
@@ -19,10 +20,10 @@ import { QuestionPage } from "./QuestionPage";
 import { QuestionStack } from "./QuestionStack";
 
 /** Keeps the list that leads here on the phone, for a restart offline after opening by a link. */
-function PendingTestsSubscription() {
+const PendingTestsSubscription = memo(function PendingTestsSubscription() {
   usePendingTests();
   return null;
-}
+});
 
 interface ExamPagesProps {
   attempt: Attempt;
@@ -40,6 +41,14 @@ function ExamPages({ attempt, paper, sheet, onSubmit }: ExamPagesProps) {
     page: "palette",
   });
   const openPalette = useCallback(() => setSheetState({ isOpen: true, page: "palette" }), []);
+  // Moving between questions renders the question alone: the controls are memoized.
+  const changeCurrentEntry = useStableCallback(changeEntry);
+  const selectQuestion = useStableCallback(openQuestion);
+  const move = useStableCallback((offset: number) => openQuestion(questionIndex + offset));
+  const submit = useStableCallback(onSubmit);
+  const openSummary = useCallback(() => setSheetState({ isOpen: true, page: "summary" }), []);
+  const paletteEntries = useDeferredValue(entries);
+  const paletteIndex = useDeferredValue(questionIndex);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useLeaveGuard();
   return (
@@ -75,22 +84,22 @@ function ExamPages({ attempt, paper, sheet, onSubmit }: ExamPagesProps) {
         />
       </QuestionPage>
       <AttemptFooter
-        entry={entry}
+        isFlagged={entry.isFlagged}
         isFirst={questionIndex === 0}
         isLast={questionIndex === questionCount - 1}
-        onChange={changeEntry}
-        onMove={(offset) => openQuestion(questionIndex + offset)}
-        onFinish={() => setSheetState({ isOpen: true, page: "summary" })}
+        onChange={changeCurrentEntry}
+        onMove={move}
+        onFinish={openSummary}
       />
       <PendingTestsSubscription />
       <AttemptSheet
         state={sheetState}
         onChangeState={setSheetState}
         questions={paper.questions}
-        entries={entries}
-        currentIndex={questionIndex}
-        onSelect={openQuestion}
-        onSubmit={onSubmit}
+        entries={paletteEntries}
+        currentIndex={paletteIndex}
+        onSelect={selectQuestion}
+        onSubmit={submit}
       />
     </Screen>
   );

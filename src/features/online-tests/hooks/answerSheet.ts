@@ -69,8 +69,7 @@ export function useAnswerSheet(paper: StartedAttempt, saved: AttemptProgress, de
   const entry =
     entries.find(({ questionId }) => questionId === question.id) ?? createVisit(question);
 
-  function saveProgress(next: AttemptProgress) {
-    setProgress(next);
+  function storeProgress(next: AttemptProgress) {
     storage.writeValue(getProgressKey(testId), next).catch(reportError);
   }
 
@@ -80,11 +79,16 @@ export function useAnswerSheet(paper: StartedAttempt, saved: AttemptProgress, de
     const revision = Math.max(entry.revision + 1, now.getTime());
     const changedEntries = mergeEntries(entries, [{ ...entry, ...change, revision }]);
     queueAnswers(changedEntries);
-    saveProgress({ questionIndex, entries: changedEntries });
+    const next = { questionIndex, entries: changedEntries };
+    setProgress(next);
+    storeProgress(next);
   }
 
   function openQuestion(index: number) {
-    saveProgress({ questionIndex: clamp(index, 0, paper.questions.length - 1), entries });
+    const next = { questionIndex: clamp(index, 0, paper.questions.length - 1), entries };
+    setProgress(next);
+    // No answer has changed, so storing can wait until the question is shown.
+    setTimeout(() => storeProgress(next));
   }
 
   return { question, questionIndex, entry, entries, changeEntry, openQuestion };
