@@ -1,11 +1,11 @@
-import { useIsRestoring, useQueryClient } from "@tanstack/react-query";
+import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState, type ReactNode } from "react";
 import { AccountContext, type Account } from "../features/auth";
-import { AccountStorage, AccountStorageContext, useAccountStorage } from "../lib/accountStorage";
+import { AccountStorage, AccountStorageContext } from "../lib/accountStorage";
 import { subscribeToReconnect } from "../lib/network";
 import { Outbox, OutboxContext, useOutbox } from "../lib/outbox";
-import { createPersistOptions, createQueryClient, saveCacheOnBackground } from "../lib/query";
+import { createCachePersistence, createQueryClient } from "../lib/query";
 import { reportError } from "../lib/reportError";
 
 function createScope(account: Account) {
@@ -15,7 +15,7 @@ function createScope(account: Account) {
     storage,
     outbox: new Outbox(storage),
     queryClient: createQueryClient(),
-    persistOptions: createPersistOptions(storage),
+    cachePersistence: createCachePersistence(storage),
   };
 }
 
@@ -31,13 +31,6 @@ function RestoreGate({ children }: { children: ReactNode }) {
       .then(() => setIsOutboxRestored(true));
     return subscribeToReconnect(() => outbox.flush());
   }, [outbox]);
-  const queryClient = useQueryClient();
-  const storage = useAccountStorage();
-  useEffect(
-    // Before it is restored, the cache is empty and would overwrite the saved one.
-    () => (isCacheRestoring ? undefined : saveCacheOnBackground(queryClient, storage)),
-    [isCacheRestoring, queryClient, storage],
-  );
   return isOutboxRestored && !isCacheRestoring ? children : null;
 }
 
@@ -45,13 +38,14 @@ function RestoreGate({ children }: { children: ReactNode }) {
 export function AccountScope({ children, ...account }: Account & { children: ReactNode }) {
   const [scope] = useState(() => createScope(account));
   useEffect(() => scope.storage.open(), [scope]);
+  useEffect(() => scope.cachePersistence.flushOnBackground(), [scope]);
   return (
     <AccountContext value={scope.account}>
       <AccountStorageContext value={scope.storage}>
         <OutboxContext value={scope.outbox}>
           <PersistQueryClientProvider
             client={scope.queryClient}
-            persistOptions={scope.persistOptions}
+            persistOptions={scope.cachePersistence.options}
           >
             <RestoreGate>{children}</RestoreGate>
           </PersistQueryClientProvider>

@@ -1,14 +1,13 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { focusManager, QueryClient, type Query } from "@tanstack/react-query";
 import {
-  persistQueryClientSave,
   type PersistedClient,
   type PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
-import { orderBy } from "es-toolkit";
+import { orderBy, throttle } from "es-toolkit";
 import SuperJSON from "superjson";
 import type { AccountStorage } from "../accountStorage";
-import { isConnectionError, reportError } from "../reportError";
+import { isConnectionError } from "../reportError";
 
 /** Below the 24.8 days at which a timer's delay overflows. */
 const MAX_CACHE_AGE_MS = 24 * 24 * 60 * 60 * 1000;
@@ -56,18 +55,24 @@ function serializeCache(client: PersistedClient): string {
   return SuperJSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-export function createPersistOptions(
-  storage: AccountStorage,
-  throttleTime = SAVE_INTERVAL_MS,
-): Omit<PersistQueryClientOptions, "queryClient"> {
-  return {
-    persister: createAsyncStoragePersister({
-      storage,
-      key: "query-cache",
-      throttleTime,
-      serialize: serializeCache,
-      deserialize: (text) => SuperJSON.parse(text),
-    }),
+function createStoragePersister(storage: AccountStorage) {
+  return createAsyncStoragePersister({
+    storage,
+    key: "query-cache",
+    serialize: serializeCache,
+    deserialize: (text) => SuperJSON.parse(text),
+  });
+}
+
+export function createCachePersistence(storage: AccountStorage) {
+  // A persister throttles by the wall clock, and stops saving if the phone's clock is set back.
+  // So each save uses a new one, under a throttle that a timer ends.
+  const saveCache = throttle(
+    (client: PersistedClient) => void createStoragePersister(storage).persistClient(client),
+    SAVE_INTERVAL_MS,
+  );
+  const options: Omit<PersistQueryClientOptions, "queryClient"> = {
+    persister: { ...createStoragePersister(storage), persistClient: saveCache },
     maxAge: MAX_CACHE_AGE_MS,
     buster: CACHE_VERSION,
     dehydrateOptions: {
@@ -75,15 +80,9 @@ export function createPersistOptions(
         query.state.data !== undefined && query.meta?.isTransient !== true,
     },
   };
-}
-
-/** Saves are throttled, and the system may kill an app in the background before the next one. */
-export function saveCacheOnBackground(
-  queryClient: QueryClient,
-  storage: AccountStorage,
-): () => void {
-  return focusManager.subscribe((isFocused) => {
-    if (isFocused) return;
-    persistQueryClientSave({ ...createPersistOptions(storage, 0), queryClient }).catch(reportError);
-  });
+  return {
+    options,
+    /** The system may kill an app in the background before a throttled save is due. */
+    flushOnBackground: () => focusManager.subscribe((isFocused) => isFocused || saveCache.flush()),
+  };
 }
