@@ -12,7 +12,7 @@ import { createPreviewServices } from "./services/previewServices";
 
 /** Makes the browser's text inputs and switches look like the phone's. */
 const PHONE_CONTROL_STYLES =
-  "input,textarea{outline:none} div:has(+input[role=switch]){background:white!important}";
+  "input,textarea{outline:none} textarea{field-sizing:content} div:has(+input[role=switch]){background:white!important}";
 
 const app = initializeApp(EMULATOR_FIREBASE_OPTIONS);
 const backend = createEmulatorBackend(
