@@ -1,3 +1,5 @@
+import { getErrorCode } from "@tarang/domain/common";
+
 /** For a background failure that the user cannot act on. Expected connection errors stay quiet. */
 export function reportError(error: unknown): void {
   if (!isConnectionError(error)) console.warn(error);
@@ -5,6 +7,10 @@ export function reportError(error: unknown): void {
 
 /** Whether the same request may succeed later with no change by the user. */
 export function isConnectionError(error: unknown): boolean {
-  const code = (error as { code?: unknown } | null)?.code;
-  return code === "offline" || code === "unreachable";
+  return ["offline", "unreachable"].includes(getErrorCode(error));
+}
+
+/** Whether the requested data was removed, or this account may not read it. */
+export function isRefusal(error: unknown): boolean {
+  return ["forbidden", "notFound", "notEnrolled"].includes(getErrorCode(error));
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { Role } from "@tarang/domain/common";
 import { useEffect, type ReactNode } from "react";
 import { pendingTargetStore } from "../lib/pendingTarget";
+import { ReadFailureScope } from "../lib/query";
 import { useStore } from "../lib/store";
 import { NavigationRoot } from "./NavigationRoot";
 import { RoleTabs } from "./RoleTabs";
@@ -33,7 +34,10 @@ export function RoleNavigator({ role, children }: { role: Role; children: ReactN
         </>
       }
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children: screen }) => <ReadFailureScope>{screen}</ReadFailureScope>}
+      >
         <Stack.Screen name="Tabs" component={RoleTabs} />
         {Object.entries(screens).map(([name, { roles, getComponent, options }]) => (
           <Stack.Screen

@@ -1,7 +1,7 @@
-import { getErrorCode } from "@tarang/domain/common";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { isRefusal } from "../../lib/reportError";
 import { spacing } from "../../theme";
 import { Column, EmptyState, ErrorState, IconTile, ProgressBar, Text } from "../ui";
 import { useDownloadProgress, useLocalFile } from "./localFiles";
@@ -34,7 +34,7 @@ export function FileGate({ fileKey, children }: FileGateProps) {
   const { uri, error, retry } = useLocalFile(fileKey);
   const fraction = useDownloadProgress(fileKey);
   if (uri) return children(uri);
-  if (["forbidden", "notFound"].includes(getErrorCode(error))) {
+  if (isRefusal(error)) {
     const text = { title: t("state.goneTitle"), message: t("state.goneMessage") };
     return <EmptyState illustration="orbit" {...text} />;
   }

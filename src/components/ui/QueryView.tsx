@@ -1,9 +1,9 @@
-import { AppError, getErrorCode } from "@tarang/domain/common";
+import { AppError } from "@tarang/domain/common";
 import type { ReactNode } from "react";
 import { useIsOnline } from "../../lib/network";
 import type { QueryState } from "../../lib/query";
+import { isRefusal } from "../../lib/reportError";
 import { ErrorState, UnavailableState } from "./ErrorState";
-import { useStaleDataBanner } from "./Screen";
 import { ListSkeleton } from "./Skeleton";
 
 interface QueryViewProps<T> {
@@ -16,10 +16,8 @@ interface QueryViewProps<T> {
 export function QueryView<T>({ query, skeleton = <ListSkeleton />, children }: QueryViewProps<T>) {
   const { data, error, refetch } = query;
   const isOnline = useIsOnline();
-  const isRefused = ["forbidden", "notFound", "notEnrolled"].includes(getErrorCode(error));
-  useStaleDataBanner(data !== undefined && error !== null && !isRefused);
 
-  if (isRefused || data === null) return <UnavailableState />;
+  if (isRefusal(error) || data === null) return <UnavailableState />;
   if (data !== undefined) return children(data);
   if (!isOnline) return <ErrorState error={new AppError("offline")} onRetry={refetch} />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;

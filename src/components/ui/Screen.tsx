@@ -5,11 +5,11 @@ import { RefreshControl, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOnline } from "../../lib/network";
+import { useHasReadFailure } from "../../lib/query";
 import { createStyles, SCREEN_MARGIN, spacing, useColors } from "../../theme";
 import { Banner } from "./Banner";
 
 interface ScreenState {
-  changeStaleCount: (delta: number) => void;
   footerHeight: number;
   setFooterHeight: (height: number) => void;
 }
@@ -28,31 +28,15 @@ interface ScreenProps {
 
 /** The frame of every screen: safe area, header, and the offline or stale-data banner. */
 export function Screen({ header, toolbar, isBannerHidden = false, children }: ScreenProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
-  const [staleCount, setStaleCount] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [changeStaleCount] = useState(
-    () => (delta: number) => setStaleCount((count) => count + delta),
-  );
-  const state = useMemo(
-    () => ({ changeStaleCount, footerHeight, setFooterHeight }),
-    [changeStaleCount, footerHeight],
-  );
+  const state = useMemo(() => ({ footerHeight, setFooterHeight }), [footerHeight]);
   return (
     <ScreenContext value={state}>
       <View style={[styles.screen, { paddingTop: insets.top }]}>
         {header}
-        {!isBannerHidden && (!isOnline || staleCount > 0) && (
-          <View style={styles.toolbar}>
-            <Banner
-              icon="cloud-offline-outline"
-              message={t(isOnline ? "banner.stale" : "banner.offline")}
-            />
-          </View>
-        )}
+        {!isBannerHidden && <ConnectionBanner />}
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {children}
       </View>
@@ -60,14 +44,21 @@ export function Screen({ header, toolbar, isBannerHidden = false, children }: Sc
   );
 }
 
-/** Shows the enclosing screen's stale-data banner while `isStale`. */
-export function useStaleDataBanner(isStale: boolean): void {
-  const changeStaleCount = use(ScreenContext)?.changeStaleCount;
-  useEffect(() => {
-    if (!isStale) return;
-    changeStaleCount?.(1);
-    return () => changeStaleCount?.(-1);
-  }, [isStale, changeStaleCount]);
+/** Says that the phone is offline or that a read of this route has failed, and is otherwise empty. */
+export function ConnectionBanner() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const hasReadFailure = useHasReadFailure();
+  if (isOnline && !hasReadFailure) return null;
+  return (
+    <View style={styles.toolbar}>
+      <Banner
+        icon="cloud-offline-outline"
+        message={t(isOnline ? "banner.stale" : "banner.offline")}
+      />
+    </View>
+  );
 }
 
 /** The space that content needs below it. A tab bar or a footer already covers the safe area. */

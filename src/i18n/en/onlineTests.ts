@@ -108,6 +108,7 @@ export const onlineTests = {
       saving: "Saving…",
       onPhone: "Saved on this phone",
       offline: "Offline · answers saved",
+      reconnecting: "Reconnecting · answers saved",
     },
     timeLeft: "Time left: {{time}}",
     lowTime_one: "Less than {{count}} minute left",

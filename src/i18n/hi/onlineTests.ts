@@ -94,6 +94,7 @@ export const onlineTests: typeof en.onlineTests = {
       saving: "सेव हो रहा है…",
       onPhone: "इस फ़ोन पर सेव है",
       offline: "ऑफ़लाइन · उत्तर सेव हैं",
+      reconnecting: "फिर से जुड़ रहे हैं · उत्तर सेव हैं",
     },
     timeLeft: "बचा समय: {{time}}",
     lowTime_one: "{{count}} मिनट से कम बचा है",

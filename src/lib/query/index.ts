@@ -3,3 +3,5 @@ export * from "./liveQueries";
 export * from "./queries";
 export * from "./queryClient";
 export * from "./QueryState";
+export { ReadFailureScope, useHasReadFailure } from "./readFailures";
+export * from "./refetching";

@@ -5,6 +5,7 @@ import { useServices, type ListQuery } from "../../services";
 import { useStore } from "../store";
 import { getDocumentKey, getListKey } from "./queryKeys";
 import { PAGE_SIZE, type PagedQueryState, type QueryState } from "./QueryState";
+import { useReportReadFailure } from "./readFailures";
 import { getSharedListener, type Watch } from "./SharedListener";
 
 interface LiveOptions {
@@ -17,6 +18,7 @@ function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: LiveOpt
   const { data } = useQuery<T>({ queryKey, queryFn: skipToken, meta: { ...options } });
   const listener = getSharedListener(useQueryClient(), queryKey);
   const error = useStore(listener.error);
+  useReportReadFailure(error);
 
   const retainListener = useEffectEvent(() => (watch ? listener.retain(watch) : undefined));
   useEffect(() => retainListener(), [listener]);

@@ -1,12 +1,21 @@
-import { skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { skipToken, useInfiniteQuery, useQuery, type QueryKey } from "@tanstack/react-query";
 import type { Collection, Contract, Entity } from "@tarang/domain/common";
 import { useMemo } from "react";
 import type { z } from "zod";
 import { useServices, type ListQuery } from "../../services";
 import { getDocumentKey, getListKey } from "./queryKeys";
 import { PAGE_SIZE, type PagedQueryState, type QueryState } from "./QueryState";
+import { useReportReadFailure } from "./readFailures";
 
 // A null id or query means that its inputs are not known yet: nothing is read.
+
+function useOneTimeQuery<T>(queryKey: QueryKey, read: (() => Promise<T>) | null): QueryState<T> {
+  const { data, error, refetch } = useQuery({ queryKey, queryFn: read ?? skipToken });
+  // Without data, each retry clears `error`, and the banner would flicker.
+  useReportReadFailure(data === undefined ? null : error);
+  // TanStack Query fails a refetch of `skipToken`.
+  return { data, error, refetch: read ? refetch : () => Promise.resolve() };
+}
 
 /** `data` is null if the document does not exist. */
 export function useDocument<T extends Entity>(
@@ -14,26 +23,26 @@ export function useDocument<T extends Entity>(
   id: string | null,
 ): QueryState<T | null> {
   const { database } = useServices();
-  return useQuery({
-    queryKey: getDocumentKey(collection, id),
-    queryFn: id === null ? skipToken : () => database.getDocument(collection, id),
-  });
+  return useOneTimeQuery(
+    getDocumentKey(collection, id),
+    id === null ? null : () => database.getDocument(collection, id),
+  );
 }
 
 export function useList<T extends Entity>(query: ListQuery<T> | null): QueryState<T[]> {
   const { database } = useServices();
-  return useQuery({
-    queryKey: getListKey("list", query),
-    queryFn: query === null ? skipToken : () => database.getList(query),
-  });
+  return useOneTimeQuery(
+    getListKey("list", query),
+    query === null ? null : () => database.getList(query),
+  );
 }
 
 export function useCount<T extends Entity>(query: ListQuery<T> | null): QueryState<number> {
   const { database } = useServices();
-  return useQuery({
-    queryKey: getListKey("count", query),
-    queryFn: query === null ? skipToken : () => database.getCount(query),
-  });
+  return useOneTimeQuery(
+    getListKey("count", query),
+    query === null ? null : () => database.getCount(query),
+  );
 }
 
 /** Reads `query` a page at a time. Its `limit`, if any, is the page size. */
@@ -49,6 +58,7 @@ export function usePagedList<T extends Entity>(query: ListQuery<T> | null): Page
     initialPageParam: null as string | null,
     getNextPageParam: (page: T[]) => page[limit - 1]?.id,
   });
+  useReportReadFailure(result.data === undefined ? null : result.error);
   return {
     data: useMemo(() => result.data?.pages.flat(), [result.data]),
     error: result.error,
@@ -66,8 +76,8 @@ export function useCallableQuery<Input extends z.ZodType, Output>(
   input: z.input<Input> | null,
 ): QueryState<Output> {
   const { callFunction } = useServices();
-  return useQuery({
-    queryKey: [contract.name, input],
-    queryFn: input === null ? skipToken : () => callFunction(contract, input),
-  });
+  return useOneTimeQuery(
+    [contract.name, input],
+    input === null ? null : () => callFunction(contract, input),
+  );
 }

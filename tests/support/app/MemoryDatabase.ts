@@ -18,7 +18,8 @@ function resolveServerTimestamp(value) {
 /** The app's `Database`, in memory. It has no rules: tests/rules covers those. */
 export class MemoryDatabase {
   collections = {};
-  listeners = new Set<() => void>();
+  /** Each has its `collectionName`, and `fail(error)`, which ends it as Firestore does. */
+  listeners = new Set();
   idCount = 0;
   /** While set, every read, listener and write fails with it. */
   error = null;
@@ -35,7 +36,7 @@ export class MemoryDatabase {
   }
 
   notifyListeners() {
-    this.listeners.forEach((listener) => listener());
+    for (const listener of [...this.listeners]) listener.notify();
   }
 
   readDocument(collection, id) {
@@ -58,11 +59,19 @@ export class MemoryDatabase {
     return sorted.slice(startIndex, startIndex + limit);
   }
 
-  watch(read, { onData, onError }) {
-    const listener = () => (this.error ? onError(this.error) : onData(read()));
+  watch(collection, read, { onData, onError }) {
+    const unsubscribe = () => this.listeners.delete(listener);
+    const listener = {
+      collectionName: collection.name,
+      notify: () => (this.error ? listener.fail(this.error) : onData(read())),
+      fail(error) {
+        unsubscribe();
+        onError(error);
+      },
+    };
     this.listeners.add(listener);
-    listener();
-    return () => this.listeners.delete(listener);
+    listener.notify();
+    return unsubscribe;
   }
 
   createId = () => `id${++this.idCount}`;
@@ -70,8 +79,9 @@ export class MemoryDatabase {
   getList = async (query, afterId) => this.readList(query, afterId);
   getCount = async (query) => this.readList(query).length;
   watchDocument = (collection, id, observer) =>
-    this.watch(() => this.readDocument(collection, id), observer);
-  watchList = (query, observer) => this.watch(() => this.readList(query), observer);
+    this.watch(collection, () => this.readDocument(collection, id), observer);
+  watchList = (query, observer) =>
+    this.watch(query.collection, () => this.readList(query), observer);
   reconnect = async () => {};
 
   commit = async (...writes) => {

@@ -8,7 +8,7 @@ import { ConfirmProvider, ToastHost } from "../../../src/components/ui";
 import { AccountContext } from "../../../src/features/auth/hooks/account";
 import { AccountStorage, AccountStorageContext } from "../../../src/lib/accountStorage";
 import { Outbox, OutboxContext } from "../../../src/lib/outbox";
-import { createQueryClient } from "../../../src/lib/query";
+import { createQueryClient, ReadFailureScope } from "../../../src/lib/query";
 import { ServicesContext } from "../../../src/services";
 import { STUDENT } from "../factories";
 import { createMockServices } from "./services/mockServices";
@@ -32,23 +32,15 @@ function createTestQueryClient() {
 }
 
 /**
- * Renders a screen, or any component, as `user`, inside the app's providers.
+ * Renders `element` as `user`, inside the app's providers but outside any navigator.
  *
  * - `documents`: `[collection, ...entities]` entries that the database holds.
  * - `callables`: responses by contract name.
  * - `services`: replacements for the mock services.
- *
- * `onNavigate` in the result receives `{ name, params }` for each screen that is opened.
  */
-export async function renderScreen(
-  Component,
-  {
-    user = STUDENT,
-    params = undefined,
-    documents = [],
-    callables = {},
-    services: overrides = {},
-  } = {},
+export async function renderWithProviders(
+  element,
+  { user = STUDENT, documents = [], callables = {}, services: overrides = {} } = {},
 ) {
   const services = { ...createMockServices(callables), ...overrides };
   services.database.save(users, user);
@@ -56,7 +48,6 @@ export async function renderScreen(
   const storage = new AccountStorage(user.id);
   const outbox = new Outbox(storage);
   await outbox.restore();
-  const onNavigate = jest.fn();
 
   render(
     <ServicesContext value={services}>
@@ -65,21 +56,7 @@ export async function renderScreen(
           <AccountContext value={{ userId: user.id, role: user.role }}>
             <AccountStorageContext value={storage}>
               <OutboxContext value={outbox}>
-                <ConfirmProvider>
-                  <NavigationContainer
-                    onUnhandledAction={({ type, payload }) =>
-                      onNavigate({ name: payload?.name ?? type, params: payload?.params })
-                    }
-                  >
-                    <Stack.Navigator screenOptions={{ headerShown: false }}>
-                      <Stack.Screen
-                        name="ScreenUnderTest"
-                        component={Component}
-                        initialParams={params}
-                      />
-                    </Stack.Navigator>
-                  </NavigationContainer>
-                </ConfirmProvider>
+                <ConfirmProvider>{element}</ConfirmProvider>
                 <ToastHost />
               </OutboxContext>
             </AccountStorageContext>
@@ -89,5 +66,29 @@ export async function renderScreen(
     </ServicesContext>,
   );
   await act(async () => {});
-  return { services, database: services.database, outbox, onNavigate };
+  return { services, database: services.database, outbox };
+}
+
+/**
+ * Renders a screen, or any component, as a route with `params`. The other options are those of
+ * `renderWithProviders`. `onNavigate` in the result receives `{ name, params }` for each screen
+ * that is opened.
+ */
+export async function renderScreen(Component, { params = undefined, ...options } = {}) {
+  const onNavigate = jest.fn();
+  const result = await renderWithProviders(
+    <NavigationContainer
+      onUnhandledAction={({ type, payload }) =>
+        onNavigate({ name: payload?.name ?? type, params: payload?.params })
+      }
+    >
+      <ReadFailureScope>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
+        </Stack.Navigator>
+      </ReadFailureScope>
+    </NavigationContainer>,
+    options,
+  );
+  return { ...result, onNavigate };
 }

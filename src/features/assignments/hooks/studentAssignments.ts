@@ -2,8 +2,7 @@ import {
   getAssignmentProgressContract,
   listStudentAssignmentsContract,
 } from "@tarang/domain/assignments";
-import { useCallableQuery } from "../../../lib/query";
-import { useRefetchOnFocus } from "../../../lib/refetchOnFocus";
+import { useCallableQuery, useRefetchOnFocus } from "../../../lib/query";
 
 /** For the student or a linked parent. A null `studentId` reads nothing. */
 export function useStudentAssignments(studentId: string | null, scope: "pending" | "all") {

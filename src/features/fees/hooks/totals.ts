@@ -2,8 +2,7 @@ import type { Contract } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
 import { getFeeTotalsContract } from "@tarang/domain/fees";
 import type { z } from "zod";
-import { useAction, useCallableQuery } from "../../../lib/query";
-import { useRefetchOnFocus } from "../../../lib/refetchOnFocus";
+import { useAction, useCallableQuery, useRefetchOnFocus } from "../../../lib/query";
 import { showToast } from "../../../lib/toast";
 import { useServices } from "../../../services";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Column, Pill, Row, Text } from "../../../components/ui";
+import { Column, ConnectionBanner, Pill, Row, Text } from "../../../components/ui";
 import { formatClock, joinDetails } from "../../../lib/format";
 import { useServerNow } from "../../../lib/serverClock";
 import { createStyles, SCREEN_MARGIN, spacing } from "../../../theme";
@@ -54,6 +54,7 @@ export function ClassLayout(props: ClassLayoutProps) {
           <Pill tone="hero" icon="people" label={String(participantCount)} />
         </View>
       </Row>
+      {!isFullScreen && <ConnectionBanner />}
       {stage}
       <View style={[styles.body, hiddenInFullScreen]}>{children}</View>
       <View style={[styles.footer, { paddingBottom }, hiddenInFullScreen]}>

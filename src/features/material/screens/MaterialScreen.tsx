@@ -5,6 +5,7 @@ import { ImageGallery, PdfReader } from "../../../components/attachments";
 import { Header, QueryView, Screen, Skeleton } from "../../../components/ui";
 import { joinDetails } from "../../../lib/format";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
+import { useIsOnline } from "../../../lib/network";
 import { useAccount } from "../../auth";
 import { MaterialMenu } from "../components/MaterialMenu";
 import { SaveButton } from "../components/SaveButton";
@@ -29,6 +30,7 @@ export function MaterialScreen({ route }: ScreenProps<"Material">) {
   const { t } = useTranslation("material");
   const navigation = useAppNavigation();
   const isTeacher = useAccount().role === "teacher";
+  const isOnline = useIsOnline();
   const query = useMaterial(route.params.materialId);
   const savedMaterials = useSavedMaterials().data;
   const savedCopy = savedMaterials?.find(({ id }) => id === route.params.materialId);
@@ -48,7 +50,8 @@ export function MaterialScreen({ route }: ScreenProps<"Material">) {
 
   return (
     <Screen
-      isBannerHidden
+      // Reading offline is ordinary here.
+      isBannerHidden={!isOnline}
       header={
         <Header
           title={latest?.title ?? t("title")}

@@ -7,6 +7,7 @@ import { Banner, Column, Icon, IconButton, Row, Text, type IconName } from "../.
 import { formatClock } from "../../../lib/format";
 import { playHaptic } from "../../../lib/haptics";
 import { useIsOnline } from "../../../lib/network";
+import { useHasReadFailure } from "../../../lib/query";
 import {
   MIN_TOUCH_SIZE,
   radii,
@@ -26,13 +27,17 @@ const SAVE_STATES = {
   saving: { icon: "cloud-upload-outline", color: "muted" },
   onPhone: { icon: "cloud-offline-outline", color: "warning" },
   offline: { icon: "cloud-offline-outline", color: "muted" },
+  reconnecting: { icon: "cloud-offline-outline", color: "muted" },
 } satisfies Record<string, { icon: IconName; color: ColorName }>;
 
+/** It stands in for the connection banner, which would move the options under a finger. */
 function useSaveState(testId: string): keyof typeof SAVE_STATES {
   const unsent = useUnsentAnswers(testId);
   const isOnline = useIsOnline();
-  if (!unsent) return isOnline ? "saved" : "offline";
-  return isOnline && unsent.errorCode === null ? "saving" : "onPhone";
+  const hasReadFailure = useHasReadFailure();
+  if (unsent) return isOnline && unsent.errorCode === null ? "saving" : "onPhone";
+  if (!isOnline) return "offline";
+  return hasReadFailure ? "reconnecting" : "saved";
 }
 
 function SaveIndicator({ testId }: { testId: string }) {
