@@ -8,8 +8,8 @@ import {
 import type { Attachment } from "@tarang/domain/files";
 import { isEqual } from "es-toolkit";
 import { serverTimestamp } from "firebase/firestore";
-import { useState } from "react";
 import { useCreateOnce } from "../../../lib/createOnce";
+import { useNewId } from "../../../lib/newId";
 import { useAction, useLiveDocument, useLivePagedList } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
 import { deleteDocument, updateDocument, useServices } from "../../../services";
@@ -36,7 +36,7 @@ export function useSaveAssignment(
   const { database } = useServices();
   const { userId } = useAccount();
   const createOnce = useCreateOnce();
-  const [newId] = useState(() => database.createId());
+  const newId = useNewId();
   return useAction(
     async ({ batchId, ...details }: AssignmentDetails) => {
       const attachments = await uploadFiles();

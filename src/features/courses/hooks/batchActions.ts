@@ -6,26 +6,25 @@ import {
   type Course,
 } from "@tarang/domain/courses";
 import { serverTimestamp } from "firebase/firestore";
-import { useState } from "react";
+import { useCreateOnce } from "../../../lib/createOnce";
+import { useNewId } from "../../../lib/newId";
 import { useAction, useCallableAction } from "../../../lib/query";
-import { setDocument, updateDocument, useServices } from "../../../services";
+import { updateDocument, useServices } from "../../../services";
 
 export function useCreateBatch({ id: courseId, title, teacherId, teacherName }: Course) {
-  const { database } = useServices();
-  const [id] = useState(() => database.createId());
+  const createOnce = useCreateOnce();
+  const id = useNewId();
   return useAction(
     (details: BatchDetails) =>
-      database.commit(
-        setDocument(batches, id, {
-          ...details,
-          courseId,
-          courseTitle: title,
-          teacherId,
-          teacherName,
-          timeZone: DEFAULT_TIME_ZONE,
-          createdAt: serverTimestamp(),
-        }),
-      ),
+      createOnce(batches, id, {
+        ...details,
+        courseId,
+        courseTitle: title,
+        teacherId,
+        teacherName,
+        timeZone: DEFAULT_TIME_ZONE,
+        createdAt: serverTimestamp(),
+      }),
     { invalidates: [batches] },
   );
 }

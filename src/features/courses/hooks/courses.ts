@@ -2,7 +2,8 @@ import { users } from "@tarang/domain/auth";
 import { AppError, CURRENCY } from "@tarang/domain/common";
 import { courses, deleteCourseContract, type CourseDetails } from "@tarang/domain/courses";
 import { serverTimestamp } from "firebase/firestore";
-import { useState } from "react";
+import { useCreateOnce } from "../../../lib/createOnce";
+import { useNewId } from "../../../lib/newId";
 import {
   useAction,
   useCallableAction,
@@ -10,7 +11,7 @@ import {
   useLiveList,
   useLivePagedList,
 } from "../../../lib/query";
-import { setDocument, updateDocument, useServices } from "../../../services";
+import { updateDocument, useServices } from "../../../services";
 import { useAccount } from "../../auth";
 
 export function useCourse(courseId: string | null) {
@@ -38,20 +39,19 @@ export function useTeacherCourses() {
 export function useCreateCourse() {
   const { database } = useServices();
   const { userId } = useAccount();
-  const [id] = useState(() => database.createId());
+  const createOnce = useCreateOnce();
+  const id = useNewId();
   return useAction(async (details: CourseDetails) => {
     // The rules require the current name, which another phone may have changed.
     const teacher = await database.getDocument(users, userId);
     if (!teacher) throw new AppError("unauthenticated");
-    await database.commit(
-      setDocument(courses, id, {
-        ...details,
-        teacherId: teacher.id,
-        teacherName: teacher.name,
-        currency: CURRENCY,
-        createdAt: serverTimestamp(),
-      }),
-    );
+    await createOnce(courses, id, {
+      ...details,
+      teacherId: teacher.id,
+      teacherName: teacher.name,
+      currency: CURRENCY,
+      createdAt: serverTimestamp(),
+    });
     return id;
   });
 }
@@ -66,5 +66,5 @@ export function useUpdateCourse(courseId: string) {
 }
 
 export function useDeleteCourse() {
-  return useCallableAction(deleteCourseContract);
+  return useCallableAction(deleteCourseContract, { invalidates: [courses] });
 }

@@ -38,3 +38,23 @@ test("a failed save shows the reason and keeps the text", async () => {
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Course name")).toHaveDisplayValue("NEET Optics");
 });
+
+test("a retry of a save whose response was lost opens the course", async () => {
+  const { database, onNavigate } = await renderScreen(NewCourseScreen, { user: TEACHER });
+  const { commit } = database;
+  database.commit = jest
+    .fn()
+    .mockImplementationOnce(async (...writes) => {
+      await commit(...writes);
+      throw new AppError("unreachable");
+    })
+    .mockRejectedValue(new AppError("forbidden"));
+  submitCourse("2000");
+  await screen.findByText(/Couldn't reach Tarang/);
+
+  submitCourse("2000");
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: "Course" })),
+  );
+});

@@ -12,7 +12,7 @@ import {
   type TimeSlot,
 } from "@tarang/domain/sessions";
 import { partition } from "es-toolkit";
-import { useState } from "react";
+import { useNewId } from "../../../lib/newId";
 import {
   mapQuery,
   useAction,
@@ -26,9 +26,8 @@ import { useAccount } from "../../auth";
 const MAX_TIMETABLE_LENGTH = 500;
 
 export function useScheduleSessions() {
-  const { database, callFunction } = useServices();
-  // One id per form, so that a retry after a lost response schedules nothing twice.
-  const [requestId] = useState(() => database.createId());
+  const { callFunction } = useServices();
+  const requestId = useNewId();
   return useAction(
     (plan: SessionPlan) => callFunction(scheduleSessionsContract, { ...plan, requestId }),
     { invalidates: [sessions], isErrorShownInline: true },

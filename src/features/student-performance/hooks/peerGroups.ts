@@ -7,7 +7,6 @@ import {
   splitBatchContract,
 } from "@tarang/domain/student-performance";
 import { sortBy } from "es-toolkit";
-import { useState } from "react";
 import {
   combineQueries,
   mapQuery,
@@ -15,7 +14,6 @@ import {
   useList,
   useLiveList,
 } from "../../../lib/query";
-import { useServices } from "../../../services";
 import { useAccount } from "../../auth";
 
 export interface GroupedStudent {
@@ -56,12 +54,6 @@ export function useGroupedRoster(batchId: string) {
     }));
     return { groups, students: sortBy(students, [({ name }) => name.toLowerCase()]) };
   });
-}
-
-/** A new group's id is made once, so that saving again after a failure makes no second group. */
-export function useNewGroupId(): string {
-  const { database } = useServices();
-  return useState(() => database.createId())[0];
 }
 
 export function useSavePeerGroup() {

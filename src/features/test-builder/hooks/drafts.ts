@@ -4,7 +4,6 @@ import {
   type DraftContent,
   type TestDraft,
 } from "@tarang/domain/test-builder";
-import { useState } from "react";
 import { useOutbox, useOutboxEntries } from "../../../lib/outbox";
 import { mapQuery, useAction, useLiveList, type QueryState } from "../../../lib/query";
 import { useServices } from "../../../services";
@@ -33,12 +32,6 @@ export function useBatchDrafts(batchId: string): QueryState<TestDraft[]> {
     ...unsent.reverse(),
     ...drafts.filter((draft) => !entries.some(({ id }) => id === draft.id)),
   ]);
-}
-
-export function useNewDraftId(): string {
-  const { database } = useServices();
-  const [id] = useState(() => database.createId());
-  return id;
 }
 
 /** Saves `content` as a new draft. A dropped question counts again in the copy. */

@@ -8,6 +8,7 @@ import {
   useUnsavedChangesGuard,
   type ScreenProps,
 } from "../../../lib/navigation";
+import { useNewId } from "../../../lib/newId";
 import type { EditedTest } from "../api/drafts";
 import { BatchChoice } from "../components/BatchChoice";
 import { EditedTestGate } from "../components/EditedTestGate";
@@ -17,7 +18,6 @@ import { PublishButton } from "../components/PublishButton";
 import { QuestionList } from "../components/QuestionList";
 import { SaveStatus } from "../components/SaveStatus";
 import { TestDetailsForm } from "../components/TestDetailsForm";
-import { useNewDraftId } from "../hooks/drafts";
 import { useDraftSaveState, useTestEditing } from "../hooks/editedTest";
 
 const TABS = ["details", "questions"] as const;
@@ -104,7 +104,7 @@ function TestEditor({ edited }: { edited: EditedTest }) {
 
 /** Opens the draft or published test `testId`, or else starts a draft in `batchId`. */
 export function TestEditorScreen({ route: { params } }: ScreenProps<"TestEditor">) {
-  const newDraftId = useNewDraftId();
+  const newDraftId = useNewId();
   const [batchId, setBatchId] = useState(params.batchId);
   if (!params.testId && !batchId) return <BatchChoice onChoose={setBatchId} />;
   return (
