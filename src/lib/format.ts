@@ -11,16 +11,34 @@ function toDateTime(value: DateValue): DateTime {
   return dateTime.setLocale(LOCALES[getLanguage()]);
 }
 
-/** `15 Jan`, with the year when it is not the current one. */
-export function formatDate(value: DateValue): string {
-  const dateTime = toDateTime(value);
-  const isThisYear = dateTime.year === getServerNow().getFullYear();
-  return dateTime.toFormat(isThisYear ? "d MMM" : "d MMM yyyy");
+/** A token of three letters stands for the short name, and one of four for the long name. */
+function getNameWidth(token: string): "short" | "long" {
+  return token.length === 3 ? "short" : "long";
 }
 
-/** Any other Luxon pattern, in the user's language. */
+/** `15 Jan`, with the year when it is not the current one. */
+export function formatDate(value: DateValue): string {
+  const isThisYear = toDateTime(value).year === getServerNow().getFullYear();
+  return formatDatePattern(value, isThisYear ? "d MMM" : "d MMM yyyy");
+}
+
+/**
+ * Any other Luxon pattern, with months and weekdays in the user's language. Luxon reads such names
+ * with `formatToParts`, which Hermes mislabels on iOS, so they are inserted as quoted literals.
+ */
 export function formatDatePattern(value: DateValue, pattern: string): string {
-  return toDateTime(value).toFormat(pattern);
+  const dateTime = toDateTime(value);
+  const patternWithNames = pattern
+    .replace(
+      /[LM]{3,4}/g,
+      (token) => `'${dateTime.toLocaleString({ month: getNameWidth(token) })}'`,
+    )
+    .replace(
+      /[cE]{3,4}/g,
+      (token) => `'${dateTime.toLocaleString({ weekday: getNameWidth(token) })}'`,
+    );
+  // For en-US, Luxon formats the remaining tokens without Intl.
+  return dateTime.toFormat(patternWithNames, { locale: "en-US" });
 }
 
 /** `Today`, `Tomorrow`, `Yesterday` or `Fri, 15 Jan`. */
