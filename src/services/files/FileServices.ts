@@ -73,7 +73,7 @@ export interface PdfFrameProps {
   label: string;
   ref: Ref<{ postMessage(text: string): void }>;
   onMessage: (text: string) => void;
-  /** The page could not be loaded, or the system ended its process. */
+  /** The page could not be loaded or started, or the system ended its process. */
   onFailure: () => void;
 }
 

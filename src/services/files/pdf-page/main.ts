@@ -84,10 +84,9 @@ async function showDocument(sizeBytes: number, pageNumber: number): Promise<void
   await view.update();
 }
 
-startWorker();
 subscribeToApp((message) => {
   if (message.type === "open") {
     showDocument(message.sizeBytes, message.pageNumber).catch(reportFailure);
   }
 });
-sendToApp({ type: "ready" });
+void startWorker().then(() => sendToApp({ type: "ready" }));

@@ -57,9 +57,12 @@ class AppRangeTransport extends PDFDataRangeTransport {
   }
 }
 
-export function startWorker(): void {
+/** Resolves on the worker's first message, which pdf.js sends once its script has run. */
+export function startWorker(): Promise<unknown> {
   const source = new Blob([readEmbeddedFile("pdf.worker.js")], { type: "text/javascript" });
-  GlobalWorkerOptions.workerPort = new Worker(URL.createObjectURL(source));
+  const worker = new Worker(URL.createObjectURL(source));
+  GlobalWorkerOptions.workerPort = worker;
+  return new Promise((resolve) => worker.addEventListener("message", resolve, { once: true }));
 }
 
 /** Scripts in a PDF run only in pdf.js's sandbox, which is not bundled. */
