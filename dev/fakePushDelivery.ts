@@ -10,8 +10,6 @@ import type {
 
 const TOKEN_KEY = "fake-push-token";
 const POLL_INTERVAL_MS = 2000;
-/** iOS refuses to schedule a notification for an instant that has passed. */
-const DISPLAY_DELAY_MS = 1500;
 
 interface LocalServices {
   notificationCenter: NotificationCenter;
@@ -33,7 +31,7 @@ export function withFakePushDelivery(services: LocalServices, providersUrl: stri
     if (token === null) return;
     const response = await sendRequest("POST", `/tokens/${token}/deliveries`);
     for (const { title, body, data } of (await response.json()) as PushMessage[]) {
-      const firesAt = new Date(Date.now() + DISPLAY_DELAY_MS);
+      const firesAt = new Date();
       await notificationCenter.schedule({ id: data.inboxItemId, title, body, data, firesAt });
     }
   }

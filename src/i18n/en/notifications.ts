@@ -24,6 +24,8 @@ export const notifications = {
     intro: "Choose what alerts you on your phone. Everything still reaches your inbox.",
     remindersOnly:
       "Choose which reminders this phone gives you. All other updates reach your inbox.",
+    exactAlarms: "Get reminders on time",
+    exactAlarmsHint: "Allow alarms for Tarang, or they can be up to an hour late.",
     inboxOnlyTitle: "Updates reach your inbox",
     inboxOnlyMessage: "Phone alerts aren't available yet. Tap the bell on Home to see what's new.",
   },

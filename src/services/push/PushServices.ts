@@ -24,7 +24,7 @@ export interface ScheduledNotification {
   title: string;
   body: string;
   data: PushData;
-  /** On the phone's clock. */
+  /** On the phone's clock. An instant that has passed fires at once. */
   firesAt: Date;
 }
 
@@ -35,6 +35,8 @@ export interface NotificationCenter {
   schedule(notification: ScheduledNotification): Promise<void>;
   cancelScheduled(): Promise<void>;
   dismissShown(): Promise<void>;
+  /** Present where a scheduled notification can be late until the user allows exact alarms. */
+  openExactAlarmSettings?: () => Promise<void>;
 }
 
 export interface PushServices {

@@ -4,6 +4,7 @@ import { createPhonePushServices } from "./phonePushServices";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { GRANTED: "granted" },
   SchedulableTriggerInputTypes: { DATE: "date" },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
@@ -18,22 +19,34 @@ jest.mock("expo-notifications", () => ({
 
 const { pushService, notificationCenter } = createPhonePushServices();
 const DATA = { inboxItemId: "item1", target: { name: "Doubt", params: { doubtId: "doubt1" } } };
+const REMINDER = { id: "reminder1", title: "Torque", body: "Soon", data: DATA };
 
 const buildNotification = (data) => ({ request: { content: { data } } });
+
+function mockLaunchingTap() {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: buildNotification(DATA),
+  });
+}
 
 test("registering gives the phone's own token", async () => {
   expect(await pushService.register()).toBe("device-token");
 });
 
-test("the tap that launched the app is reported and then cleared", () => {
-  Notifications.getLastNotificationResponse.mockReturnValueOnce({
-    notification: buildNotification(DATA),
-  });
+test("the tap that launched the app is reported", () => {
+  mockLaunchingTap();
   const handler = jest.fn();
 
   pushService.onOpen(handler);
 
   expect(handler).toHaveBeenCalledWith(DATA);
+});
+
+test("a reported tap is cleared, so that the next account does not open it", () => {
+  mockLaunchingTap();
+
+  pushService.onOpen(jest.fn());
+
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
@@ -60,9 +73,10 @@ test.each([true, false])("a foreground push follows the handler's isShown: %s", 
 });
 
 test.each([
-  [{ granted: true, canAskAgain: true }, "granted"],
-  [{ granted: false, canAskAgain: true }, "askable"],
-  [{ granted: false, canAskAgain: false }, "denied"],
+  [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
+  [{ status: "denied", granted: false, canAskAgain: true }, "askable"],
+  [{ status: "denied", granted: false, canAskAgain: false }, "denied"],
+  [{ status: "denied", granted: true, canAskAgain: true }, "denied"],
 ])("the status %j is %s", async (status, expected) => {
   Notifications.getPermissionsAsync.mockResolvedValue(status);
 
@@ -78,19 +92,33 @@ test("only Android gets a channel with the permission request", async () => {
 });
 
 test("a notification is scheduled for its instant under its id", async () => {
-  const firesAt = new Date("2030-01-01T10:00:00Z");
+  const firesAt = new Date(Date.now() + 60_000);
 
-  await notificationCenter.schedule({
-    id: "reminder1",
-    title: "Torque",
-    body: "Soon",
-    data: DATA,
-    firesAt,
-  });
+  await notificationCenter.schedule({ ...REMINDER, firesAt });
 
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     identifier: "reminder1",
     content: { title: "Torque", body: "Soon", data: DATA },
     trigger: { type: "date", date: firesAt },
   });
+});
+
+test("a notification for an instant that has passed is scheduled over a second ahead", async () => {
+  const nowMs = Date.now();
+
+  await notificationCenter.schedule({ ...REMINDER, firesAt: new Date(nowMs - 1) });
+
+  const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(trigger.date.getTime()).toBeGreaterThan(nowMs + 1000);
+});
+
+test.each([
+  [33, false],
+  [34, Platform.OS === "android"],
+])("at API level %d, the exact alarm setting is offered: %s", (apiLevel, isOffered) => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValueOnce(apiLevel);
+
+  const { openExactAlarmSettings } = createPhonePushServices().notificationCenter;
+
+  expect(openExactAlarmSettings !== undefined).toBe(isOffered);
 });

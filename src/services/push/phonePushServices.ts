@@ -1,6 +1,6 @@
 import { pushDataSchema } from "@tarang/domain/notifications";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { i18n } from "../../i18n";
 import type {
   NotificationCenter,
@@ -11,6 +11,10 @@ import type {
 
 /** Also the `defaultChannel` of the expo-notifications plugin in app.json. */
 const CHANNEL_ID = "default";
+/** iOS rounds a trigger down to the second and rejects one that has passed; Android drops it. */
+const MIN_TRIGGER_DELAY_MS = 2000;
+/** From this API level on, Android does not grant `SCHEDULE_EXACT_ALARM` at installation. */
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
 
 /** Android shows neither the permission prompt nor a notification until a channel exists. */
 async function createChannel(): Promise<void> {
@@ -25,9 +29,12 @@ function readPushData({ request }: Notifications.Notification) {
   return pushDataSchema.safeParse(request.content.data).data;
 }
 
-function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return "granted";
-  return status.canAskAgain ? "askable" : "denied";
+function toPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): NotificationPermission {
+  if (response.status === Notifications.PermissionStatus.GRANTED) return "granted";
+  // On Android, `granted` can stay true while the app's notifications are switched off.
+  return response.canAskAgain && !response.granted ? "askable" : "denied";
 }
 
 const pushService: PushService = {
@@ -81,7 +88,7 @@ const notificationCenter: NotificationCenter = {
       content: { title, body, data, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: firesAt,
+        date: new Date(Math.max(firesAt.getTime(), Date.now() + MIN_TRIGGER_DELAY_MS)),
         channelId: CHANNEL_ID,
       },
     });
@@ -90,6 +97,16 @@ const notificationCenter: NotificationCenter = {
   dismissShown: () => Notifications.dismissAllNotificationsAsync(),
 };
 
+function openExactAlarmSettings(): Promise<void> {
+  return Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM");
+}
+
 export function createPhonePushServices(): PushServices {
-  return { pushService, notificationCenter };
+  const isOptIn = Platform.OS === "android" && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL;
+  return {
+    pushService,
+    notificationCenter: isOptIn
+      ? { ...notificationCenter, openExactAlarmSettings }
+      : notificationCenter,
+  };
 }

@@ -5,6 +5,7 @@ import {
   EmptyState,
   Header,
   ListCard,
+  ListRow,
   QueryView,
   Screen,
   ScrollContent,
@@ -12,6 +13,8 @@ import {
   Text,
 } from "../../../components/ui";
 import { combineQueries } from "../../../lib/query";
+import { showErrorToast } from "../../../lib/toast";
+import { useServices } from "../../../services";
 import { useCapabilities, useUpdateUser, useUser } from "../../auth";
 import { CATEGORY_ICONS } from "../components/categoryIcons";
 import { NotificationPermissionBanner } from "../components/NotificationPermissionBanner";
@@ -26,6 +29,7 @@ function CategorySwitches({ categories, mutedCategories }: CategorySwitchesProps
   const { t } = useTranslation("notifications");
   const hasPush = useCapabilities().data?.hasPush;
   const updateUser = useUpdateUser();
+  const { openExactAlarmSettings } = useServices().notificationCenter;
 
   function setCategoryEnabled(category: NotificationCategory, isEnabled: boolean) {
     updateUser.mutate({
@@ -51,6 +55,16 @@ function CategorySwitches({ categories, mutedCategories }: CategorySwitchesProps
           />
         ))}
       </ListCard>
+      {!hasPush && openExactAlarmSettings && (
+        <ListCard>
+          <ListRow
+            icon="alarm-outline"
+            title={t("settings.exactAlarms")}
+            subtitle={t("settings.exactAlarmsHint")}
+            onPress={() => openExactAlarmSettings().catch(showErrorToast)}
+          />
+        </ListCard>
+      )}
     </ScrollContent>
   );
 }
