@@ -14,6 +14,7 @@ import { recordOfflinePayment, reopenDue, setDiscount, waiveDue } from "./dueAdj
 import { remindUnpaid, sendFeeReminders } from "./dueReminders";
 import { enroll, saveFeePlan, withdrawEnrollment } from "./enrolling";
 import { notifyPaymentChange, notifyReceiptChange } from "./notifying";
+import { erasePayerReferences } from "./paymentReferences";
 import { moveStudent, removeStudent, restoreStudent } from "./roster";
 import { getFeeTotals } from "./totals";
 import { claimUpiPayment, markRefunded, reviewUpiClaim, saveUpiId } from "./upiClaims";
@@ -48,6 +49,7 @@ export const feesFeature: Feature = {
     defineTrigger(users, hideDeletedAccount),
     defineTrigger(fees.batchInvitations, acceptForExistingAccount),
     defineTrigger(fees.payments, notifyPaymentChange),
+    defineTrigger(fees.payments, erasePayerReferences),
     defineTrigger(fees.receipts, notifyReceiptChange),
   ],
   jobs: { reconcilePayments, sendFeeReminders, sendBatchStartReminders, expireEnrollments },

@@ -59,7 +59,10 @@ export function writeDocument<T extends Entity>(
   context.transaction.set(getCollection(context, collection).doc(entity.id), entity);
 }
 
-async function readList<T>({ transaction }: TransactionContext, query: Query<T>): Promise<T[]> {
+export async function readList<T>(
+  { transaction }: TransactionContext,
+  query: Query<T>,
+): Promise<T[]> {
   return (await transaction.get(query)).docs.map((document) => document.data());
 }
 

@@ -7,16 +7,15 @@ import {
   type PaymentOutcome,
 } from "@tarang/domain/fees";
 import { pick } from "es-toolkit";
-import {
-  consumeRateLimit,
-  getCollection,
-  getDocument,
-  hashText,
-  listDocuments,
-  type CallerContext,
-} from "../core";
+import { consumeRateLimit, getCollection, getDocument, type CallerContext } from "../core";
 import { requireOwnDue } from "./checkout";
-import { readDocument, runInTransaction, writeDocument, type TransactionContext } from "./ledger";
+import {
+  readDocument,
+  readList,
+  runInTransaction,
+  writeDocument,
+  type TransactionContext,
+} from "./ledger";
 import { applyPayment, buildPayment } from "./paymentRecords";
 
 const CLAIMS_PER_PAYER = { name: "upiClaim", maxCount: 10, windowMin: 24 * 60 };
@@ -32,12 +31,18 @@ export async function saveUpiId(
     : reference.set({ id, teacherId: id, teacherName: name, upiId }));
 }
 
-/** The dues that the teacher has already settled with the transfer `reference`. */
-async function listSettledDueIds(context: CallerContext, teacherId: string, reference: string) {
-  const query = getCollection(context, receipts).where("reference", "==", reference);
-  return (await listDocuments(query))
+/** What already records the transfer `reference`: a payer's claim, and the dues that it covers. */
+async function findTransfer(context: TransactionContext, teacherId: string, reference: string) {
+  const [claims, issuedReceipts] = await Promise.all([
+    readList(context, getCollection(context, payments).where("providerPaymentId", "==", reference)),
+    readList(context, getCollection(context, receipts).where("reference", "==", reference)),
+  ]);
+  const claim = claims.find((payment) => payment.teacherId === teacherId);
+  const feeDueIds = issuedReceipts
     .filter((receipt) => receipt.teacherId === teacherId && receipt.cancelledAt === null)
     .map(({ feeDueId }) => feeDueId);
+  if (claim && claim.status !== "failed") feeDueIds.push(claim.feeDueId);
+  return { claim, feeDueIds };
 }
 
 /** Accepted even for a closed due: the money may have been sent, and the teacher has to know. */
@@ -50,17 +55,12 @@ export async function claimUpiPayment(
     throw new AppError("upiUnavailable");
   }
   await consumeRateLimit(context, CLAIMS_PER_PAYER, context.caller.id);
-  const settledDueIds = await listSettledDueIds(context, due.teacherId, reference);
-  if (settledDueIds.includes(feeDueId)) return;
-  if (settledDueIds.length > 0) throw new AppError("upiReferenceUsed");
-  // One id per reference, so that one transfer cannot pay two dues.
-  const id = hashText(`${due.teacherId}:${reference}`).slice(0, 32);
   await runInTransaction(context, async (transactionContext) => {
-    const existing = await readDocument(transactionContext, payments, id);
-    if (existing && existing.status !== "failed") {
-      if (existing.feeDueId === feeDueId) return;
-      throw new AppError("upiReferenceUsed");
-    }
+    const { claim, feeDueIds } = await findTransfer(transactionContext, due.teacherId, reference);
+    if (feeDueIds.includes(feeDueId)) return;
+    if (feeDueIds.length > 0) throw new AppError("upiReferenceUsed");
+    // The id outlasts a purge, so it is not derived from `reference`.
+    const id = claim?.id ?? getCollection(context, payments).doc().id;
     await applyPayment(
       transactionContext,
       buildPayment(context, due, {

@@ -19,7 +19,7 @@ const STUDENT_FIELDS = {
 } as const;
 const TEACHER_FIELDS = { idField: "teacherId", isExported: false, onPurge: "anonymize" } as const;
 
-/** Amounts outlast an account, with nothing that identifies it. */
+/** Amounts outlast an account, with nothing that identifies it; see also `erasePayerReferences`. */
 export const feesUserData = [
   defineUserData({ collection: enrollments, ...STUDENT_FIELDS, onPurge: "delete" }),
   defineUserData({ collection: enrollments, ...TEACHER_FIELDS, nameField: "teacherName" }),

@@ -1,35 +1,20 @@
-import { users } from "@tarang/domain/auth";
-import { addDuration } from "@tarang/domain/common";
-import {
-  createOrderContract,
-  feeDues,
-  markRefundedContract,
-  payments,
-  receipts,
-  removeStudentContract,
-  setDiscountContract,
-  withdrawEnrollmentContract,
-} from "@tarang/domain/fees";
+import { createOrderContract, feeDues, payments, receipts } from "@tarang/domain/fees";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
-import { BATCH, PARENT, TEACHER } from "../../support/factories";
-import { APPLICANT, APPLICANT_ENTRY, createFeeScenario } from "../../support/fees/scenario";
+import { PARENT } from "../../support/factories";
+import { APPLICANT, createFeeScenario } from "../../support/fees/scenario";
 
 const backend = setUpBackend();
 const {
   deliverWebhook,
   enroll,
   getEnrollment,
+  getFirstDueStatus,
   linkParent,
   listDues,
   openCheckout,
   payOnline,
-  recordCash,
   savePlan,
 } = createFeeScenario(backend);
-
-async function getDueStatus() {
-  return (await listDues())[0].status;
-}
 
 function tryOrder(feeDueId) {
   return getRejectionCode(backend.call(createOrderContract, APPLICANT, { feeDueId }));
@@ -39,7 +24,7 @@ describe("a checkout", () => {
   test("that succeeds pays the due, activates the enrollment and issues a receipt", async () => {
     await payOnline(await enroll());
 
-    expect(await getDueStatus()).toBe("paid");
+    expect(await getFirstDueStatus()).toBe("paid");
     expect(await getEnrollment()).toMatchObject({ status: "active", activatedAt: backend.now });
     expect(await backend.list(receipts)).toMatchObject([{ amountMinor: 200000, method: "online" }]);
   });
@@ -63,17 +48,17 @@ describe("a checkout", () => {
   test("that fails can be tried again", async () => {
     const feeDueId = await enroll();
     await payOnline(feeDueId, "failed");
-    expect(await getDueStatus()).toBe("failed");
+    expect(await getFirstDueStatus()).toBe("failed");
 
     await payOnline(feeDueId);
 
-    expect(await getDueStatus()).toBe("paid");
+    expect(await getFirstDueStatus()).toBe("paid");
   });
 
   test("that is pending marks the due as processing and activates nothing", async () => {
     await payOnline(await enroll(), "pending");
 
-    expect(await getDueStatus()).toBe("processing");
+    expect(await getFirstDueStatus()).toBe("processing");
     expect((await getEnrollment()).status).toBe("pending_payment");
   });
 
@@ -132,7 +117,7 @@ describe("a signature", () => {
     const { webhook } = await (await openCheckout(await enroll())).complete("paid");
 
     expect(await deliverWebhook({ ...webhook, headers: {} })).toEqual({ status: 401 });
-    expect(await getDueStatus()).toBe("due");
+    expect(await getFirstDueStatus()).toBe("due");
   });
 });
 
@@ -173,7 +158,7 @@ describe("webhooks", () => {
       await deliverWebhook(later.webhook);
       await deliverWebhook(earlier.webhook);
 
-      expect(await getDueStatus()).toBe(laterStatus);
+      expect(await getFirstDueStatus()).toBe(laterStatus);
     },
   );
 });
@@ -207,109 +192,6 @@ describe("a parent and a student", () => {
     await deliverWebhook((await parentCheckout.complete(status)).webhook);
     await deliverWebhook((await studentCheckout.complete("failed")).webhook);
 
-    expect(await getDueStatus()).toBe(expectedStatus);
-  });
-});
-
-describe("money that cannot settle its due", () => {
-  test.each([
-    ["paid in cash", "dueClosed", recordCash],
-    [
-      "repriced",
-      "dueRepriced",
-      (feeDueId) => backend.call(setDiscountContract, TEACHER, { feeDueId, discountMinor: 500 }),
-    ],
-    [
-      "of a removed student",
-      "studentLeft",
-      () => backend.call(removeStudentContract, TEACHER, APPLICANT_ENTRY),
-    ],
-    [
-      "of a deleted student",
-      "studentLeft",
-      () => backend.save(users, { ...APPLICANT, status: "deleted" }),
-    ],
-    [
-      "withdrawn",
-      "studentLeft",
-      () => backend.call(withdrawEnrollmentContract, APPLICANT, { batchId: BATCH.id }),
-    ],
-  ])("needs a refund for a due %s", async (_description, refundReason, changeDue) => {
-    const feeDueId = await enroll();
-    const { webhook } = await (await openCheckout(feeDueId)).complete("paid");
-    await changeDue(feeDueId);
-
-    await deliverWebhook(webhook);
-
-    expect(await backend.list(payments)).toMatchObject([
-      { status: "paid", refundStatus: "needed", refundReason },
-    ]);
-    expect(await backend.list(receipts, { method: "online" })).toEqual([]);
-  });
-
-  test("is counted once when it races with the teacher's cash entry", async () => {
-    const feeDueId = await enroll();
-    const { webhook } = await (await openCheckout(feeDueId)).complete("paid");
-
-    await Promise.all([deliverWebhook(webhook), getRejectionCode(recordCash(feeDueId))]);
-
-    expect(await backend.list(receipts)).toHaveLength(1);
-  });
-
-  test("stays refunded when its webhook is repeated", async () => {
-    const feeDueId = await enroll();
-    const { paymentId, complete } = await openCheckout(feeDueId);
-    const { webhook } = await complete("paid");
-    await recordCash(feeDueId);
-    await deliverWebhook(webhook);
-
-    await backend.call(markRefundedContract, TEACHER, { paymentId });
-    await deliverWebhook(webhook);
-
-    expect((await backend.get(payments, paymentId)).refundStatus).toBe("refunded");
-  });
-});
-
-describe("reconciliation", () => {
-  function reconcileAfter(duration) {
-    backend.now = addDuration(backend.now, duration);
-    return backend.runJob("reconcilePayments");
-  }
-
-  test.each(["paid", "failed"])("finds that a processing due is %s", async (status) => {
-    await (await payOnline(await enroll(), "pending")).complete(status);
-
-    await reconcileAfter({ minutes: 5 });
-
-    expect(await getDueStatus()).toBe(status);
-  });
-
-  test("finds a payment whose callback and webhook were both lost", async () => {
-    await (await openCheckout(await enroll())).complete("paid");
-
-    await reconcileAfter({ minutes: 5 });
-
-    expect(await getDueStatus()).toBe("paid");
-  });
-
-  test("lets the payer try again after three days of pending", async () => {
-    await payOnline(await enroll(), "pending");
-
-    await reconcileAfter({ days: 3 });
-
-    expect(await backend.list(payments)).toMatchObject([{ status: "failed", reconcileAt: null }]);
-    expect(await getDueStatus()).toBe("failed");
-  });
-
-  test("resumes after the gateway was down", async () => {
-    await (await payOnline(await enroll(), "pending")).complete("paid");
-    jest
-      .spyOn(backend.services.paymentGateway, "fetchReport")
-      .mockRejectedValueOnce(new Error("503"));
-    await expect(reconcileAfter({ minutes: 5 })).rejects.toThrow("503");
-
-    await reconcileAfter({ minutes: 5 });
-
-    expect(await getDueStatus()).toBe("paid");
+    expect(await getFirstDueStatus()).toBe(expectedStatus);
   });
 });

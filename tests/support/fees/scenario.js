@@ -42,6 +42,7 @@ export function createFeeScenario(backend) {
     getEnrollment: (batchId = BATCH.id) => backend.get(enrollments, joinIds(batchId, APPLICANT.id)),
     listDues: async () =>
       sortBy(await backend.list(feeDues, { studentId: APPLICANT.id }), ["instalmentNumber"]),
+    getFirstDueStatus: async () => (await scenario.listDues())[0].status,
     listNoticeTitles: async (user) =>
       (await backend.list(inboxItems, { userId: user.id })).map(({ text }) => text.en.title),
     deliverWebhook: (webhook) =>
