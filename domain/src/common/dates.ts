@@ -1,4 +1,6 @@
+import { mapValues } from "es-toolkit";
 import { DateTime, type DurationLike } from "luxon";
+import { LOCALES, type Language } from "./language";
 
 export const DEFAULT_TIME_ZONE = "Asia/Kolkata";
 
@@ -9,4 +11,16 @@ export function addDuration(instant: Date, duration: DurationLike): Date {
 /** The `yyyy-MM-dd` date that `instant` falls on in `timeZone`. */
 export function toCalendarDate(instant: Date, timeZone: string): string {
   return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat("yyyy-MM-dd");
+}
+
+const DATE_TIME_PATTERN = "ccc, d MMM, h:mm a";
+
+/** `instant` in each language, for a notice: by default `Mon, 11 Jan, 6:00 pm`. */
+export function formatInLanguages(
+  instant: Date,
+  timeZone: string,
+  pattern = DATE_TIME_PATTERN,
+): Record<Language, string> {
+  const dateTime = DateTime.fromJSDate(instant, { zone: timeZone });
+  return mapValues(LOCALES, (locale) => dateTime.setLocale(locale).toFormat(pattern));
 }

@@ -7,22 +7,20 @@ import {
 import { AppError } from "@tarang/domain/common";
 import { isEqual, pick } from "es-toolkit";
 import type { z } from "zod";
-import { getCollection, runTransaction, type CallerContext } from "../core";
+import { getCollection, requireInTransaction, runTransaction, type CallerContext } from "../core";
 import { requireOwnedFiles } from "../files";
 
 export async function gradeSubmission(
   context: CallerContext,
   input: z.output<typeof gradeSubmissionContract.input>,
 ): Promise<void> {
-  const { marks, corrections } = input;
+  const { submissionId, marks, corrections } = input;
   const grade = { marks, corrections, feedback: input.feedback || null };
   const correctionKeys = corrections.map(({ fileKey }) => fileKey);
   await requireOwnedFiles(context, correctionKeys, "submission");
 
-  const reference = getCollection(context, submissions).doc(input.submissionId);
   await runTransaction(context, async (transaction) => {
-    const submission = (await transaction.get(reference)).data();
-    if (!submission) throw new AppError("notFound");
+    const submission = await requireInTransaction(context, transaction, submissions, submissionId);
     if (submission.teacherId !== context.caller.id) throw new AppError("forbidden");
     if (!isEqual(submission.submittedAt, input.submittedAt)) {
       throw new AppError("submissionReplaced");
@@ -32,23 +30,30 @@ export async function gradeSubmission(
       throw new AppError("invalidInput", { paths: "corrections" });
     }
 
-    const assignmentReference = getCollection(context, assignments).doc(submission.assignmentId);
-    const assignment = (await transaction.get(assignmentReference)).data();
-    if (!assignment) throw new AppError("notFound");
-    const { maxMarks } = assignment;
+    const { assignmentId } = submission;
+    const { maxMarks, hasGrades } = await requireInTransaction(
+      context,
+      transaction,
+      assignments,
+      assignmentId,
+    );
     if (!createMarksSchema(maxMarks).safeParse(marks).success) {
       throw new AppError("gradeOutOfRange", { maxMarks });
     }
     // A retry keeps `gradedAt`, so the student is not told twice.
     if (isEqual(grade, pick(submission, ["marks", "corrections", "feedback"]))) return;
 
-    transaction.update(reference, {
+    transaction.update(getCollection(context, submissions).doc(submissionId), {
       ...grade,
       maxMarks,
       fileKeys: [...originalKeys, ...correctionKeys],
       status: "graded",
       gradedAt: context.getNow(),
     });
-    if (!assignment.hasGrades) transaction.update(assignmentReference, { hasGrades: true });
+    if (!hasGrades) {
+      transaction.update(getCollection(context, assignments).doc(assignmentId), {
+        hasGrades: true,
+      });
+    }
   });
 }

@@ -7,14 +7,17 @@ import {
   submissions,
   submitAssignmentContract,
 } from "@tarang/domain/assignments";
-import { defineCallable, defineUserData, type Feature } from "../core";
+import { users } from "@tarang/domain/auth";
+import { defineCallable, defineTrigger, defineUserData, type Feature } from "../core";
 import { assignmentFilePolicies } from "./filePolicies";
 import { gradeSubmission } from "./grade";
 import { listMissingStudents } from "./missingStudents";
 import { sendAssignmentReminders } from "./reminders";
 import { getAssignmentProgress, listStudentAssignments } from "./studentAssignments";
 import { submitAssignment } from "./submit";
-import { assignmentTriggers } from "./triggers";
+import { announceGrade, followAssignmentChange, removeDeletedStudent } from "./triggers";
+
+export { listSubmitterIds } from "./missingStudents";
 
 export const assignmentsFeature: Feature = {
   callables: [
@@ -24,7 +27,11 @@ export const assignmentsFeature: Feature = {
     defineCallable(listStudentAssignmentsContract, listStudentAssignments),
     defineCallable(getAssignmentProgressContract, getAssignmentProgress),
   ],
-  triggers: assignmentTriggers,
+  triggers: [
+    defineTrigger(assignments, followAssignmentChange),
+    defineTrigger(submissions, announceGrade),
+    defineTrigger(users, removeDeletedStudent),
+  ],
   jobs: { sendAssignmentReminders },
   filePolicies: assignmentFilePolicies,
   userData: [

@@ -10,19 +10,24 @@ import { sortBy } from "es-toolkit";
 import { getCollection, requireDocument, type CallerContext, type Context } from "../core";
 import { listActiveEnrollments } from "../courses";
 
+export async function listSubmitterIds(
+  context: Context,
+  assignmentId: string,
+): Promise<Set<string>> {
+  const query = getCollection(context, submissions).where("assignmentId", "==", assignmentId);
+  const { docs } = await query.select("studentId").get();
+  return new Set(docs.map((document) => document.get("studentId") as string));
+}
+
 /** The active students who have not submitted, except those who joined after the due time. */
 export async function findMissingStudents(
   context: Context,
   assignment: Assignment,
 ): Promise<MissingStudent[]> {
-  const [enrolled, { docs }] = await Promise.all([
+  const [enrolled, submitterIds] = await Promise.all([
     listActiveEnrollments(context, assignment.batchId),
-    getCollection(context, submissions)
-      .where("assignmentId", "==", assignment.id)
-      .select("studentId")
-      .get(),
+    listSubmitterIds(context, assignment.id),
   ]);
-  const submitterIds = new Set(docs.map((document) => document.get("studentId") as string));
   return enrolled
     .filter((enrollment) => getExpectedFrom(enrollment) <= assignment.dueAt)
     .filter(({ studentId }) => !submitterIds.has(studentId))

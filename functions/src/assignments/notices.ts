@@ -1,6 +1,5 @@
 import type { Assignment, Submission } from "@tarang/domain/assignments";
-import { DEFAULT_TIME_ZONE, joinIds, LOCALES, type Language } from "@tarang/domain/common";
-import { DateTime } from "luxon";
+import { DEFAULT_TIME_ZONE, formatInLanguages, joinIds } from "@tarang/domain/common";
 import { hashText } from "../core";
 import type { Notice } from "../notifications";
 
@@ -10,11 +9,6 @@ const TITLES = {
   assignmentDue: { en: "Assignment due soon", hi: "असाइनमेंट जल्द जमा करना है" },
 };
 
-function formatDueTime(dueAt: Date, language: Language): string {
-  const options = { zone: DEFAULT_TIME_ZONE, locale: LOCALES[language] };
-  return DateTime.fromJSDate(dueAt, options).toFormat("ccc, d MMM, h:mm a");
-}
-
 function describeTarget(assignmentId: string): Pick<Notice, "category" | "target"> {
   return { category: "assignments", target: { name: "Assignment", params: { assignmentId } } };
 }
@@ -22,14 +16,15 @@ function describeTarget(assignmentId: string): Pick<Notice, "category" | "target
 /** Except for `assignmentCreated`, the id holds the due time, so it follows a rescheduling. */
 export function buildAssignmentNotice(kind: keyof typeof TITLES, assignment: Assignment): Notice {
   const { id, title, dueAt } = assignment;
+  const dueTime = formatInLanguages(dueAt, DEFAULT_TIME_ZONE);
   return {
     ...describeTarget(id),
     id: kind === "assignmentCreated" ? joinIds(kind, id) : joinIds(kind, id, `${dueAt.getTime()}`),
     text: {
-      en: { title: `${TITLES[kind].en}: ${title}`, body: `Due ${formatDueTime(dueAt, "en")}` },
+      en: { title: `${TITLES[kind].en}: ${title}`, body: `Due ${dueTime.en}` },
       hi: {
         title: `${TITLES[kind].hi}: ${title}`,
-        body: `${formatDueTime(dueAt, "hi")} तक जमा करें`,
+        body: `${dueTime.hi} तक जमा करें`,
       },
     },
   };

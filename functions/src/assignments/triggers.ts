@@ -1,14 +1,20 @@
-import { assignments, isLate, submissions, type Assignment } from "@tarang/domain/assignments";
-import { users } from "@tarang/domain/auth";
+import {
+  assignments,
+  isLate,
+  submissions,
+  type Assignment,
+  type Submission,
+} from "@tarang/domain/assignments";
+import type { User } from "@tarang/domain/auth";
 import { addDuration } from "@tarang/domain/common";
 import { isEqual, pick } from "es-toolkit";
 import {
-  defineTrigger,
   deleteAll,
   getCollection,
   getDocument,
   iteratePages,
   writeInBatches,
+  type Change,
   type Context,
 } from "../core";
 import { listActiveStudentIds } from "../courses";
@@ -36,7 +42,10 @@ async function copyDetailsToSubmissions(context: Context, assignment: Assignment
   }
 }
 
-const onAssignmentWritten = defineTrigger(assignments, async (context, { id, before, after }) => {
+export async function followAssignmentChange(
+  context: Context,
+  { id, before, after }: Change<Assignment>,
+) {
   const assignment = await getDocument(context, assignments, id);
   if (assignment === null) return deleteAll(querySubmissions(context, id));
   if (after === null) return;
@@ -50,20 +59,18 @@ const onAssignmentWritten = defineTrigger(assignments, async (context, { id, bef
     assignment,
   );
   await notifyUsers(context, notice, () => listActiveStudentIds(context, assignment.batchId));
-});
+}
 
-const onSubmissionWritten = defineTrigger(submissions, async (context, { id, before, after }) => {
+export async function announceGrade(context: Context, { id, before, after }: Change<Submission>) {
   if (!after?.gradedAt || isEqual(before?.gradedAt, after.gradedAt)) return;
   const submission = await getDocument(context, submissions, id);
   const gradedAt = submission?.gradedAt;
   if (!gradedAt || gradedAt < addDuration(context.getNow(), { days: -1 })) return;
   await notifyUsers(context, buildGradeNotice(submission, gradedAt), () => [submission.studentId]);
-});
+}
 
 /** A deleted account leaves the grading queue at once, ahead of the purge. */
-const onUserWritten = defineTrigger(users, async (context, { id, after }) => {
+export async function removeDeletedStudent(context: Context, { id, after }: Change<User>) {
   if (after?.status !== "deleted") return;
   await deleteAll(getCollection(context, submissions).where("studentId", "==", id));
-});
-
-export const assignmentTriggers = [onAssignmentWritten, onSubmissionWritten, onUserWritten];
+}

@@ -13,6 +13,7 @@ import type { Context } from "./context";
 type FirestoreContext = Pick<Context, "firestore">;
 
 const PAGE_SIZE = 500;
+const CONCURRENT_ITEM_COUNT = 50;
 
 export function createConverter<T extends Entity>(
   collection: Collection<T>,
@@ -116,4 +117,13 @@ export async function processEach<T>(
       `${errors.length} item(s) failed; first: ${String(errors[0])}`,
     );
   }
+}
+
+/** Like `processEach`, with a bounded number of items in flight. */
+export function processConcurrently<T>(items: T[], process: (item: T) => Promise<unknown>) {
+  return processEach(chunk(items, CONCURRENT_ITEM_COUNT), async (group) => {
+    const results = await Promise.allSettled(group.map(process));
+    const failure = results.find((result) => result.status === "rejected");
+    if (failure) throw failure.reason;
+  });
 }

@@ -1,6 +1,8 @@
+import { AppError, type Collection, type Entity } from "@tarang/domain/common";
 import { retry } from "es-toolkit";
 import type { ReadOnlyTransactionOptions, Transaction } from "firebase-admin/firestore";
 import type { Context } from "./context";
+import { getCollection } from "./firestore";
 
 const CLOSED_TRANSACTION_RETRY_COUNT = 3;
 
@@ -21,4 +23,15 @@ export function runTransaction<Result>(
     retries: CLOSED_TRANSACTION_RETRY_COUNT,
     shouldRetry: isTransactionClosed,
   });
+}
+
+export async function requireInTransaction<T extends Entity>(
+  context: Context,
+  transaction: Transaction,
+  collection: Collection<T>,
+  id: string,
+): Promise<T> {
+  const document = (await transaction.get(getCollection(context, collection).doc(id))).data();
+  if (!document) throw new AppError("notFound", { collection: collection.name });
+  return document;
 }

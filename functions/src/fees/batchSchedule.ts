@@ -1,12 +1,12 @@
 import { addDuration, defineCollection } from "@tarang/domain/common";
 import { batches, enrollments, hasBatchEnded, type Batch } from "@tarang/domain/courses";
 import { feeDues } from "@tarang/domain/fees";
-import { chunk } from "es-toolkit";
 import { DateTime } from "luxon";
 import {
   getCollection,
   getDocument,
   listDocuments,
+  processConcurrently,
   processEach,
   updateAll,
   type Change,
@@ -24,8 +24,7 @@ interface BatchSchedule {
 
 export const batchSchedules = defineCollection<BatchSchedule>("batchSchedules");
 
-const START_REMINDER_LEAD = { hours: 6 };
-const PARALLEL_TRANSACTION_COUNT = 20;
+const START_REMINDER_LEAD_HOURS = 6;
 const MAX_BATCHES_PER_RUN = 20;
 
 function getStartOfDay(date: string, timeZone: string): Date {
@@ -37,8 +36,7 @@ function buildSchedule({ id, startDate, endDate, timeZone }: Batch, now: Date): 
   const startsAt = getStartOfDay(startDate, timeZone);
   return {
     id,
-    remindAt:
-      startsAt > now ? DateTime.fromJSDate(startsAt).minus(START_REMINDER_LEAD).toJSDate() : null,
+    remindAt: startsAt > now ? addDuration(startsAt, { hours: -START_REMINDER_LEAD_HOURS }) : null,
     expireAt: addDuration(getStartOfDay(endDate, timeZone), { days: 1 }),
   };
 }
@@ -53,13 +51,11 @@ async function refreshEnrollments(context: Context, batch: Batch): Promise<void>
       .where("batchId", "==", batch.id)
       .where("status", "in", staleStatuses),
   );
-  const refreshEnrollment = (entry: { batchId: string; studentId: string }) =>
+  await processConcurrently(staleEnrollments, (enrollment) =>
     runInTransaction(context, async (transactionContext) => {
-      const ledger = await findLedger(transactionContext, entry);
+      const ledger = await findLedger(transactionContext, enrollment);
       if (ledger) saveLedger(transactionContext, ledger);
-    });
-  await processEach(chunk(staleEnrollments, PARALLEL_TRANSACTION_COUNT), (group) =>
-    Promise.all(group.map(refreshEnrollment)),
+    }),
   );
 }
 

@@ -15,6 +15,7 @@ import {
   listDocuments,
   processEach,
   requireDocument,
+  requireInTransaction,
   type CallerContext,
   type Context,
   type Endpoint,
@@ -97,8 +98,8 @@ function isReportNew(payment: Payment, report: PaymentReport): boolean {
 
 function applyReport(context: Context, paymentId: string, report: PaymentReport): Promise<Payment> {
   return runInTransaction(context, async (transactionContext) => {
-    const payment = await readDocument(transactionContext, payments, paymentId);
-    if (payment === null) throw new AppError("notFound", { collection: payments.name });
+    const { transaction } = transactionContext;
+    const payment = await requireInTransaction(context, transaction, payments, paymentId);
     if (!isReportNew(payment, report)) return payment;
     const isFinal = report.status === "paid";
     return applyPayment(transactionContext, {
@@ -134,7 +135,8 @@ export async function verifyPayment(
 export const paymentWebhook: Endpoint = {
   async handle(context, { method, headers, body }) {
     const gateway = context.services.paymentGateway;
-    if (!gateway || method !== "POST") return { status: 404 };
+    if (!gateway) return { status: 404 };
+    if (method !== "POST") return { status: 405 };
     const report = await gateway.verifyWebhook({ headers, body });
     if (report === null) return { status: 401 };
     const [payment] = await listDocuments(

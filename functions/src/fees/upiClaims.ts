@@ -7,15 +7,15 @@ import {
   type PaymentOutcome,
 } from "@tarang/domain/fees";
 import { pick } from "es-toolkit";
-import { consumeRateLimit, getCollection, getDocument, type CallerContext } from "../core";
-import { requireOwnDue } from "./checkout";
 import {
-  readDocument,
-  readList,
-  runInTransaction,
-  writeDocument,
-  type TransactionContext,
-} from "./ledger";
+  consumeRateLimit,
+  getCollection,
+  getDocument,
+  requireInTransaction,
+  type CallerContext,
+} from "../core";
+import { requireOwnDue } from "./checkout";
+import { readList, runInTransaction, writeDocument, type TransactionContext } from "./ledger";
 import { applyPayment, buildPayment } from "./paymentRecords";
 
 const CLAIMS_PER_PAYER = { name: "upiClaim", maxCount: 10, windowMin: 24 * 60 };
@@ -77,8 +77,7 @@ async function requireOwnedPayment(
   context: TransactionContext<CallerContext>,
   paymentId: string,
 ): Promise<Payment> {
-  const payment = await readDocument(context, payments, paymentId);
-  if (payment === null) throw new AppError("notFound", { collection: payments.name });
+  const payment = await requireInTransaction(context, context.transaction, payments, paymentId);
   if (payment.teacherId !== context.caller.id) throw new AppError("forbidden");
   return payment;
 }

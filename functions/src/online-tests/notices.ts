@@ -1,4 +1,4 @@
-import { DEFAULT_TIME_ZONE, joinIds, LOCALES, type Language } from "@tarang/domain/common";
+import { DEFAULT_TIME_ZONE, formatInLanguages, joinIds } from "@tarang/domain/common";
 import type { NoticeText } from "@tarang/domain/notifications";
 import {
   formatMarks,
@@ -6,19 +6,14 @@ import {
   type OnlineTest,
   type TestReminder,
 } from "@tarang/domain/online-tests";
-import { DateTime } from "luxon";
 import type { Notice } from "../notifications";
 
-function formatInstant(instant: Date, language: Language): string {
-  return DateTime.fromJSDate(instant, { zone: DEFAULT_TIME_ZONE })
-    .setLocale(LOCALES[language])
-    .toFormat("ccc, d MMM, h:mm a");
-}
-
 function describeWindow({ opensAt, closesAt, durationMin }: OnlineTest) {
+  const openingTime = formatInLanguages(opensAt, DEFAULT_TIME_ZONE);
+  const closingTime = formatInLanguages(closesAt, DEFAULT_TIME_ZONE);
   return {
-    en: `${formatInstant(opensAt, "en")} to ${formatInstant(closesAt, "en")} · ${durationMin} min`,
-    hi: `${formatInstant(opensAt, "hi")} से ${formatInstant(closesAt, "hi")} तक · ${durationMin} मिनट`,
+    en: `${openingTime.en} to ${closingTime.en} · ${durationMin} min`,
+    hi: `${openingTime.hi} से ${closingTime.hi} तक · ${durationMin} मिनट`,
   };
 }
 
@@ -59,14 +54,15 @@ export function createReminderNotice(test: OnlineTest, { kind, dueAt }: TestRemi
     opening: { en: `${test.title} is open`, hi: `${test.title} खुल गया है` },
     closing: { en: `${test.title} closes soon`, hi: `${test.title} जल्द बंद होगा` },
   }[kind];
+  const closingTime = formatInLanguages(test.closesAt, DEFAULT_TIME_ZONE);
   return createTestNotice(test, `${kind}-${dueAt.getTime()}`, {
     en: {
       title: titles.en,
-      body: `It takes ${test.durationMin} min, and closes on ${formatInstant(test.closesAt, "en")}.`,
+      body: `It takes ${test.durationMin} min, and closes on ${closingTime.en}.`,
     },
     hi: {
       title: titles.hi,
-      body: `इसमें ${test.durationMin} मिनट लगेंगे। यह ${formatInstant(test.closesAt, "hi")} पर बंद होगा।`,
+      body: `इसमें ${test.durationMin} मिनट लगेंगे। यह ${closingTime.hi} पर बंद होगा।`,
     },
   });
 }

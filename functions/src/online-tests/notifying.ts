@@ -12,7 +12,9 @@ import {
   getCollection,
   getDocument,
   listDocuments,
+  processConcurrently,
   processEach,
+  requireInTransaction,
   runTransaction,
   type Change,
   type Context,
@@ -27,12 +29,7 @@ import {
   createResultNotice,
   createWardResultNotice,
 } from "./notices";
-import {
-  iterateSubmittedAttempts,
-  processConcurrently,
-  queryAttempts,
-  requireInTransaction,
-} from "./testStore";
+import { iterateSubmittedAttempts, queryAttempts } from "./testStore";
 
 const MAX_RESULT_NOTICE_AGE = { days: 7 };
 const MAX_IN_FILTER_SIZE = 30;

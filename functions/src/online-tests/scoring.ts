@@ -23,6 +23,7 @@ import {
   getCollection,
   listDocuments,
   processEach,
+  requireInTransaction,
   runTransaction,
   writeInBatches,
   type Context,
@@ -36,7 +37,6 @@ import {
   iterateSubmittedAttempts,
   loadTestWithPaper,
   queryAttempts,
-  requireInTransaction,
   type TestWithPaper,
 } from "./testStore";
 

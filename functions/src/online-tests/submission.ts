@@ -17,13 +17,15 @@ import {
 } from "@tarang/domain/online-tests";
 import { isEqual, memoize } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
-import { getCollection, runTransaction, type CallerContext, type Context } from "../core";
 import {
-  loadTestWithPaper,
+  getCollection,
   processConcurrently,
   requireInTransaction,
-  type TestWithPaper,
-} from "./testStore";
+  runTransaction,
+  type CallerContext,
+  type Context,
+} from "../core";
+import { loadTestWithPaper, type TestWithPaper } from "./testStore";
 
 interface Submission {
   entries: SheetEntry[];

@@ -1,10 +1,19 @@
-import { watchProgress } from "@tarang/domain/recordings";
-import { defineUserData, type Feature } from "../core";
+import {
+  attachRecordingContract,
+  getPlaybackUrlContract,
+  removeRecordingContract,
+  watchProgress,
+} from "@tarang/domain/recordings";
+import { defineCallable, defineUserData, type Feature } from "../core";
 import { attachRecording, getPlaybackUrl, removeRecording } from "./recordings";
 import { recordingWebhook } from "./webhook";
 
 export const recordingsFeature: Feature = {
-  callables: [attachRecording, removeRecording, getPlaybackUrl],
+  callables: [
+    defineCallable(attachRecordingContract, attachRecording),
+    defineCallable(removeRecordingContract, removeRecording),
+    defineCallable(getPlaybackUrlContract, getPlaybackUrl),
+  ],
   endpoints: { recordingWebhook },
   userData: [
     defineUserData({

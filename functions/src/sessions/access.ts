@@ -1,7 +1,7 @@
 import { AppError } from "@tarang/domain/common";
 import { sessions, type Session } from "@tarang/domain/sessions";
 import type { Transaction } from "firebase-admin/firestore";
-import { getCollection, requireDocument, runTransaction, type CallerContext } from "../core";
+import { requireDocument, requireInTransaction, runTransaction, type CallerContext } from "../core";
 
 export async function requireOwnedSession(context: CallerContext, sessionId: string) {
   const session = await requireDocument(context, sessions, sessionId);
@@ -16,8 +16,7 @@ export function changeOwnedSession<Result>(
   change: (transaction: Transaction, session: Session) => Result | Promise<Result>,
 ): Promise<Result> {
   return runTransaction(context, async (transaction) => {
-    const session = (await transaction.get(getCollection(context, sessions).doc(sessionId))).data();
-    if (!session) throw new AppError("notFound");
+    const session = await requireInTransaction(context, transaction, sessions, sessionId);
     if (session.teacherId !== context.caller.id) throw new AppError("forbidden");
     return change(transaction, session);
   });

@@ -1,4 +1,4 @@
-import { users } from "@tarang/domain/auth";
+import type { User } from "@tarang/domain/auth";
 import { addDuration, joinIds } from "@tarang/domain/common";
 import { batches } from "@tarang/domain/courses";
 import {
@@ -11,7 +11,6 @@ import {
 } from "@tarang/domain/sessions";
 import { listParentIds } from "../auth";
 import {
-  defineTrigger,
   deleteAll,
   getCollection,
   hashText,
@@ -20,6 +19,7 @@ import {
   requireDocument,
   runTransaction,
   type CallerContext,
+  type Change,
   type Context,
 } from "../core";
 import { notifyUsers } from "../notifications";
@@ -97,8 +97,8 @@ export function confirmAttendance(context: CallerContext, { sessionId }: { sessi
 }
 
 /** Takes a deleted account off the teacher's lists without waiting for the purge. */
-export const hideDeletedStudent = defineTrigger(users, async (context, { id, before, after }) => {
+export async function hideDeletedStudent(context: Context, { id, before, after }: Change<User>) {
   if (after?.status !== "deleted" || before?.status === "deleted") return;
   await deleteAll(getCollection(context, presences).where("studentId", "==", id));
   await deleteAll(getCollection(context, attendanceRecords).where("studentId", "==", id));
-});
+}

@@ -1,4 +1,4 @@
-import { AppError, joinIds } from "@tarang/domain/common";
+import { joinIds } from "@tarang/domain/common";
 import type { Enrollment } from "@tarang/domain/courses";
 import {
   attendanceRecords,
@@ -21,6 +21,7 @@ import type { z } from "zod";
 import {
   getCollection,
   listDocuments,
+  requireInTransaction,
   runTransaction,
   type CallerContext,
   type Context,
@@ -131,12 +132,14 @@ export function correctAttendance(
   context: CallerContext,
   { sessionId, studentId, isPresent }: z.output<typeof correctAttendanceContract.input>,
 ): Promise<void> {
-  const reference = getCollection(context, attendanceRecords).doc(joinIds(sessionId, studentId));
+  const recordId = joinIds(sessionId, studentId);
   return changeOwnedSession(context, sessionId, async (transaction) => {
-    const record = (await transaction.get(reference)).data();
-    if (!record) throw new AppError("notFound");
+    const record = await requireInTransaction(context, transaction, attendanceRecords, recordId);
     if (record.isPresent === isPresent) return;
-    transaction.update(reference, { isPresent, isCorrected: true });
+    transaction.update(getCollection(context, attendanceRecords).doc(recordId), {
+      isPresent,
+      isCorrected: true,
+    });
     const presentCount = isPresent ? 1 : -1;
     adjustSummary(context, transaction, record, { sessionCount: 0, presentCount });
   });

@@ -1,3 +1,4 @@
+import { users } from "@tarang/domain/auth";
 import {
   attendanceRecords,
   attendanceSummaries,
@@ -13,7 +14,7 @@ import {
   startSessionContract,
   updateSessionContract,
 } from "@tarang/domain/sessions";
-import { defineCallable, defineUserData, type Feature } from "../core";
+import { defineCallable, defineTrigger, defineUserData, type Feature } from "../core";
 import { confirmAttendance, hideDeletedStudent, settlePendingAttendance } from "./attendance";
 import { correctAttendance } from "./attendanceRecords";
 import { closeOverdueSessions, endSession, joinSession, startSession } from "./lifecycle";
@@ -40,7 +41,10 @@ export const sessionsFeature: Feature = {
     defineCallable(correctAttendanceContract, correctAttendance),
     defineCallable(confirmAttendanceContract, confirmAttendance),
   ],
-  triggers: [announceScheduleChange, hideDeletedStudent],
+  triggers: [
+    defineTrigger(sessions, announceScheduleChange),
+    defineTrigger(users, hideDeletedStudent),
+  ],
   jobs: { sendClassReminders, closeOverdueSessions, settlePendingAttendance },
   userData: [
     defineUserData({

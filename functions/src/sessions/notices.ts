@@ -1,16 +1,7 @@
-import { LOCALES, type Language } from "@tarang/domain/common";
+import { formatInLanguages } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
 import type { NoticeText } from "@tarang/domain/notifications";
 import type { AttendanceRecord, ScheduleChange, Session } from "@tarang/domain/sessions";
-import { DateTime } from "luxon";
-
-function formatStart(startsAt: Date, timeZone: string, pattern: string): Record<Language, string> {
-  const format = (language: Language) =>
-    DateTime.fromJSDate(startsAt, { zone: timeZone })
-      .setLocale(LOCALES[language])
-      .toFormat(pattern);
-  return { en: format("en"), hi: format("hi") };
-}
 
 const CHANGE_TITLES = {
   created: {
@@ -29,7 +20,7 @@ const CHANGE_TITLES = {
 
 export function describeChange(session: Session, change: ScheduleChange, batch: Batch): NoticeText {
   const { kind, sessionCount } = change;
-  const start = formatStart(session.startsAt, batch.timeZone, "ccc, d MMM, h:mm a");
+  const start = formatInLanguages(session.startsAt, batch.timeZone);
   const titles = CHANGE_TITLES[kind][sessionCount > 1 ? "many" : "one"];
   const details =
     sessionCount > 1
@@ -45,7 +36,7 @@ export function describeChange(session: Session, change: ScheduleChange, batch: 
 }
 
 export function describeReminder(session: Session, batch: Batch): NoticeText {
-  const time = formatStart(session.startsAt, batch.timeZone, "h:mm a");
+  const time = formatInLanguages(session.startsAt, batch.timeZone, "h:mm a");
   return {
     en: { title: `Class starts soon: ${session.title}`, body: `${batch.name} · ${time.en}` },
     hi: { title: `क्लास शुरू होने वाली है: ${session.title}`, body: `${batch.name} · ${time.hi}` },
@@ -54,7 +45,7 @@ export function describeReminder(session: Session, batch: Batch): NoticeText {
 
 export function describeAbsence(record: AttendanceRecord, timeZone: string): NoticeText {
   const { studentName, sessionTitle, minutes, durationMin } = record;
-  const start = formatStart(record.startsAt, timeZone, "ccc, d MMM, h:mm a");
+  const start = formatInLanguages(record.startsAt, timeZone);
   const attended = minutes
     ? {
         en: ` · Attended ${minutes} of ${durationMin} min`,

@@ -9,11 +9,11 @@ import {
   type Session,
 } from "@tarang/domain/sessions";
 import {
-  defineTrigger,
   getCollection,
   getDocument,
   listDocuments,
   processEach,
+  type Change,
   type Context,
 } from "../core";
 import { listActiveStudentIds } from "../courses";
@@ -41,20 +41,17 @@ async function notifyStudents(
 }
 
 /** Sends one notice per request, however many sessions it changed. */
-export const announceScheduleChange = defineTrigger(
-  sessions,
-  async (context, { before, after }) => {
-    const change = after?.lastChange;
-    if (!change || change.id === before?.lastChange?.id) return;
-    if (getScheduledEnd(after) < context.getNow()) return;
-    // A late delivery must not announce a time that a newer change has replaced.
-    const current = await getDocument(context, sessions, after.id);
-    if (current?.lastChange?.id !== change.id) return;
-    await notifyStudents(context, current, joinIds("schedule", change.id), (batch) =>
-      describeChange(current, change, batch),
-    );
-  },
-);
+export async function announceScheduleChange(context: Context, { before, after }: Change<Session>) {
+  const change = after?.lastChange;
+  if (!change || change.id === before?.lastChange?.id) return;
+  if (getScheduledEnd(after) < context.getNow()) return;
+  // A late delivery must not announce a time that a newer change has replaced.
+  const current = await getDocument(context, sessions, after.id);
+  if (current?.lastChange?.id !== change.id) return;
+  await notifyStudents(context, current, joinIds("schedule", change.id), (batch) =>
+    describeChange(current, change, batch),
+  );
+}
 
 export async function sendClassReminders(context: Context): Promise<void> {
   const now = context.getNow();

@@ -1,4 +1,4 @@
-import { assignments, submissions } from "@tarang/domain/assignments";
+import { assignments } from "@tarang/domain/assignments";
 import { attendanceSummaries } from "@tarang/domain/sessions";
 import {
   attentionFlags,
@@ -9,21 +9,13 @@ import {
   type PerformanceSummary,
 } from "@tarang/domain/student-performance";
 import { isEqual, pick } from "es-toolkit";
-import { getCollection, iteratePages, listDocuments, writeInBatches, type Context } from "../core";
+import { listSubmitterIds } from "../assignments";
+import { getCollection, listDocuments, writeInBatches, type Context } from "../core";
 import { loadBatchDocuments } from "./batchDocuments";
 
 interface DueAssignment {
   dueAt: Date;
   submitterIds: Set<string>;
-}
-
-async function listSubmitterIds(context: Context, assignmentId: string): Promise<Set<string>> {
-  const submitterIds = new Set<string>();
-  const query = getCollection(context, submissions).where("assignmentId", "==", assignmentId);
-  for await (const page of iteratePages(query)) {
-    for (const { studentId } of page) submitterIds.add(studentId);
-  }
-  return submitterIds;
 }
 
 async function listDueAssignments(context: Context, batchId: string): Promise<DueAssignment[]> {

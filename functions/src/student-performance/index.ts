@@ -1,11 +1,17 @@
 import {
   attentionFlags,
   batchInsights,
+  deletePeerGroupContract,
+  getMistakeCountsContract,
+  getPracticeSetContract,
   leaderboardEntries,
   peerGroupMembers,
   performanceSummaries,
+  recordPracticeAnswerContract,
+  savePeerGroupContract,
+  splitBatchContract,
 } from "@tarang/domain/student-performance";
-import { defineUserData, type Feature } from "../core";
+import { defineCallable, defineUserData, type Feature } from "../core";
 import { deletePeerGroup, savePeerGroup, splitBatch } from "./peerGroups";
 import {
   getMistakeCounts,
@@ -21,12 +27,12 @@ const BY_TEACHER = { idField: "teacherId", isExported: false, onPurge: "delete" 
 
 export const studentPerformanceFeature: Feature = {
   callables: [
-    savePeerGroup,
-    deletePeerGroup,
-    splitBatch,
-    getMistakeCounts,
-    getPracticeSet,
-    recordPracticeAnswer,
+    defineCallable(savePeerGroupContract, savePeerGroup),
+    defineCallable(deletePeerGroupContract, deletePeerGroup),
+    defineCallable(splitBatchContract, splitBatch),
+    defineCallable(getPracticeSetContract, getPracticeSet),
+    defineCallable(recordPracticeAnswerContract, recordPracticeAnswer),
+    defineCallable(getMistakeCountsContract, getMistakeCounts),
   ],
   triggers,
   jobs: { refreshPerformance },

@@ -1,25 +1,26 @@
 import { AppError, joinIds } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
 import {
-  deletePeerGroupContract,
   leaderboardEntries,
   MAX_GROUP_COUNT,
   peerGroupMembers,
   peerGroups,
-  savePeerGroupContract,
-  splitBatchContract,
   splitEvenly,
+  type deletePeerGroupContract,
   type PeerGroup,
+  type savePeerGroupContract,
+  type splitBatchContract,
 } from "@tarang/domain/student-performance";
 import { sortBy, uniq } from "es-toolkit";
+import type { z } from "zod";
 import {
-  defineCallable,
   deleteAll,
   getCollection,
   getDocument,
   getDocuments,
   listDocuments,
   writeInBatches,
+  type CallerContext,
   type Context,
 } from "../core";
 import { listActiveEnrollments, requireOwnedBatch } from "../courses";
@@ -65,31 +66,31 @@ async function getNextPosition(context: Context, batchId: string): Promise<numbe
   return Math.max(-1, ...groups.map(({ position }) => position)) + 1;
 }
 
-export const savePeerGroup = defineCallable(
-  savePeerGroupContract,
-  async (context, { batchId, groupId, name, studentIds }) => {
-    await requireOwnedBatch(context, batchId);
-    const existing = await findBatchGroup(context, batchId, groupId);
-    const position = existing?.position ?? (await getNextPosition(context, batchId));
-    const enrollmentIds = uniq(studentIds).map((studentId) => joinIds(batchId, studentId));
-    const activeIds = (await getDocuments(context, enrollments, enrollmentIds))
-      .filter(({ status }) => status === "active")
-      .map(({ studentId }) => studentId);
-    if (activeIds.length === 0) throw new AppError("groupEmpty");
+export async function savePeerGroup(
+  context: CallerContext,
+  { batchId, groupId, name, studentIds }: z.output<typeof savePeerGroupContract.input>,
+) {
+  await requireOwnedBatch(context, batchId);
+  const existing = await findBatchGroup(context, batchId, groupId);
+  const position = existing?.position ?? (await getNextPosition(context, batchId));
+  const enrollmentIds = uniq(studentIds).map((studentId) => joinIds(batchId, studentId));
+  const activeIds = (await getDocuments(context, enrollments, enrollmentIds))
+    .filter(({ status }) => status === "active")
+    .map(({ studentId }) => studentId);
+  if (activeIds.length === 0) throw new AppError("groupEmpty");
 
-    await saveGroup(context, { id: groupId, batchId, name, position }, activeIds);
-    await requestRefresh(context, batchId);
-  },
-);
+  await saveGroup(context, { id: groupId, batchId, name, position }, activeIds);
+  await requestRefresh(context, batchId);
+}
 
-export const deletePeerGroup = defineCallable(
-  deletePeerGroupContract,
-  async (context, { batchId, groupId }) => {
-    await requireOwnedBatch(context, batchId);
-    if (await findBatchGroup(context, batchId, groupId)) await deleteGroup(context, groupId);
-    await requestRefresh(context, batchId);
-  },
-);
+export async function deletePeerGroup(
+  context: CallerContext,
+  { batchId, groupId }: z.output<typeof deletePeerGroupContract.input>,
+) {
+  await requireOwnedBatch(context, batchId);
+  if (await findBatchGroup(context, batchId, groupId)) await deleteGroup(context, groupId);
+  await requestRefresh(context, batchId);
+}
 
 async function listStudentIdsByRank(context: Context, batchId: string): Promise<string[]> {
   const students = await listActiveEnrollments(context, batchId);
@@ -101,8 +102,10 @@ async function listStudentIdsByRank(context: Context, batchId: string): Promise<
   );
 }
 
-export const splitBatch = defineCallable(splitBatchContract, async (context, input) => {
-  const { batchId, names } = input;
+export async function splitBatch(
+  context: CallerContext,
+  { batchId, names }: z.output<typeof splitBatchContract.input>,
+) {
   await requireOwnedBatch(context, batchId);
   const studentIds = await listStudentIdsByRank(context, batchId);
   if (studentIds.length < names.length) throw new AppError("tooFewStudents");
@@ -116,4 +119,4 @@ export const splitBatch = defineCallable(splitBatchContract, async (context, inp
     await saveGroup(context, { id, batchId, name, position }, memberIds[position] ?? []);
   }
   await requestRefresh(context, batchId);
-});
+}

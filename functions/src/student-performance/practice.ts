@@ -9,17 +9,16 @@ import {
   type Attempt,
 } from "@tarang/domain/online-tests";
 import {
-  getMistakeCountsContract,
-  getPracticeSetContract,
   MAX_SUMMARY_TEST_COUNT,
   PRACTICE_SET_SIZE,
-  recordPracticeAnswerContract,
+  type getPracticeSetContract,
   type PracticeItem,
+  type recordPracticeAnswerContract,
 } from "@tarang/domain/student-performance";
 import { keyBy, orderBy } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
+import type { z } from "zod";
 import {
-  defineCallable,
   getCollection,
   getDocument,
   getDocuments,
@@ -82,7 +81,7 @@ async function listOpenMistakes(context: CallerContext, tests: ReleasedTest[]) {
   });
 }
 
-export const getMistakeCounts = defineCallable(getMistakeCountsContract, async (context) => {
+export async function getMistakeCounts(context: CallerContext) {
   const mistakes = await listOpenMistakes(context, await listTestsWithMistakes(context));
   const counts = new Map<string, number>();
   for (const { question } of mistakes) {
@@ -93,35 +92,35 @@ export const getMistakeCounts = defineCallable(getMistakeCountsContract, async (
     totalCount: mistakes.length,
     chapters: orderBy(chapters, ["count", "chapter"], ["desc", "asc"]),
   };
-});
+}
 
-export const getPracticeSet = defineCallable(
-  getPracticeSetContract,
-  async (context, { testId, chapter }) => {
-    const tests =
-      testId === null
-        ? await listTestsWithMistakes(context)
-        : [await requireReleasedTest(context, testId)];
-    const mistakes = (await listOpenMistakes(context, tests)).filter(
-      ({ question }) => chapter === null || question.chapter === chapter,
-    );
-    return { items: mistakes.slice(0, PRACTICE_SET_SIZE), totalCount: mistakes.length };
-  },
-);
+export async function getPracticeSet(
+  context: CallerContext,
+  { testId, chapter }: z.output<typeof getPracticeSetContract.input>,
+) {
+  const tests =
+    testId === null
+      ? await listTestsWithMistakes(context)
+      : [await requireReleasedTest(context, testId)];
+  const mistakes = (await listOpenMistakes(context, tests)).filter(
+    ({ question }) => chapter === null || question.chapter === chapter,
+  );
+  return { items: mistakes.slice(0, PRACTICE_SET_SIZE), totalCount: mistakes.length };
+}
 
-export const recordPracticeAnswer = defineCallable(
-  recordPracticeAnswerContract,
-  async (context, { testId, questionId, value }) => {
-    await requireReleasedTest(context, testId);
-    const paper = await requireDocument(context, testPapers, testId);
-    const question = paper.questions.find(({ id }) => id === questionId);
-    if (!question) throw new AppError("notFound", { questionId });
-    if (isMistake(scoreAnswer(question, value, 0))) return;
+export async function recordPracticeAnswer(
+  context: CallerContext,
+  { testId, questionId, value }: z.output<typeof recordPracticeAnswerContract.input>,
+) {
+  await requireReleasedTest(context, testId);
+  const paper = await requireDocument(context, testPapers, testId);
+  const question = paper.questions.find(({ id }) => id === questionId);
+  if (!question) throw new AppError("notFound", { questionId });
+  if (isMistake(scoreAnswer(question, value, 0))) return;
 
-    const studentId = context.caller.id;
-    const solvedQuestionIds = FieldValue.arrayUnion(questionId);
-    await getCollection(context, practiceRecords)
-      .doc(getAttemptId(testId, studentId))
-      .set({ testId, studentId, solvedQuestionIds }, { merge: true });
-  },
-);
+  const studentId = context.caller.id;
+  const solvedQuestionIds = FieldValue.arrayUnion(questionId);
+  await getCollection(context, practiceRecords)
+    .doc(getAttemptId(testId, studentId))
+    .set({ testId, studentId, solvedQuestionIds }, { merge: true });
+}

@@ -1,5 +1,5 @@
-import { assignments, submissions } from "@tarang/domain/assignments";
-import { users } from "@tarang/domain/auth";
+import { assignments, submissions, type Submission } from "@tarang/domain/assignments";
+import { users, type User } from "@tarang/domain/auth";
 import { joinIds, type Collection, type Entity } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
 import { onlineTests } from "@tarang/domain/online-tests";
@@ -10,7 +10,15 @@ import {
   performanceSummaries,
 } from "@tarang/domain/student-performance";
 import { isEqual } from "es-toolkit";
-import { defineTrigger, getCollection, getDocument, listDocuments, processEach } from "../core";
+import {
+  defineTrigger,
+  getCollection,
+  getDocument,
+  listDocuments,
+  processEach,
+  type Change,
+  type Context,
+} from "../core";
 import { removeStudentFigures } from "./refreshBatch";
 import { requestRefresh } from "./refreshQueue";
 
@@ -27,14 +35,14 @@ function defineSourceTrigger<T extends Entity & { batchId: string }>(
 }
 
 /** Only a late submission by a flagged student can change a flag. */
-const lateSubmissionTrigger = defineTrigger(submissions, async (context, { before, after }) => {
+async function refreshAfterLateSubmission(context: Context, { before, after }: Change<Submission>) {
   if (before !== null || !after?.late) return;
   const flag = await getDocument(context, attentionFlags, joinIds(after.batchId, after.studentId));
   if (flag) await requestRefresh(context, after.batchId);
-});
+}
 
 /** A deleted account leaves the leaderboards at once, without waiting for the job. */
-const deletedAccountTrigger = defineTrigger(users, async (context, { id, before, after }) => {
+async function removeDeletedStudent(context: Context, { id, before, after }: Change<User>) {
   if (after?.status !== "deleted" || before?.status === "deleted") return;
   const summaries = await listDocuments(
     getCollection(context, performanceSummaries).where("studentId", "==", id),
@@ -43,7 +51,7 @@ const deletedAccountTrigger = defineTrigger(users, async (context, { id, before,
     await requestRefresh(context, batchId);
     await removeStudentFigures(context, batchId, id);
   });
-});
+}
 
 export const triggers = [
   defineSourceTrigger(onlineTests, ({ status, rankingCount, title }) =>
@@ -59,6 +67,6 @@ export const triggers = [
     summary.presentCount,
   ]),
   defineSourceTrigger(assignments, ({ dueAt }) => dueAt),
-  lateSubmissionTrigger,
-  deletedAccountTrigger,
+  defineTrigger(submissions, refreshAfterLateSubmission),
+  defineTrigger(users, removeDeletedStudent),
 ];

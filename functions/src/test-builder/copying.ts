@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import { addDuration, joinIds } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
 import { onlineTests, testPapers } from "@tarang/domain/online-tests";
@@ -14,6 +13,7 @@ import { DateTime } from "luxon";
 import {
   getCollection,
   getDocument,
+  hashText,
   listDocuments,
   runTransaction,
   type CallerContext,
@@ -44,10 +44,9 @@ function createCopy(source: DraftContent, fromBatch: Batch, toBatch: Batch): Dra
     DateTime.fromISO(fromBatch.startDate),
     "days",
   );
-  const hash = createHash("sha256").update(joinIds(source.id, toBatch.id)).digest("hex");
   return {
     ...source,
-    id: hash.slice(0, COPY_ID_LENGTH),
+    id: hashText(joinIds(source.id, toBatch.id)).slice(0, COPY_ID_LENGTH),
     batchId: toBatch.id,
     opensAt: addDuration(source.opensAt, offset),
     closesAt: addDuration(source.closesAt, offset),

@@ -1,4 +1,3 @@
-import { onlineTests } from "@tarang/domain/online-tests";
 import {
   copyBatchTestsContract,
   getResultSheetContract,
@@ -7,33 +6,18 @@ import {
   testDraftPapers,
   testDrafts,
 } from "@tarang/domain/test-builder";
-import {
-  consumeRateLimit,
-  defineCallable,
-  defineUserData,
-  getDocument,
-  type Feature,
-  type RateLimit,
-} from "../core";
-import { publishTest } from "../online-tests";
+import { defineCallable, defineUserData, type Feature } from "../core";
 import { copyBatchTests } from "./copying";
+import { publishDraft } from "./publishDraft";
 import { getResultSheet } from "./resultSheet";
-import { readWorksheets } from "./workbook";
+import { readWorkbook } from "./workbook";
 
-const WORKBOOK_LIMIT: RateLimit = { name: "readWorkbook", maxCount: 60, windowMin: 60 };
 const OWNED_BY_TEACHER = { idField: "teacherId", isExported: true, onPurge: "delete" } as const;
 
 export const testBuilderFeature: Feature = {
   callables: [
-    defineCallable(publishDraftContract, async (context, publication) => {
-      const earlierTest = await getDocument(context, onlineTests, publication.testId);
-      await publishTest(context, publication);
-      return { wasPublished: earlierTest !== null };
-    }),
-    defineCallable(readWorkbookContract, async (context, { bytes }) => {
-      await consumeRateLimit(context, WORKBOOK_LIMIT, context.caller.id);
-      return readWorksheets(bytes);
-    }),
+    defineCallable(publishDraftContract, publishDraft),
+    defineCallable(readWorkbookContract, readWorkbook),
     defineCallable(copyBatchTestsContract, copyBatchTests),
     defineCallable(getResultSheetContract, getResultSheet),
   ],

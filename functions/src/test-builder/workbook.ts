@@ -1,7 +1,9 @@
 import { AppError } from "@tarang/domain/common";
 import type { Worksheet } from "@tarang/domain/test-builder";
 import readXlsxFile from "read-excel-file/node";
+import { consumeRateLimit, type CallerContext, type RateLimit } from "../core";
 
+const WORKBOOK_LIMIT: RateLimit = { name: "readWorkbook", maxCount: 60, windowMin: 60 };
 /** The digits that Excel shows. More would expose binary rounding, as in 0.30000000000000004. */
 const SIGNIFICANT_DIGITS = 15;
 const MAX_ROW_COUNT = 5000;
@@ -14,7 +16,11 @@ function formatCell(cell: unknown): string {
   return typeof cell === "string" ? cell : "";
 }
 
-export async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
+export async function readWorkbook(
+  context: CallerContext,
+  { bytes }: { bytes: Uint8Array },
+): Promise<Worksheet[]> {
+  await consumeRateLimit(context, WORKBOOK_LIMIT, context.caller.id);
   const sheets = await readXlsxFile(Buffer.from(bytes)).catch((cause: unknown) => {
     throw new AppError("spreadsheetUnreadable", {}, { cause });
   });
