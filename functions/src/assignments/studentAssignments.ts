@@ -22,7 +22,7 @@ import {
 
 /** A missed assignment stays on the to-do list for this long. */
 const OVERDUE_DAY_COUNT = 7;
-const MAX_COUNT_PER_BATCH = { pending: 10, all: 100 };
+const MAX_COUNT_PER_BATCH = 100;
 
 /** The student's active enrollments that the caller may see. A teacher sees only their own. */
 async function listVisibleEnrollments(context: CallerContext, studentId: string) {
@@ -46,7 +46,7 @@ function queryAssignments(context: Context, batchId: string, dueFrom: Date) {
 function listAssignments(
   context: Context,
   enrollment: Enrollment,
-  scope: keyof typeof MAX_COUNT_PER_BATCH,
+  scope: "pending" | "all",
 ): Promise<Assignment[]> {
   const isPending = scope === "pending";
   const expectedFrom = getExpectedFrom(enrollment);
@@ -55,7 +55,7 @@ function listAssignments(
   return listDocuments(
     queryAssignments(context, enrollment.batchId, dueFrom)
       .orderBy("dueAt", isPending ? "asc" : "desc")
-      .limit(MAX_COUNT_PER_BATCH[scope]),
+      .limit(MAX_COUNT_PER_BATCH),
   );
 }
 

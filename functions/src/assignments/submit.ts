@@ -7,7 +7,7 @@ import {
 import { AppError, joinIds } from "@tarang/domain/common";
 import { isEqual } from "es-toolkit";
 import type { z } from "zod";
-import { getCollection, requireDocument, runTransaction, type CallerContext } from "../core";
+import { getCollection, requireInTransaction, runTransaction, type CallerContext } from "../core";
 import { requireActiveEnrollment } from "../courses";
 import { requireOwnedFiles } from "../files";
 
@@ -17,13 +17,14 @@ export async function submitAssignment(
 ): Promise<{ late: boolean }> {
   const submittedAt = context.getNow();
   const { caller } = context;
-  const assignment = await requireDocument(context, assignments, assignmentId);
-  const enrollment = await requireActiveEnrollment(context, assignment.batchId);
   const fileKeys = attachments.map(({ fileKey }) => fileKey);
-  await requireOwnedFiles(context, fileKeys, "submission");
-
   const reference = getCollection(context, submissions).doc(joinIds(assignmentId, caller.id));
   return runTransaction(context, async (transaction) => {
+    // Read in the transaction, so that a concurrent extension or deletion sees this submission.
+    const assignment = await requireInTransaction(context, transaction, assignments, assignmentId);
+    const enrollment = await requireActiveEnrollment(context, assignment.batchId);
+    await requireOwnedFiles(context, fileKeys, "submission");
+
     const existing = (await transaction.get(reference)).data();
     // A retry changes nothing, so it cannot turn a submission that was on time into a late one.
     if (existing?.comment === comment && isEqual(existing.attachments, attachments)) {

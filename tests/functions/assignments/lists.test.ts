@@ -7,6 +7,7 @@ import {
 } from "@tarang/domain/assignments";
 import { addDuration } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
+import { range } from "es-toolkit";
 import { buildAssignment, buildSubmission } from "../../support/assignments/factories";
 import { setUpBackend } from "../../support/backend";
 import { buildEnrollment, CLASSMATE, PARENT, STUDENT, TEACHER } from "../../support/factories";
@@ -32,6 +33,19 @@ function listAsParent(scope) {
 }
 
 test("pending work is what is upcoming or recently overdue, earliest first", async () => {
+  expect((await listAsParent("pending")).map(({ id }) => id)).toEqual(["overdue", "upcoming"]);
+});
+
+test("a week of submitted work does not hide what is still pending", async () => {
+  const submitted = range(14).map((index) =>
+    buildAssignment({ id: `daily${index}`, dueAt: getTimeInDays(-3) }),
+  );
+  await backend.saveAll(assignments, submitted);
+  await backend.saveAll(
+    submissions,
+    submitted.map((assignment) => buildSubmission({}, assignment)),
+  );
+
   expect((await listAsParent("pending")).map(({ id }) => id)).toEqual(["overdue", "upcoming"]);
 });
 
