@@ -1,8 +1,9 @@
+import { enrollments } from "@tarang/domain/courses";
 import { attempts } from "@tarang/domain/online-tests";
+import { countsInBatch } from "@tarang/domain/student-performance";
 import type { ResultRow, ResultSheet } from "@tarang/domain/test-builder";
 import { sortBy } from "es-toolkit";
-import { getCollection, type CallerContext } from "../core";
-import { listActiveEnrollments } from "../courses";
+import { getCollection, listDocuments, type CallerContext } from "../core";
 import { requireOwnedTest } from "../online-tests";
 
 const RESULT_FIELDS: (keyof ResultRow)[] = [
@@ -19,16 +20,17 @@ export async function getResultSheet(
   { testId }: { testId: string },
 ): Promise<ResultSheet> {
   const test = await requireOwnedTest(context, testId);
-  const [snapshot, enrollments] = await Promise.all([
+  const [snapshot, batchEnrollments] = await Promise.all([
     getCollection(context, attempts)
       .where("testId", "==", testId)
       .select(...RESULT_FIELDS)
       .get(),
-    listActiveEnrollments(context, test.batchId),
+    listDocuments(getCollection(context, enrollments).where("batchId", "==", test.batchId)),
   ]);
   const results = snapshot.docs.map((document) => document.data() as ResultRow);
   const presentIds = new Set(results.map(({ studentId }) => studentId));
-  const absentees = enrollments
+  const absentees = batchEnrollments
+    .filter(countsInBatch)
     .filter(
       ({ studentId, activatedAt }) =>
         !presentIds.has(studentId) && activatedAt !== null && activatedAt < test.closesAt,

@@ -94,6 +94,13 @@ test("publishing a draft again reports that it was published", async () => {
 describe("the result sheet", () => {
   const getSheet = ({ id }) => backend.call(getResultSheetContract, TEACHER, { testId: id });
 
+  beforeEach(() =>
+    backend.save(
+      enrollments,
+      buildEnrollment(ACTORS.expired, { status: "expired", removedAt: backend.now }),
+    ),
+  );
+
   test("lists an active student without an attempt as absent", async () => {
     const test = await saveTest(backend);
     await backend.save(attempts, buildRankedAttempt({ q1: "B" }, { test }));
@@ -102,6 +109,16 @@ describe("the result sheet", () => {
       results: [{ studentName: STUDENT.name, score: 4 }],
       absentees: [{ name: CLASSMATE.name }],
     });
+  });
+
+  test.each([
+    ["keeps an absentee once the batch has ended", null, [STUDENT.id, CLASSMATE.id]],
+    ["leaves out a removed student", new Date(), [STUDENT.id]],
+  ])("%s", async (_description, removedAt, expectedIds) => {
+    const test = await saveTest(backend);
+    await backend.save(enrollments, buildEnrollment(CLASSMATE, { status: "expired", removedAt }));
+
+    expect((await getSheet(test)).absentees.map(({ id }) => id)).toEqual(expectedIds);
   });
 
   test("leaves out a student who joined after the close", async () => {
