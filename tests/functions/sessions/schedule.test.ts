@@ -3,6 +3,7 @@ import { inboxItems } from "@tarang/domain/notifications";
 import {
   cancelSessionContract,
   meetingLinks,
+  presences,
   scheduleSessionsContract,
   sessions,
   updateSessionContract,
@@ -10,7 +11,7 @@ import {
 import { sortBy } from "es-toolkit";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
 import { BATCH, STUDENT, TEACHER } from "../../support/factories";
-import { buildLiveSession, buildSession } from "../../support/sessions/factories";
+import { buildLiveSession, buildPresence, buildSession } from "../../support/sessions/factories";
 
 const backend = setUpBackend();
 const startsAt = addDuration(new Date(), { days: 1 });
@@ -108,6 +109,34 @@ describe("changing a series", () => {
     await move("following");
 
     expect(await listOffsetHours()).toEqual([0, 25, 49]);
+  });
+
+  test("moving all that follow keeps a later session's own meeting link", async () => {
+    const meetingUrl = "https://meet.example.com/guest-lecture";
+    const input = {
+      ...details,
+      startsAt: addDuration(startsAt, { days: 2 }),
+      meetingUrl,
+      sessionId: "request1-2",
+      scope: "one",
+    };
+    await backend.call(updateSessionContract, TEACHER, input);
+
+    await move("following");
+
+    expect(await backend.list(meetingLinks)).toMatchObject([{ id: "request1-2", url: meetingUrl }]);
+    expect((await backend.get(sessions, "request1-2")).mode).toBe("link");
+  });
+
+  test.each([
+    ["past its end discards", 1, 0],
+    ["within its length keeps", 0.25, 1],
+  ])("moving a session %s the joins so far", async (_description, hours, expectedCount) => {
+    await backend.save(presences, buildPresence(await backend.get(sessions, "request1-1")));
+
+    await move("one", hours);
+
+    expect(await backend.list(presences)).toHaveLength(expectedCount);
   });
 
   test("a move sends one notice", async () => {
