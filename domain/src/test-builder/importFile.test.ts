@@ -25,6 +25,7 @@ test.each([
   ["tabs", SHEET.replaceAll(",", "\t")],
   ["other header names", SHEET.replace(/.*/, "QUESTION,choice_1,Choice 2,Correct answer")],
   ["empty rows", SHEET.replaceAll("\n", "\n,,,\n\n")],
+  ["a total row", `${SHEET}\nTotal,,,`],
   ["a title row", `Mechanics, unit test\n\n${SHEET.replaceAll(",", ";")}`],
   ["an option's text as the key", SHEET.replace(",B\n", ",newton\n")],
 ])("a sheet with %s reads alike", (_description, text) => {

@@ -102,11 +102,14 @@ export function addQuestion(result: ImportResult, source: QuestionSource): strin
   return question.id;
 }
 
-/** Removes what saving and pasting add: a byte order mark, `\r`, no-break spaces and code fences. */
+/**
+ * Removes what saving and pasting add: other line ends, no-break spaces, invisible marks and code
+ * fences. The zero-width joiners stay, as they shape Devanagari.
+ */
 export function normalizeText(text: string): string {
   return text
-    .replace(/^\uFEFF/, "")
-    .replace(/\r\n?/g, "\n")
+    .replace(/[\uFEFF\u200B\u200E\u200F\u00AD]/g, "")
+    .replace(/\r\n|[\r\v\f\u2028\u2029]/g, "\n")
     .replace(/[\u00A0\u202F]/g, " ")
     .replace(/^```\w*$/gm, "");
 }

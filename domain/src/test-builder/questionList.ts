@@ -35,12 +35,12 @@ export function upsertQuestion(questions: Question[], question: Question): Quest
 /** Removes an option, and reletters the keys so that they name the same options as before. */
 export function removeOption(question: Question, optionIndex: number): Question {
   const remainingLetters: string[] = OPTION_LETTERS.filter((_, index) => index !== optionIndex);
-  const reletter = (key: string) =>
+  const remapLetters = (key: string) =>
     [...key].map((letter) => OPTION_LETTERS[remainingLetters.indexOf(letter)] ?? "").join("");
   return {
     ...question,
     options: question.options?.filter((_, index) => index !== optionIndex) ?? null,
-    answer: reletter(question.answer),
-    alternativeAnswers: question.alternativeAnswers.map(reletter).filter((key) => key !== ""),
+    answer: remapLetters(question.answer),
+    alternativeAnswers: question.alternativeAnswers.map(remapLetters).filter((key) => key !== ""),
   };
 }

@@ -7,6 +7,7 @@ import { findHeader, MAX_HEADER_ROW_COUNT, type ColumnName, type Header } from "
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const NUMBER_COLUMNS = ["marks", "penaltyMarks", "tolerance"] as const;
+const TOTAL_PATTERN = /^(?:total(?: marks)?|कुल(?: अंक)?):?$/i;
 
 const joinCells = (cells: string[]) => cells.filter(Boolean).join(" ");
 
@@ -26,7 +27,8 @@ function addRow(result: ImportResult, header: Header, cells: string[], line: num
       line,
       joinCells(cells),
     );
-  if (joinCells(cells) === joinCells(header.cells)) return;
+  const isTotalRow = TOTAL_PATTERN.test(text) && getCell("answer") === "";
+  if (isTotalRow || joinCells(cells) === joinCells(header.cells)) return;
 
   const fields: Partial<Question> = {
     chapter: getCell("chapter") || null,
@@ -78,14 +80,16 @@ function readQuestionRows(rawRows: string[][]): ImportResult {
   return result;
 }
 
+/** The delimiter that gives `text` a header. A title row misleads the library's own guess. */
+export function findDelimiter(text: string): string | undefined {
+  return DELIMITERS.find((delimiter) =>
+    findHeader(Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_COUNT }).data),
+  );
+}
+
 export function readQuestionCsv(source: string): ImportResult {
   const text = normalizeText(source);
-  // A title row misleads the library's own guess, so the delimiter is the one that gives a header.
-  const delimiter = DELIMITERS.find((candidate) =>
-    findHeader(
-      Papa.parse<string[]>(text, { delimiter: candidate, preview: MAX_HEADER_ROW_COUNT }).data,
-    ),
-  );
+  const delimiter = findDelimiter(text);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: delimiter ?? "," });
   // A misplaced quote joins rows, so nothing from it onwards can be trusted.
   const brokenRowIndex = delimiter ? errors.find(({ type }) => type === "Quotes")?.row : undefined;

@@ -28,6 +28,11 @@ test.each([
   ["Q before each number", PAPER.replace(/^(\d)\./gm, "Q$1.")],
   ["a key label on each question", PAPER.replaceAll("Answer", "Answer key")],
   ["no-break spaces", PAPER.replaceAll(" ", "\u00A0")],
+  ["a word processor's line breaks", PAPER.replaceAll("\n", "\u2028")],
+  ["invisible marks", PAPER.replaceAll("\n", "\u200B\n\u200E")],
+  ["Markdown's bold", PAPER.replace(/^(\d\..*|Answer:)/gm, "**$1**")],
+  ["WhatsApp's bold", PAPER.replace(/^Answer.*/gm, "*$&*")],
+  ["no colon before each key", PAPER.replaceAll("Answer:", "Ans")],
   ["a code fence", ["```text", PAPER, "```"].join("\n")],
   ["Hindi labels", PAPER.replaceAll("Answer", "उत्तर")],
   ["its options on one line", PAPER.replace("joule\n", "joule ")],
@@ -58,6 +63,18 @@ test.each([
   ["$3 \\times 10^{8}$", { answer: "300000000" }],
 ])("the numeric key %s is read", (key, expected) => {
   expect(parseFirst(`1. Find x.\nAnswer: ${key}`)).toMatchObject(expected);
+});
+
+test("cells that were copied from a spreadsheet are read as a table", () => {
+  const cells = "Question\tA\tB\tAnswer\nUnit of force?\tjoule\tnewton\tB\nFind g.\t\t\t9.8";
+
+  expect(parseQuestionText(cells)).toEqual(parseQuestionText(PAPER));
+});
+
+test("an instruction that starts with “Answer” stays in the wording", () => {
+  expect(parseFirst("1. Find g.\nAnswer in m/s²\nAnswer: 9.8").text).toBe(
+    "Find g.\nAnswer in m/s²",
+  );
 });
 
 test("a key of several letters makes a multiple-correct question", () => {

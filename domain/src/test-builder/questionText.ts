@@ -1,6 +1,7 @@
 import { attempt } from "es-toolkit";
-import { addError, addQuestion, type ImportResult } from "./importResult";
+import { addError, addQuestion, normalizeText, type ImportResult } from "./importResult";
 import { applyKeyList } from "./keyList";
+import { findDelimiter, readQuestionCsv } from "./questionTable";
 import { splitBlocks, type Block } from "./textBlocks";
 import { joinLines, parseLines, type Line } from "./textLines";
 import { parseQuestionBody } from "./textOptions";
@@ -64,8 +65,7 @@ function applyKeySection(
   result.errors = result.errors.filter(({ questionId }) => !keyedIds.has(questionId));
 }
 
-/** Reads numbered or Aiken questions, including those that still need a key. */
-export function readQuestionText(text: string): ImportResult {
+function readQuestionLines(text: string): ImportResult {
   const lines = parseLines(text);
   const keyHeading = findKeyHeading(lines);
   const questionLines = keyHeading ? lines.slice(0, lines.indexOf(keyHeading)) : lines;
@@ -83,6 +83,16 @@ export function readQuestionText(text: string): ImportResult {
   });
   if (keyHeading) applyKeySection(result, keyHeading, lines.slice(questionLines.length), blocks);
   return result;
+}
+
+/**
+ * Reads numbered or Aiken questions, including those that still need a key. Cells that were copied
+ * from a spreadsheet, or saved by it as text, are read as a table.
+ */
+export function readQuestionText(text: string): ImportResult {
+  const result = readQuestionLines(text);
+  const hasKeys = result.questions.some(({ answer }) => answer !== "");
+  return !hasKeys && findDelimiter(normalizeText(text)) ? readQuestionCsv(text) : result;
 }
 
 /** Returns the questions of `text` that are complete, and an error with its line for each other one. */

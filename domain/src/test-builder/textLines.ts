@@ -24,10 +24,12 @@ const NUMBERING_PATTERN =
   /^(?:(?:Q|Ques|Question|प्रश्न)\.?\s?(\d{1,4})\b\s?[.):-]?|(\d{1,4})\s?(?:\.(?!\d)|\)))\s*/i;
 /** The lookahead keeps "A.C. circuits" and "e.g." from being options. */
 const OPTION_PATTERN = /^(?:\([a-j1-9]\)|\[[a-j1-9]\]|[a-j1-9]\)|[a-j]\.(?![a-z]\.))/i;
+/** The `*bold*` of WhatsApp, or the `**bold**` of Markdown, at the start of a line. */
+const BOLD_PATTERN = /^(\*\*?)([^*\s][^*]*)\1/;
 const LABEL_PATTERNS: [LabelName, RegExp][] = [
   [
     "answer",
-    /^(?:(?:correct|सही)\s)?(?:answers?(?: key)?|ans|उत्तर)\s?(?:\.?\s?(?::-(?=\s|[a-j(])|[:=]|[-–](?=\s|[a-j(]))|\.|(?=\())/i,
+    /^(?:(?:correct|सही)\s)?(?:answers?(?: key)?|ans|उत्तर)\s?(?:\.?\s?(?::-(?=\s|[a-j(])|[:=]|[-–](?=\s|[a-j(]))|\.|(?=\()|\s(?=(?:[a-j]|-?\d[\d.]*)$))/i,
   ],
   ["solution", /^(?:solution|sol|explanation|हल)\s?[:.]/i],
   ["chapter", /^(?:chapter|topic|अध्याय)\s?:/i],
@@ -67,7 +69,7 @@ function parseLabel(text: string): Line["label"] {
 export function parseLines(source: string): Line[] {
   const texts = normalizeText(source)
     .split("\n")
-    .map((text) => text.trim());
+    .map((text) => text.trim().replace(BOLD_PATTERN, "$2").trim());
   return texts.flatMap((text, index) => {
     if (text === "") return [];
     return {
