@@ -1,4 +1,4 @@
-import { getDueState, getNextReminderAt, type FeeDue } from "./feeDue";
+import { getDueState, getNextReminderAt, isDiscountAllowed, type FeeDue } from "./feeDue";
 
 const DUE = {
   status: "due",
@@ -24,4 +24,10 @@ test.each([
 
 test("the next reminder is at 9 am in India", () => {
   expect(getNextReminderAt(DUE.dueDate, NEXT_DAY)).toEqual(new Date("2027-01-18T09:00+05:30"));
+});
+
+test("a discount must leave at least ₹1 to pay", () => {
+  const due = { ...DUE, amountMinor: 900, discountMinor: 100 };
+
+  expect([isDiscountAllowed(due, 900), isDiscountAllowed(due, 901)]).toEqual([true, false]);
 });

@@ -1,4 +1,10 @@
-import { countChangedAnswers, getPaletteState, mergeEntries } from "./answerSheet";
+import {
+  countChangedAnswers,
+  getPaletteState,
+  listAnswers,
+  mergeEntries,
+  parseSheetEntries,
+} from "./answerSheet";
 import { createQuestion } from "./question";
 
 function buildEntry(value: string, revision: number, isFlagged = false) {
@@ -12,6 +18,22 @@ test("the later revision wins from either side", () => {
     [later],
     [later],
   ]);
+});
+
+test("the stored answer wins against one of the same revision", () => {
+  expect(mergeEntries([buildEntry("A", 1)], [buildEntry("B", 1)])).toMatchObject([{ value: "A" }]);
+});
+
+test("an outdated answer is not a changed answer", () => {
+  expect(countChangedAnswers([buildEntry("A", 2)], [buildEntry("B", 1)])).toBe(0);
+});
+
+test("a cleared answer is not listed", () => {
+  expect(listAnswers([createQuestion({ id: "q1" })], [buildEntry("", 2)])).toEqual([]);
+});
+
+test("a sheet whose JSON is not a list of entries counts as blank", () => {
+  expect(parseSheetEntries({ entriesJson: '[{"questionId":"q1","value":7}]' })).toEqual([]);
 });
 
 test("a visit or a flag is not a changed answer", () => {

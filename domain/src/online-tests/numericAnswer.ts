@@ -47,7 +47,8 @@ function evaluateNotation(notation: string): Decimal | null {
 export function parseNumericAnswer(text: string): string | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
   const value = evaluateNotation(normalizeNotation(text));
-  return value?.isFinite() && Math.abs(value.e) <= MAX_EXPONENT ? value.toFixed() : null;
+  // After a division by zero the exponent is NaN, which also fails the comparison.
+  return value && Math.abs(value.e) <= MAX_EXPONENT ? value.toFixed() : null;
 }
 
 const MAX_DISPLAY_DIGITS = 10;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { rankScores } from "./ranking";
-import { buildHistogram } from "./report";
+import { buildHistogram, summarizeScores } from "./report";
 
 function toScores(pairs: [score: number, second: number][]) {
   return pairs.map(([score, second], index) => ({
@@ -57,4 +57,8 @@ test("the histogram's outer bins hold negative and full scores", () => {
   const counts = buildHistogram([-3, 0, 10, 99, 100], 100).map(({ count }) => count);
 
   expect(counts).toEqual([2, 1, 0, 0, 0, 0, 0, 0, 0, 2]);
+});
+
+test("a summary has the count, the mean and the top score", () => {
+  expect(summarizeScores([-1, 8, 3])).toEqual({ attemptCount: 3, averageScore: 3.33, topScore: 8 });
 });

@@ -13,6 +13,7 @@ test.each([
   ["", 0],
   ["AB", 0],
   ["Z", 0],
+  ["BZ", 0],
 ])("the single-correct answer %j scores %d", (value, marks) => {
   expect(scoreAnswer(SINGLE, value, 0.25).marks).toBe(marks);
 });
@@ -59,6 +60,24 @@ test.each([
   expect(scoreAnswer(applyMarkingPreset(question, "jeeAdvanced"), value, 0.25).marks).toBe(marks);
 });
 
+test.each(["jeeMain", "neet"] as const)("%s marking gives +4 and −1", (preset) => {
+  const question = applyMarkingPreset({ ...SINGLE, marks: 2 }, preset);
+
+  expect(["B", "A"].map((value) => scoreAnswer(question, value, 0).marks)).toEqual([4, -1]);
+});
+
+test("a key without a tolerance accepts only its exact value", () => {
+  expect(scoreAnswer({ ...NUMERIC, tolerance: null }, "45.800001", 0).outcome).toBe("wrong");
+});
+
+test("partial marks never exceed the question's marks", () => {
+  expect(scoreAnswer({ ...MULTIPLE, partialMarks: 3 }, "AC", 0).marks).toBe(4);
+});
+
+test("a penalty keeps its fraction of a mark", () => {
+  expect(scoreAnswer({ ...SINGLE, marks: 1 }, "A", 0.25).marks).toBe(-0.25);
+});
+
 test("a correct subset is wrong without partial marks", () => {
   expect(scoreAnswer(MULTIPLE, "AC", 0.25).marks).toBe(-1);
 });
@@ -88,6 +107,22 @@ test("chapter scores leave out questions without a chapter", () => {
   expect(chapterScores).toEqual([
     { chapter: "Waves", score: 4, maxScore: 4, questionCount: 1, correctCount: 1 },
   ]);
+});
+
+test("a chapter's score adds up its correct and wrong answers", () => {
+  const questions = [SINGLE, { ...SINGLE, id: "second" }];
+  const answers = [
+    { questionId: "single", value: "B" },
+    { questionId: "second", value: "A" },
+  ];
+
+  expect(gradeAnswers(questions, answers, 0.25).chapterScores).toEqual([
+    { chapter: "Waves", score: 3, maxScore: 8, questionCount: 2, correctCount: 1 },
+  ]);
+});
+
+test("chapter scores leave out dropped questions", () => {
+  expect(gradeAnswers([{ ...SINGLE, isDropped: true }], [], 0).chapterScores).toEqual([]);
 });
 
 test("the score is 4 per correct answer less 1 per wrong one, for any answers", () => {

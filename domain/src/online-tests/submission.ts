@@ -15,7 +15,7 @@ export function getSubmittedAttempt(
   const isAutoSubmitted = now >= attempt.deadline;
   return {
     ...attempt,
-    ...getGradeFields(test, grade, test.status === "ranked"),
+    ...getGradeFields(test, grade, false),
     status: "submitted",
     submittedAt: isAutoSubmitted ? attempt.deadline : now,
     isAutoSubmitted,

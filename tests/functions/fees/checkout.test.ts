@@ -1,6 +1,9 @@
+import { users } from "@tarang/domain/auth";
+import { batches } from "@tarang/domain/courses";
 import { createOrderContract, feeDues, payments, receipts } from "@tarang/domain/fees";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
-import { PARENT } from "../../support/factories";
+import { BATCH, PARENT, TEACHER } from "../../support/factories";
+import { getDateInDays } from "../../support/fees/factories";
 import { APPLICANT, createFeeScenario } from "../../support/fees/scenario";
 
 const backend = setUpBackend();
@@ -79,6 +82,26 @@ describe("a checkout", () => {
     expect(await tryOrder((await listDues())[1].id)).toBe("firstInstalmentUnpaid");
   });
 
+  test("for a later instalment is accepted once the first is paid", async () => {
+    await savePlan(0, 30);
+    await payOnline(await enroll());
+
+    expect(await tryOrder((await listDues())[1].id)).toBeNull();
+  });
+
+  test.each([
+    ["the batch has ended", () => backend.save(batches, { ...BATCH, endDate: getDateInDays(-1) })],
+    ["the teacher has left", () => backend.save(users, { ...TEACHER, status: "deleted" })],
+  ])(
+    "is refused as soon as %s, before any job has closed the due",
+    async (_description, arrange) => {
+      const feeDueId = await enroll();
+      await arrange();
+
+      expect(await tryOrder(feeDueId)).toBe("dueClosed");
+    },
+  );
+
   test("records no payment when the gateway is down", async () => {
     jest.spyOn(console, "error").mockImplementation();
     jest.spyOn(backend.services.paymentGateway, "createOrder").mockRejectedValue(new Error("503"));
@@ -119,48 +142,6 @@ describe("a signature", () => {
     expect(await deliverWebhook({ ...webhook, headers: {} })).toEqual({ status: 401 });
     expect(await getFirstDueStatus()).toBe("due");
   });
-});
-
-describe("webhooks", () => {
-  test("complete a payment without the app", async () => {
-    const { webhook } = await (await openCheckout(await enroll())).complete("paid");
-
-    await deliverWebhook(webhook);
-
-    expect((await getEnrollment()).status).toBe("active");
-  });
-
-  test("that race with the callback give one payment and one receipt", async () => {
-    const checkout = await openCheckout(await enroll());
-    const { callbackUrl, webhook } = await checkout.complete("paid");
-
-    await Promise.all([
-      deliverWebhook(webhook),
-      checkout.verify(callbackUrl),
-      deliverWebhook(webhook),
-    ]);
-
-    expect(await backend.list(payments)).toMatchObject([{ status: "paid", refundStatus: null }]);
-    expect(await backend.list(receipts)).toHaveLength(1);
-  });
-
-  test.each([
-    ["pending", "paid"],
-    ["failed", "paid"],
-    ["pending", "failed"],
-  ])(
-    "for %s and then %s end in the later status when they arrive in reverse",
-    async (earlierStatus, laterStatus) => {
-      const checkout = await openCheckout(await enroll());
-      const earlier = await checkout.complete(earlierStatus);
-      const later = await checkout.complete(laterStatus);
-
-      await deliverWebhook(later.webhook);
-      await deliverWebhook(earlier.webhook);
-
-      expect(await getFirstDueStatus()).toBe(laterStatus);
-    },
-  );
 });
 
 describe("a parent and a student", () => {

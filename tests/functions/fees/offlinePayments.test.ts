@@ -80,6 +80,16 @@ describe("the teacher's word", () => {
     expect((await getEnrollment()).status).toBe("active");
   });
 
+  test.each([
+    ["cash", recordCash],
+    ["a waiver", waiveDue],
+  ])("on %s is refused for a due that was paid online", async (_description, settleDue) => {
+    const feeDueId = await enroll();
+    await payOnline(feeDueId);
+
+    expect(await getRejectionCode(settleDue(feeDueId))).toBe("dueClosed");
+  });
+
   test("cannot undo an online payment", async () => {
     const feeDueId = await enroll();
     await payOnline(feeDueId);

@@ -37,6 +37,34 @@ describe("reconciliation", () => {
     expect(await getFirstDueStatus()).toBe("failed");
   });
 
+  test("asks about a pending payment at least every hour", async () => {
+    const checkout = await payOnline(await enroll(), "pending");
+    await reconcileAfter({ days: 1 });
+    await checkout.complete("paid");
+
+    await reconcileAfter({ hours: 1 });
+
+    expect(await getFirstDueStatus()).toBe("paid");
+  });
+
+  test("does not ask about a paid order", async () => {
+    await payOnline(await enroll());
+    const fetchReport = jest.spyOn(backend.services.paymentGateway, "fetchReport");
+
+    await reconcileAfter({ days: 1 });
+
+    expect(fetchReport).not.toHaveBeenCalled();
+  });
+
+  test("gives up a dismissed checkout without failing its due", async () => {
+    await openCheckout(await enroll());
+
+    await reconcileAfter({ days: 3 });
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "created", reconcileAt: null }]);
+    expect(await getFirstDueStatus()).toBe("due");
+  });
+
   test("resumes after the gateway was down", async () => {
     await (await payOnline(await enroll(), "pending")).complete("paid");
     jest

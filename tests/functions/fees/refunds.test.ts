@@ -12,7 +12,7 @@ import { BATCH, TEACHER } from "../../support/factories";
 import { APPLICANT, APPLICANT_ENTRY, createFeeScenario } from "../../support/fees/scenario";
 
 const backend = setUpBackend();
-const { deliverWebhook, enroll, openCheckout, recordCash } = createFeeScenario(backend);
+const { deliverWebhook, enroll, openCheckout, payOnline, recordCash } = createFeeScenario(backend);
 
 describe("money that cannot settle its due", () => {
   test.each([
@@ -50,6 +50,20 @@ describe("money that cannot settle its due", () => {
     expect(await backend.list(receipts, { method: "online" })).toEqual([]);
   });
 
+  test.each([100000, 300000])(
+    "is recorded as the %i paise that the gateway took, not the order's amount",
+    async (amountMinor) => {
+      const { paymentId, verify } = await openCheckout(await enroll());
+      const { providerOrderId } = await backend.get(payments, paymentId);
+      const report = { providerOrderId, providerPaymentId: "pay_1", status: "paid", amountMinor };
+      jest.spyOn(backend.services.paymentGateway, "fetchReport").mockResolvedValue(report);
+
+      await verify(null);
+
+      expect(await backend.list(payments)).toMatchObject([{ amountMinor, refundStatus: "needed" }]);
+    },
+  );
+
   test("is counted once when it races with the teacher's cash entry", async () => {
     const feeDueId = await enroll();
     const { webhook } = await (await openCheckout(feeDueId)).complete("paid");
@@ -71,4 +85,12 @@ describe("money that cannot settle its due", () => {
 
     expect((await backend.get(payments, paymentId)).refundStatus).toBe("refunded");
   });
+});
+
+test("a payment that settled its due cannot be marked as refunded", async () => {
+  const { paymentId } = await payOnline(await enroll());
+
+  await backend.call(markRefundedContract, TEACHER, { paymentId });
+
+  expect((await backend.get(payments, paymentId)).refundStatus).toBeNull();
 });

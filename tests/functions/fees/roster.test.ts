@@ -5,6 +5,7 @@ import {
   batchInvitations,
   inviteStudentsContract,
   moveStudentContract,
+  payments,
   receipts,
   removeStudentContract,
   restoreStudentContract,
@@ -94,6 +95,17 @@ describe("moving a student", () => {
 
     expect(await getEnrollment()).toBeNull();
     expect((await getEnrollment(OTHER_BATCH.id)).status).toBe("active");
+  });
+
+  test("during a checkout lists the payment under the new batch", async () => {
+    const checkout = await openCheckout(await enroll());
+    await moveApplicant();
+
+    await deliverWebhook((await checkout.complete("paid")).webhook);
+
+    expect(await backend.list(payments)).toMatchObject([
+      { batchId: OTHER_BATCH.id, batchName: OTHER_BATCH.name },
+    ]);
   });
 
   test("into a batch that they are in is refused", async () => {

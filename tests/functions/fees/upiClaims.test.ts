@@ -6,6 +6,7 @@ import {
   recordOfflinePaymentContract,
   reopenDueContract,
   reviewUpiClaimContract,
+  setDiscountContract,
   upiAccounts,
 } from "@tarang/domain/fees";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
@@ -14,7 +15,8 @@ import { buildDue, UPI_ACCOUNT } from "../../support/fees/factories";
 import { APPLICANT, createFeeScenario } from "../../support/fees/scenario";
 
 const backend = setUpBackend();
-const { enroll, getEnrollment, listDues, payOnline, savePlan } = createFeeScenario(backend);
+const { enroll, getEnrollment, listDues, payOnline, recordCash, savePlan } =
+  createFeeScenario(backend);
 
 const reopenDue = (feeDueId) => backend.call(reopenDueContract, TEACHER, { feeDueId });
 
@@ -128,6 +130,32 @@ describe("a UPI reference", () => {
 
   test("stays in the queue when the teacher records a different transfer", async () => {
     await recordTransfer(await enrollAndClaim(), "701000000000");
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "claimed" }]);
+  });
+
+  test("stays in the queue when the teacher records cash", async () => {
+    await recordCash(await enrollAndClaim());
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "claimed" }]);
+  });
+
+  test("stays in the queue when the teacher records a transfer of another amount", async () => {
+    const feeDueId = await enrollAndClaim();
+    await backend.call(setDiscountContract, TEACHER, { feeDueId, discountMinor: 50000 });
+
+    await recordTransfer(feeDueId, "");
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "claimed" }]);
+  });
+
+  test("is queued after the teacher's own record of it was undone", async () => {
+    await backend.save(upiAccounts, UPI_ACCOUNT);
+    const feeDueId = await enroll();
+    await recordTransfer(feeDueId);
+    await reopenDue(feeDueId);
+
+    await claimPayment(feeDueId);
 
     expect(await backend.list(payments)).toMatchObject([{ status: "claimed" }]);
   });

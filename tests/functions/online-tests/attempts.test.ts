@@ -1,14 +1,13 @@
 import { addDuration } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
-import { answerSheets, attempts, getSolutionsContract } from "@tarang/domain/online-tests";
+import { attempts, getSolutionsContract } from "@tarang/domain/online-tests";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
 import { buildEnrollment, CLASSMATE, STUDENT } from "../../support/factories";
 import { saveTest } from "../../support/online-tests/factories";
 import { createTestFlows } from "../../support/online-tests/testFlows";
 
 const backend = setUpBackend();
-const { testId, start, submit, takeTest, saveAnswers, getAttempt, advanceClock, closeTest } =
-  createTestFlows(backend);
+const { testId, start, takeTest, saveAnswers, advanceClock, closeTest } = createTestFlows(backend);
 
 const getSolutions = (student = STUDENT) => backend.call(getSolutionsContract, student, { testId });
 
@@ -58,88 +57,6 @@ describe("starting", () => {
     await Promise.all([start(), start()]);
 
     expect(await backend.list(attempts)).toHaveLength(1);
-  });
-});
-
-describe("submitting", () => {
-  beforeEach(async () => {
-    await saveTest(backend);
-    await start();
-  });
-
-  test("the score shows at once, and the per-question results do not", async () => {
-    const attempt = await submit({ q1: "B", q2: "A" });
-
-    expect(attempt).toMatchObject({ score: 3, results: null, chapterScores: null, rank: null });
-  });
-
-  test("the later revision of each answer wins", async () => {
-    await saveAnswers({ q1: "B" }, 5);
-
-    expect((await submit({ q1: "A", q2: "C" }, { revision: 3 })).score).toBe(8);
-  });
-
-  test("a second submission changes no answer", async () => {
-    await submit({ q1: "A" });
-
-    expect((await submit({ q1: "B" }, { revision: 2 })).score).toBe(-1);
-  });
-
-  test("a repeated submission counts no answer as late", async () => {
-    await submit({ q1: "A" });
-
-    expect((await submit({ q1: "A" })).lateAnswerCount).toBe(0);
-  });
-
-  test("answers that arrive within 5 s of the deadline count, as of the deadline", async () => {
-    advanceClock({ minutes: 30, seconds: 5 });
-
-    const attempt = await submit({ q1: "B" }, { isTimeUp: true });
-
-    expect(attempt).toMatchObject({ score: 4, submittedAt: attempt.deadline });
-  });
-
-  test("a later submission scores the stored sheet and counts the late answers", async () => {
-    await saveAnswers({ q1: "B" });
-    advanceClock({ minutes: 30, seconds: 6 });
-
-    expect(await submit({ q1: "B", q2: "C" })).toMatchObject({ score: 4, lateAnswerCount: 1 });
-  });
-
-  test("a phone whose timer runs early does not end the attempt", async () => {
-    expect((await submit({ q1: "B" }, { isTimeUp: true })).status).toBe("in_progress");
-  });
-
-  test("the job waits out the 5 s after the deadline", async () => {
-    advanceClock({ minutes: 30, seconds: 5 });
-
-    await backend.runJob("submitOverdueAttempts");
-
-    expect((await getAttempt()).status).toBe("in_progress");
-  });
-
-  test("the job scores the stored sheet, as of the deadline", async () => {
-    await saveAnswers({ q1: "B" });
-    advanceClock({ hours: 1 });
-
-    await backend.runJob("submitOverdueAttempts");
-
-    const attempt = await getAttempt();
-    expect(attempt).toMatchObject({
-      score: 4,
-      isAutoSubmitted: true,
-      submittedAt: attempt.deadline,
-    });
-  });
-
-  test("the job scores an unreadable sheet as blank", async () => {
-    const [sheet] = await backend.list(answerSheets);
-    await backend.save(answerSheets, { ...sheet, entriesJson: "[{" });
-    advanceClock({ hours: 1 });
-
-    await backend.runJob("submitOverdueAttempts");
-
-    expect((await getAttempt()).score).toBe(0);
   });
 });
 

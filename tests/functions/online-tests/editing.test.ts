@@ -165,6 +165,26 @@ describe("extending", () => {
     expect((await getAttempt()).status).toBe("in_progress");
   });
 
+  test("a submission that read the test before the extension keeps the later deadline", async () => {
+    await start();
+    const unextended = await getTest();
+    await extend(LATER);
+    await backend.save(onlineTests, unextended);
+    advanceClock({ minutes: 11 });
+
+    expect((await submit({ q1: "B" })).score).toBe(4);
+  });
+
+  test("an attempt in the 5 s after its deadline is left to send its answers", async () => {
+    advanceClock({ minutes: -30 });
+    await start();
+    advanceClock({ minutes: 30, seconds: 2 });
+
+    await extend(LATER);
+
+    expect((await getAttempt()).status).toBe("in_progress");
+  });
+
   test("an earlier close is refused", async () => {
     expect(await getRejectionCode(extend(backend.now))).toBe("closingTimeNotLater");
   });

@@ -1,6 +1,6 @@
 import { users } from "@tarang/domain/auth";
 import { addDuration } from "@tarang/domain/common";
-import { correctKeyContract, testReports } from "@tarang/domain/online-tests";
+import { correctKeyContract, extendTestContract, testReports } from "@tarang/domain/online-tests";
 import { WriteBatch } from "firebase-admin/firestore";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
 import { CLASSMATE, STUDENT, TEACHER } from "../../support/factories";
@@ -29,6 +29,14 @@ function interruptCommit(successCount) {
     return callCount++ === successCount
       ? Promise.reject(new Error("Interrupted"))
       : commit.call(this);
+  });
+}
+
+function runBeforeNextCommit(action) {
+  const { commit } = WriteBatch.prototype;
+  jest.spyOn(WriteBatch.prototype, "commit").mockImplementationOnce(async function () {
+    await action();
+    return commit.call(this);
   });
 }
 
@@ -167,6 +175,37 @@ describe("correcting a key", () => {
     await backend.runJob("scoreDueTests");
 
     expect(await listNoticeTitles(STUDENT)).toEqual(["Your score changed: Weekly test 7"]);
+  });
+
+  test("a second correction during a run is scored by the next run", async () => {
+    await closeTest();
+    await correctKey({ answer: "D" });
+    runBeforeNextCommit(() => correctKey({ answer: "A" }));
+    await backend.runJob("scoreDueTests");
+
+    await backend.runJob("scoreDueTests");
+
+    expect((await getAttempt()).score).toBe(8);
+  });
+
+  test("an extension does not put off the rescoring", async () => {
+    await correctKey({ answer: "A" });
+    const closesAt = addDuration(backend.now, { days: 1 });
+    await backend.call(extendTestContract, TEACHER, { testId, closesAt });
+
+    await backend.runJob("scoreDueTests");
+
+    expect((await getAttempt()).score).toBe(8);
+  });
+
+  test("a student is not told again when a later correction leaves their score", async () => {
+    await correctKey({ answer: "A" });
+    await backend.runJob("scoreDueTests");
+
+    await correctKey({ answer: "A", alternativeAnswers: ["D"] });
+    await backend.runJob("scoreDueTests");
+
+    expect(await listNoticeTitles(STUDENT)).toHaveLength(1);
   });
 
   test("a key that is no option is refused", async () => {
