@@ -28,12 +28,12 @@ async function connectCall(
   let media = NO_MEDIA;
   let hasLeft = false;
 
-  const post = (path: string) =>
+  const sendRequest = (path: string) =>
     fetch(`${baseUrl}/${path}`, { method: "POST", body: JSON.stringify({ token, media }) });
 
   async function exchangeState(): Promise<void> {
     const sentMedia = media;
-    const response = await post("state").catch(() => null);
+    const response = await sendRequest("state").catch(() => null);
     // A response to an outdated request would undo what has been published since.
     if (sentMedia !== media) return;
     const connection = response?.status === 403 ? "disconnected" : "reconnecting";
@@ -70,7 +70,7 @@ async function connectCall(
       hasLeft = true;
       stopReporting();
       // Offline, the provider notices the absence by its timeout.
-      await post("leave").catch(() => null);
+      await sendRequest("leave").catch(() => null);
     },
   };
 }

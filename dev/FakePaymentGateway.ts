@@ -12,6 +12,7 @@ import type {
   Webhook,
 } from "../functions/src/services/PaymentGateway";
 import type { FakeSettings } from "./FakeSettings";
+import type { OutgoingWebhook } from "./sendWebhook";
 
 const SECRET = "development-only-gateway-secret";
 const SIGNATURE_HEADER = "x-gateway-signature";
@@ -24,9 +25,9 @@ export interface StoredOrder extends OrderRequest {
 }
 
 /** The two signed messages with which the provider announces an attempt. */
-export interface CheckoutResult {
+interface CheckoutResult {
   callbackUrl: string;
-  webhook: { headers: Record<string, string>; body: Buffer };
+  webhook: OutgoingWebhook;
 }
 
 function createProviderId(prefix: string): string {

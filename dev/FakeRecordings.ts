@@ -1,5 +1,4 @@
 import { resolve } from "node:path";
-import { retry } from "es-toolkit";
 import { Router } from "express";
 import { isSignatureValid, signMessage } from "../functions/src/core/signature";
 import type {
@@ -8,16 +7,16 @@ import type {
   RecordingWebhookRequest,
 } from "../functions/src/services/CallProvider";
 import type { FakeSettings } from "./FakeSettings";
+import { sendWebhook, type OutgoingWebhook } from "./sendWebhook";
 
 const PROVIDER_SECRET = "fake-recordings-secret";
 const SIGNATURE_HEADER = "x-recording-signature";
 const URL_LIFETIME_MS = 15 * 60_000;
-const RETRY_OPTIONS = { retries: 5, delay: 2000 };
 /** Relative to the repository root, where the fakes run. */
 const VIDEO_PATH = "dev/assets/recording.mp4";
 
 /** The request that announces the recording of `callId`. */
-export function createRecordingWebhook(callId: string) {
+export function createRecordingWebhook(callId: string): OutgoingWebhook {
   const event: FinishedRecording = { callId, recordingId: `recording-${callId}` };
   const body = Buffer.from(JSON.stringify(event));
   return { headers: { [SIGNATURE_HEADER]: signMessage(PROVIDER_SECRET, body) }, body };
@@ -31,7 +30,8 @@ export class FakeRecordings {
   deliverRecording(callId: string): void {
     // A `.test` host is a test's placeholder; the test hands the webhook to the endpoint itself.
     if (new URL(this.settings.functionsUrl).hostname.endsWith(".test")) return;
-    retry(() => this.sendWebhook(callId), RETRY_OPTIONS).catch((error: unknown) =>
+    const url = `${this.settings.functionsUrl}/recordingWebhook`;
+    sendWebhook(url, createRecordingWebhook(callId)).catch((error: unknown) =>
       console.warn(`The recording webhook of call ${callId} was not delivered`, error),
     );
   }
@@ -61,15 +61,5 @@ export class FakeRecordings {
         response.sendStatus(403);
       }
     });
-  }
-
-  private async sendWebhook(callId: string): Promise<void> {
-    const { headers, body } = createRecordingWebhook(callId);
-    const response = await fetch(`${this.settings.functionsUrl}/recordingWebhook`, {
-      method: "POST",
-      headers: { ...headers, "content-type": "application/json" },
-      body: new Uint8Array(body),
-    });
-    if (!response.ok) throw new Error(`recordingWebhook answered ${response.status}`);
   }
 }

@@ -1,17 +1,12 @@
 import { setTimeout } from "node:timers/promises";
 import { formatMoney } from "@tarang/domain/common";
-import { escape, retry } from "es-toolkit";
+import { escape } from "es-toolkit";
 import express, { Router } from "express";
 import { z } from "zod";
-import {
-  canPayOrder,
-  type CheckoutResult,
-  type FakePaymentGateway,
-  type StoredOrder,
-} from "../FakePaymentGateway";
+import { canPayOrder, type FakePaymentGateway, type StoredOrder } from "../FakePaymentGateway";
+import { sendWebhook } from "../sendWebhook";
 
 const PENDING_DURATION_MS = 60_000;
-const WEBHOOK_RETRY = { retries: 3, delay: 2000 };
 
 const formSchema = z.object({ status: z.enum(["paid", "pending", "failed"]) });
 
@@ -49,21 +44,13 @@ function renderReturn(callbackUrl: string): string {
 }
 
 export function createPaymentRoutes(fake: FakePaymentGateway): Router {
-  function sendWebhook({ webhook }: CheckoutResult): Promise<void> {
-    return retry(async () => {
-      const response = await fetch(`${fake.settings.functionsUrl}/paymentWebhook`, {
-        method: "POST",
-        headers: webhook.headers,
-        body: webhook.body.toString(),
-      });
-      if (!response.ok) throw new Error(`paymentWebhook answered ${response.status}`);
-    }, WEBHOOK_RETRY);
-  }
+  const webhookUrl = `${fake.settings.functionsUrl}/paymentWebhook`;
 
-  async function clearPendingOrder(orderId: string): Promise<void> {
+  async function settlePendingOrder(orderId: string): Promise<void> {
     await setTimeout(PENDING_DURATION_MS);
     if ((await fake.fetchReport(orderId))?.status !== "pending") return;
-    await sendWebhook(await fake.completeCheckout(orderId, "paid"));
+    const { webhook } = await fake.completeCheckout(orderId, "paid");
+    await sendWebhook(webhookUrl, webhook);
   }
 
   return Router().all("/checkout/:orderId", express.urlencoded(), async (request, response) => {
@@ -77,8 +64,8 @@ export function createPaymentRoutes(fake: FakePaymentGateway): Router {
 
     const { status } = formSchema.parse(request.body);
     const result = await fake.completeCheckout(order.providerOrderId, status);
-    sendWebhook(result).catch(console.error);
-    if (status === "pending") clearPendingOrder(order.providerOrderId).catch(console.error);
+    sendWebhook(webhookUrl, result.webhook).catch(console.error);
+    if (status === "pending") settlePendingOrder(order.providerOrderId).catch(console.error);
     response.send(renderReturn(result.callbackUrl));
   });
 }

@@ -41,6 +41,7 @@ export function DevPanel({ auth, providersUrl, onSignedIn }: DevPanelProps) {
 
   async function signInAs(role: string) {
     const response = await fetch(`${providersUrl}/panel/tokens/${role}`, { method: "POST" });
+    if (!response.ok) throw new Error(await response.text());
     await auth.signInWithToken(await response.text());
     onSignedIn?.();
   }

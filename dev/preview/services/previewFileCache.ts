@@ -25,7 +25,7 @@ async function storeBlob(fileKey: string, blob: Blob): Promise<void> {
 }
 
 /** A PUT of `body`, or a GET without one. Unlike `fetch`, it reports progress. */
-function transfer(url: string, body: Blob | null, onProgress: ProgressListener) {
+function transferFile(url: string, body: Blob | null, onProgress: ProgressListener) {
   return new Promise<XMLHttpRequest>((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open(body ? "PUT" : "GET", url);
@@ -42,13 +42,13 @@ export const previewFileCache: FileCache = {
   find: async (fileKey) => (await openFile(fileKey))?.uri ?? null,
   add: async (fileKey, sourceUri) => storeBlob(fileKey, await (await fetch(sourceUri)).blob()),
   async download(fileKey, url, onProgress) {
-    const request = await transfer(url, null, onProgress);
+    const request = await transferFile(url, null, onProgress);
     if (request.status !== 200) throw new Error(`The download has status ${request.status}`);
     await storeBlob(fileKey, request.response as Blob);
   },
   async send({ fileKey, mime }, url, onProgress) {
     const body = new Blob([await requireBlob(fileKey)], { type: mime });
-    return (await transfer(url, body, onProgress)).status;
+    return (await transferFile(url, body, onProgress)).status;
   },
   async readBytes(fileKey, offset, length) {
     const blob = await requireBlob(fileKey);

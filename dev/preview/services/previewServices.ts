@@ -1,9 +1,9 @@
 import type { Backend, Services } from "../../../src/services";
+import { createPhonePlaybackServices } from "../../../src/services/playback/phonePlaybackServices";
 import { createPreviewDeviceServices } from "./previewDeviceServices";
 import { createPreviewFileServices } from "./previewFileServices";
 import { createPreviewLiveClassServices } from "./previewLiveClassServices";
 import { createPreviewPaymentServices } from "./previewPaymentServices";
-import { createPreviewPlaybackServices } from "./previewPlaybackServices";
 import { createPreviewPushServices } from "./previewPushServices";
 
 /** Browser stand-ins for the phone's modules. `initialLink` plays the link that opened the app. */
@@ -14,7 +14,8 @@ export function createPreviewServices(backend: Backend, initialLink: string | nu
     ...createPreviewFileServices(backend),
     ...createPreviewLiveClassServices(),
     ...createPreviewPaymentServices(),
-    ...createPreviewPlaybackServices(),
+    // expo-video and expo-audio also run in a browser.
+    ...createPhonePlaybackServices(),
     ...createPreviewPushServices(),
   };
 }

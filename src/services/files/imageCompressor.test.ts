@@ -21,37 +21,37 @@ function createContext(source) {
   };
 }
 
-function compress(image, edits = [], getSize = async () => 1000) {
+function compressImage(image, edits = [], getSize = async () => 1000) {
   return createImageCompressor({ getSize })(image, edits);
 }
 
 beforeEach(() => ImageManipulator.manipulate.mockImplementation(createContext));
 
 test("a 12-megapixel HEIC photo becomes a 3-megapixel JPEG", async () => {
-  expect(await compress(PHOTO)).toMatchObject({ uri: "2000x1500@0.7", mime: "image/jpeg" });
+  expect(await compressImage(PHOTO)).toMatchObject({ uri: "2000x1500@0.7", mime: "image/jpeg" });
 });
 
 test("the quality drops until the photo fits 500 KB", async () => {
   const getSize = async (uri) => (uri.endsWith("@0.7") ? 500_001 : 500_000);
 
-  expect((await compress(PHOTO, [], getSize)).uri).toBe("2000x1500@0.5");
+  expect((await compressImage(PHOTO, [], getSize)).uri).toBe("2000x1500@0.5");
 });
 
 test("a crop applies to the rotated photo at its full resolution", async () => {
   const area = { left: 0, top: 0, right: 0.5, bottom: 0.25 };
 
-  const { uri } = await compress(PHOTO, [{ type: "rotate" }, { type: "crop", area }]);
+  const { uri } = await compressImage(PHOTO, [{ type: "rotate" }, { type: "crop", area }]);
 
   expect(uri).toBe("1500x1000@0.7");
 });
 
 test("a small PNG stays a PNG", async () => {
-  expect((await compress({ uri: "file:///a.png", name: "a.png" })).mime).toBe("image/png");
+  expect((await compressImage({ uri: "file:///a.png", name: "a.png" })).mime).toBe("image/png");
 });
 
 test("a picture that cannot be decoded is refused with the reason", async () => {
   const renderAsync = () => Promise.reject(new Error("Unsupported format"));
   ImageManipulator.manipulate.mockReturnValueOnce({ renderAsync, release() {} });
 
-  await expect(compress(PHOTO)).rejects.toMatchObject({ code: "imageUnreadable" });
+  await expect(compressImage(PHOTO)).rejects.toMatchObject({ code: "imageUnreadable" });
 });

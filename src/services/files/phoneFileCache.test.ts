@@ -24,7 +24,7 @@ jest.mock("expo-file-system", () => {
   return { File: Entry, Directory: Entry, Paths: { document: "documents", cache: "cache" } };
 });
 
-const download = (fileKey) => phoneFileCache.download(fileKey, "https://files.test", () => {});
+const downloadFile = (fileKey) => phoneFileCache.download(fileKey, "https://files.test", () => {});
 
 function interruptNextDownload() {
   File.downloadFileAsync.mockImplementationOnce(async (_url, file) => {
@@ -41,7 +41,7 @@ beforeEach(() => {
 test("an interrupted download leaves no file", async () => {
   interruptNextDownload();
 
-  await expect(download("file1")).rejects.toThrow("Interrupted");
+  await expect(downloadFile("file1")).rejects.toThrow("Interrupted");
 
   expect([...mockUris]).toEqual([]);
 });
@@ -50,11 +50,11 @@ test("a download that fails on a full phone says so", async () => {
   Paths.availableDiskSpace = 0;
   interruptNextDownload();
 
-  await expect(download("file1")).rejects.toThrow("phoneStorageFull");
+  await expect(downloadFile("file1")).rejects.toThrow("phoneStorageFull");
 });
 
 test("a pinned file leaves the directory that the system evicts", async () => {
-  await download("file1");
+  await downloadFile("file1");
 
   await phoneFileCache.setPinned("file1", true);
 
@@ -66,8 +66,8 @@ test("an absent file cannot be pinned", async () => {
 });
 
 test("clearing removes pinned files too", async () => {
-  await download("file1");
-  await download("file2");
+  await downloadFile("file1");
+  await downloadFile("file2");
   await phoneFileCache.setPinned("file1", true);
 
   await phoneFileCache.clear();

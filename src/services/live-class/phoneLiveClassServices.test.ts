@@ -15,10 +15,15 @@ jest.mock("expo-image-picker", () => ({
 
 const services = createPhoneLiveClassServices();
 
-test("call audio starts in video mode, with the proximity sensor off", () => {
+test("call audio starts in video mode", () => {
   services.callAudio.start();
 
   expect(InCallManager.start).toHaveBeenCalledWith({ media: "video" });
+});
+
+test("call audio starts with the proximity sensor off", () => {
+  services.callAudio.start();
+
   expect(InCallManager.stopProximitySensor).toHaveBeenCalled();
 });
 

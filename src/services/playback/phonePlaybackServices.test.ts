@@ -51,10 +51,17 @@ test("a playing video changes its rate at once", () => {
   expect(nativePlayer.playbackRate).toBe(1.5);
 });
 
-test("a paused video changes its rate only when playback resumes", () => {
+test("a paused video keeps its rate, because a change would start it on iOS", () => {
+  const nativePlayer = mockNativePlayer(createVideoPlayer, { playing: false, playbackRate: 1 });
+
+  services.createVideoPlayer(SOURCE, jest.fn()).setRate(1.5);
+
+  expect(nativePlayer.playbackRate).toBe(1);
+});
+
+test("a rate set while paused applies when playback resumes", () => {
   const nativePlayer = mockNativePlayer(createVideoPlayer, { playing: false, playbackRate: 1 });
   services.createVideoPlayer(SOURCE, jest.fn()).setRate(1.5);
-  expect(nativePlayer.playbackRate).toBe(1);
 
   nativePlayer.listeners.playingChange({ isPlaying: true });
 
@@ -67,17 +74,31 @@ test("releasing a video player removes its listeners", () => {
   services.createVideoPlayer(SOURCE, jest.fn()).release();
 
   expect(nativePlayer.listeners).toEqual({});
+});
+
+test("releasing a video player frees the native player", () => {
+  const nativePlayer = mockNativePlayer(createVideoPlayer);
+
+  services.createVideoPlayer(SOURCE, jest.fn()).release();
+
   expect(nativePlayer.release).toHaveBeenCalled();
 });
 
-test("the audio player runs in the background with lock screen controls", () => {
-  const nativePlayer = mockNativePlayer(createAudioPlayer);
+test("the audio player runs in the background", () => {
+  mockNativePlayer(createAudioPlayer);
 
   services.createAudioPlayer(SOURCE, jest.fn());
 
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ shouldPlayInBackground: true, interruptionMode: "doNotMix" }),
   );
+});
+
+test("the audio player shows its title on the lock screen", () => {
+  const nativePlayer = mockNativePlayer(createAudioPlayer);
+
+  services.createAudioPlayer(SOURCE, jest.fn());
+
   expect(nativePlayer.setActiveForLockScreen).toHaveBeenCalledWith(
     true,
     { title: "Torque" },

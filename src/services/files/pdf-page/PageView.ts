@@ -8,7 +8,7 @@ import {
 /** 48 MB a canvas: an A4 page at 350 dpi, within the limit of iOS. */
 const MAX_CANVAS_PIXEL_COUNT = 12_000_000;
 
-/** One page's place in the document. It holds a canvas only between `render` and `release`. */
+/** One page's element in the document. It holds a canvas only between `render` and `release`. */
 export class PageView {
   readonly element = document.createElement("section");
   private page?: PDFPageProxy;
