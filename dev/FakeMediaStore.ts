@@ -1,6 +1,5 @@
-import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
-import { link, mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { existsSync, mkdirSync, rmSync, writeFileSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { FILE_HEADER_LENGTH } from "../functions/src/services/FileStorage";
 import {
@@ -10,30 +9,35 @@ import {
 import type { FakeSettings } from "./FakeSettings";
 import { SIGNING_SECRET } from "./settings";
 
+/** Writes synchronously, so that no other request runs between a check and its write. */
 function createDirectoryBlobStore(directory: string): BlobStore {
+  /** The tombstones, by `fileKey`. They end with the process. */
+  const removalIds = new Map<string, string>();
+  const getPath = (fileKey: string) => join(directory, fileKey);
+
   async function read(fileKey: string): Promise<Buffer | null> {
-    const path = join(directory, fileKey);
-    return existsSync(path) ? readFile(path) : null;
+    return existsSync(getPath(fileKey)) ? readFile(getPath(fileKey)) : null;
   }
+
   return {
-    async create(fileKey, bytes) {
-      const partialPath = join(directory, `${randomUUID()}.partial`);
-      await mkdir(directory, { recursive: true });
-      await writeFile(partialPath, bytes);
-      try {
-        // Unlike a rename, a link fails if the target exists.
-        await link(partialPath, join(directory, fileKey));
-        return true;
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === "EEXIST") return false;
-        throw error;
-      } finally {
-        await rm(partialPath);
-      }
+    create(fileKey, bytes, removalId) {
+      const isRevoked = removalIds.has(fileKey) && removalIds.get(fileKey) !== removalId;
+      if (existsSync(getPath(fileKey)) || isRevoked) return Promise.resolve(false);
+      mkdirSync(directory, { recursive: true });
+      writeFileSync(getPath(fileKey), bytes);
+      return Promise.resolve(true);
     },
     read,
-    readHeader: async (fileKey) => (await read(fileKey))?.subarray(0, FILE_HEADER_LENGTH) ?? null,
-    remove: (fileKey) => rm(join(directory, fileKey), { force: true }),
+    async readMetadata(fileKey) {
+      const bytes = await read(fileKey);
+      return bytes && { header: bytes.subarray(0, FILE_HEADER_LENGTH), sizeBytes: bytes.length };
+    },
+    remove(fileKey, { removalId }) {
+      removalIds.set(fileKey, removalId);
+      rmSync(getPath(fileKey), { force: true });
+      return Promise.resolve();
+    },
+    getRemovalId: (fileKey) => Promise.resolve(removalIds.get(fileKey)),
   };
 }
 

@@ -39,6 +39,11 @@ export const access = {
       listBy: ["fileKey"],
       allowed: {},
     },
+    {
+      collection: defineCollection("fileTombstones"),
+      document: { id: "removedFile1", removalId: "removal1" },
+      allowed: {},
+    },
   ],
   callables: [
     defineStartRow("material", ["teacher", "otherTeacher"]),

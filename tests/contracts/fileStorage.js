@@ -53,9 +53,15 @@ export function describeFileStorageContract(createStorage) {
   test("the header is the start of the stored file", async () => {
     await upload();
 
-    const header = await storage.readHeader(FILE.fileKey);
+    const { header } = await storage.readMetadata(FILE.fileKey);
 
     expect(BYTES.subarray(0, FILE_HEADER_LENGTH).equals(header)).toBe(true);
+  });
+
+  test("the size is that of the stored file", async () => {
+    await upload();
+
+    expect((await storage.readMetadata(FILE.fileKey)).sizeBytes).toBe(BYTES.length);
   });
 
   test.each([
@@ -88,6 +94,41 @@ export function describeFileStorageContract(createStorage) {
     expect(BYTES.equals((await download()).body)).toBe(true);
   });
 
+  test("a used upload URL stores nothing after its file is removed", async () => {
+    const url = await storage.createUploadUrl(FILE);
+    await sendRequest("PUT", url, BYTES);
+    await storage.remove(FILE.fileKey);
+
+    const second = await sendRequest("PUT", url, BYTES);
+
+    expect(second.isOk).toBe(false);
+    expect(await storage.readMetadata(FILE.fileKey)).toBeNull();
+  });
+
+  test("a removal revokes an unused upload URL", async () => {
+    const url = await storage.createUploadUrl(FILE);
+
+    await storage.remove(FILE.fileKey);
+
+    expect((await sendRequest("PUT", url, BYTES)).isOk).toBe(false);
+  });
+
+  test("a removed file can be uploaded again with a new URL", async () => {
+    await upload();
+    await storage.remove(FILE.fileKey);
+
+    expect((await upload()).isOk).toBe(true);
+  });
+
+  test("a second removal revokes an upload URL issued after the first", async () => {
+    await storage.remove(FILE.fileKey);
+    const url = await storage.createUploadUrl(FILE);
+
+    await storage.remove(FILE.fileKey);
+
+    expect((await sendRequest("PUT", url, BYTES)).isOk).toBe(false);
+  });
+
   test("of two parallel uploads, exactly one is stored, whole", async () => {
     const bodies = [BYTES, randomBytes(BYTES.length)];
 
@@ -101,7 +142,7 @@ export function describeFileStorageContract(createStorage) {
   test("an upload that was cut off is not readable", async () => {
     await upload(BYTES.subarray(0, BYTES.length / 2));
 
-    expect(await storage.readHeader(FILE.fileKey)).toBeNull();
+    expect(await storage.readMetadata(FILE.fileKey)).toBeNull();
     expect((await download()).isOk).toBe(false);
   });
 

@@ -1,4 +1,10 @@
-import { addDuration, AppError, defineCollection, type Role } from "@tarang/domain/common";
+import {
+  addDuration,
+  AppError,
+  defineCollection,
+  type ErrorCode,
+  type Role,
+} from "@tarang/domain/common";
 import {
   assertUploadAllowed,
   fileRecords,
@@ -16,6 +22,7 @@ import {
   runTransaction,
   type CallerContext,
 } from "../core";
+import type { FileMetadata } from "../services/FileStorage";
 
 /** An upload that has started and is not yet verified. The id is the `fileKey`. */
 type PendingUpload = Omit<FileRecord, "nextCheckAt" | "isUnreferenced">;
@@ -69,10 +76,17 @@ export async function startUpload(context: CallerContext, input: StartUploadInpu
   await consumeRateLimit(context, { name: "upload", maxCount, windowMin: 24 * 60 }, caller.id);
 
   const isPending = await claimFileKey(context, input);
-  if (!isPending || (await services.fileStorage.readHeader(input.fileKey))) {
+  if (!isPending || (await services.fileStorage.readMetadata(input.fileKey))) {
     return { uploadUrl: null };
   }
   return { uploadUrl: await services.fileStorage.createUploadUrl(input) };
+}
+
+/** The error code for stored bytes that differ from what was declared, or null if they match. */
+function findMismatch(declared: PendingUpload, stored: FileMetadata): ErrorCode | null {
+  if (stored.sizeBytes !== declared.sizeBytes) return "uploadIncomplete";
+  if (filetypemime([...stored.header]).includes(declared.mime)) return null;
+  return isPdf(declared) ? "notAPdf" : "imageUnreadable";
 }
 
 export async function completeUpload(context: CallerContext, { fileKey }: { fileKey: string }) {
@@ -82,11 +96,12 @@ export async function completeUpload(context: CallerContext, { fileKey }: { file
   if (!pending) return;
 
   const { fileStorage } = context.services;
-  const header = await fileStorage.readHeader(fileKey);
-  if (!header) throw new AppError("uploadIncomplete");
-  if (!filetypemime([...header]).includes(pending.mime)) {
+  const stored = await fileStorage.readMetadata(fileKey);
+  if (!stored) throw new AppError("uploadIncomplete");
+  const mismatchCode = findMismatch(pending, stored);
+  if (mismatchCode) {
     await fileStorage.remove(fileKey);
-    throw new AppError(isPdf(pending) ? "notAPdf" : "imageUnreadable");
+    throw new AppError(mismatchCode);
   }
 
   await context.firestore

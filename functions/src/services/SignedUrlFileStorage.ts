@@ -1,19 +1,42 @@
+import { randomUUID } from "node:crypto";
+import { addDuration } from "@tarang/domain/common";
 import { assertUploadAllowed } from "@tarang/domain/files";
 import { z } from "zod";
-import { isSignatureValid, signMessage } from "../core/signature";
-import type { EndpointRequest, EndpointResponse } from "../core";
+import {
+  isSignatureValid,
+  signMessage,
+  type EndpointRequest,
+  type EndpointResponse,
+} from "../core";
 import {
   DOWNLOAD_URL_LIFETIME_MIN,
   UPLOAD_URL_LIFETIME_MIN,
   type FileDescriptor,
+  type FileMetadata,
   type FileStorage,
 } from "./FileStorage";
 
+/** Outlasts every upload URL issued before the removal, and a request still running on one. */
+const TOMBSTONE_LIFETIME_MIN = 2 * UPLOAD_URL_LIFETIME_MIN;
+
+/** Marks the latest removal of a file. The store may delete it after `expiresAt`. */
+interface Tombstone {
+  removalId: string;
+  expiresAt: Date;
+}
+
 /** Where the bytes are kept. A partly written file is never readable. */
-export interface BlobStore extends Pick<FileStorage, "readHeader" | "remove"> {
-  /** Resolves to false, and changes nothing, if the file already exists. */
-  create(fileKey: string, bytes: Buffer): Promise<boolean>;
+export interface BlobStore extends Pick<FileStorage, "readMetadata"> {
+  /**
+   * Resolves to false, and stores nothing, if the file exists or has a tombstone with another
+   * `removalId`.
+   */
+  create(fileKey: string, bytes: Buffer, removalId: string | undefined): Promise<boolean>;
   read(fileKey: string): Promise<Buffer | null>;
+  /** Replaces the file, or its previous tombstone, with `tombstone`. */
+  remove(fileKey: string, tombstone: Tombstone): Promise<void>;
+  /** Resolves to undefined if the file has no tombstone. */
+  getRemovalId(fileKey: string): Promise<string | undefined>;
 }
 
 export interface SignedUrlSettings {
@@ -28,6 +51,8 @@ const querySchema = z.object({ grant: z.string(), signature: z.string() });
 /** What one signed URL permits. */
 interface Grant extends FileDescriptor {
   method: "PUT" | "GET";
+  /** Of the file's tombstone when an upload URL was issued, so a later removal revokes the URL. */
+  removalId?: string;
   expiresAtMs: number;
 }
 
@@ -45,19 +70,21 @@ export class SignedUrlFileStorage implements FileStorage {
 
   async createUploadUrl(file: FileDescriptor): Promise<string> {
     assertUploadAllowed(file);
-    return Promise.resolve(this.signUrl("PUT", file, UPLOAD_URL_LIFETIME_MIN));
+    const removalId = await this.blobStore.getRemovalId(file.fileKey);
+    return this.signUrl("PUT", file, UPLOAD_URL_LIFETIME_MIN, removalId);
   }
 
   createDownloadUrl(file: FileDescriptor): Promise<string> {
     return Promise.resolve(this.signUrl("GET", file, DOWNLOAD_URL_LIFETIME_MIN));
   }
 
-  readHeader(fileKey: string): Promise<Uint8Array | null> {
-    return this.blobStore.readHeader(fileKey);
+  readMetadata(fileKey: string): Promise<FileMetadata | null> {
+    return this.blobStore.readMetadata(fileKey);
   }
 
   remove(fileKey: string): Promise<void> {
-    return this.blobStore.remove(fileKey);
+    const expiresAt = addDuration(this.getNow(), { minutes: TOMBSTONE_LIFETIME_MIN });
+    return this.blobStore.remove(fileKey, { removalId: randomUUID(), expiresAt });
   }
 
   async handleRequest(request: EndpointRequest): Promise<EndpointResponse> {
@@ -66,14 +93,19 @@ export class SignedUrlFileStorage implements FileStorage {
     return grant.method === "PUT" ? this.receiveFile(grant, request) : this.sendFile(grant);
   }
 
-  private getNowMs(): number {
-    return this.settings.getNow?.().getTime() ?? Date.now();
+  private getNow(): Date {
+    return this.settings.getNow?.() ?? new Date();
   }
 
-  private signUrl(method: Grant["method"], file: FileDescriptor, lifetimeMin: number): string {
+  private signUrl(
+    method: Grant["method"],
+    file: FileDescriptor,
+    lifetimeMin: number,
+    removalId?: string,
+  ): string {
     const { fileKey, mime, sizeBytes } = file;
-    const expiresAtMs = this.getNowMs() + lifetimeMin * 60_000;
-    const grant: Grant = { method, fileKey, mime, sizeBytes, expiresAtMs };
+    const expiresAtMs = addDuration(this.getNow(), { minutes: lifetimeMin }).getTime();
+    const grant: Grant = { method, fileKey, mime, sizeBytes, removalId, expiresAtMs };
     const encodedGrant = Buffer.from(JSON.stringify(grant)).toString("base64url");
     const signature = signMessage(this.settings.signingSecret, toSignedMessage(encodedGrant));
     return `${this.settings.endpointUrl}?grant=${encodedGrant}&signature=${signature}`;
@@ -85,7 +117,7 @@ export class SignedUrlFileStorage implements FileStorage {
     const message = toSignedMessage(data.grant);
     if (!isSignatureValid(this.settings.signingSecret, message, data.signature)) return null;
     const grant = JSON.parse(Buffer.from(data.grant, "base64url").toString()) as Grant;
-    return grant.method === method && this.getNowMs() < grant.expiresAtMs ? grant : null;
+    return grant.method === method && this.getNow().getTime() < grant.expiresAtMs ? grant : null;
   }
 
   private async receiveFile(grant: Grant, request: EndpointRequest): Promise<EndpointResponse> {
@@ -95,8 +127,8 @@ export class SignedUrlFileStorage implements FileStorage {
     if (request.body.length !== grant.sizeBytes) {
       return { status: 400, body: `The body must have ${grant.sizeBytes} bytes` };
     }
-    const isCreated = await this.blobStore.create(grant.fileKey, request.body);
-    return isCreated ? { status: 201 } : { status: 409, body: "The file already exists" };
+    const isCreated = await this.blobStore.create(grant.fileKey, request.body, grant.removalId);
+    return isCreated ? { status: 201 } : { status: 409, body: "The file exists or was removed" };
   }
 
   private async sendFile({ fileKey, mime }: Grant): Promise<EndpointResponse> {

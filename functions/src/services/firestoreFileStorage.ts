@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { chunk, range } from "es-toolkit";
+import { chunk, difference, range } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
-import { runTransaction } from "../core/transaction";
-import type { Context } from "../core";
+import { runTransaction, type Context } from "../core";
 import { FILE_HEADER_LENGTH, type FileStorage } from "./FileStorage";
 import { SignedUrlFileStorage, type BlobStore } from "./SignedUrlFileStorage";
 
@@ -20,6 +19,8 @@ interface Manifest {
 function createFirestoreBlobStore(firestore: Firestore): BlobStore {
   const manifests = firestore.collection("fileManifests");
   const chunks = firestore.collection("fileChunks");
+  // A TTL policy on `expiresAt` deletes them.
+  const tombstones = firestore.collection("fileTombstones");
 
   async function getManifest(fileKey: string): Promise<Manifest | undefined> {
     return (await manifests.doc(fileKey).get()).data() as Manifest | undefined;
@@ -38,44 +39,68 @@ function createFirestoreBlobStore(firestore: Firestore): BlobStore {
     return parts.map(({ id }) => id);
   }
 
-  /** Removes the chunks of `fileKey` that are not in `keptIds`. */
-  async function removeChunks(fileKey: string, keptIds: string[] = []): Promise<void> {
+  async function listChunkIds(fileKey: string): Promise<string[]> {
     const { docs } = await chunks.where("fileKey", "==", fileKey).select().get();
-    const unused = docs.filter(({ id }) => !keptIds.includes(id));
-    await Promise.all(unused.map(({ ref }) => ref.delete()));
+    return docs.map(({ id }) => id);
+  }
+
+  async function deleteChunks(chunkIds: string[]): Promise<void> {
+    await Promise.all(chunkIds.map((id) => chunks.doc(id).delete()));
+  }
+
+  async function readChunks(chunkIds: string[]): Promise<Buffer | null> {
+    const snapshots = await firestore.getAll(...chunkIds.map((id) => chunks.doc(id)));
+    if (snapshots.some((snapshot) => !snapshot.exists)) return null;
+    return Buffer.concat(snapshots.map((snapshot) => snapshot.get("bytes") as Buffer));
+  }
+
+  function createManifest(fileKey: string, manifest: Manifest, removalId: string | undefined) {
+    return runTransaction({ firestore }, async (transaction) => {
+      const existing = await transaction.get(manifests.doc(fileKey));
+      const tombstone = await transaction.get(tombstones.doc(fileKey));
+      const isRevoked = tombstone.exists && tombstone.get("removalId") !== removalId;
+      if (existing.exists || isRevoked) return false;
+      transaction.create(existing.ref, manifest);
+      return true;
+    });
   }
 
   return {
-    async create(fileKey, bytes) {
+    async create(fileKey, bytes, removalId) {
       if (await getManifest(fileKey)) return false;
-      const manifest: Manifest = {
-        chunkIds: await writeChunks(fileKey, bytes),
-        header: bytes.subarray(0, FILE_HEADER_LENGTH),
-      };
-      const stored = await runTransaction({ firestore }, async (transaction) => {
-        const existing = await transaction.get(manifests.doc(fileKey));
-        if (!existing.exists) transaction.create(existing.ref, manifest);
-        return (existing.data() as Manifest | undefined) ?? manifest;
-      });
-      // An interrupted or a parallel request may have left chunks of its own.
-      await removeChunks(fileKey, stored.chunkIds);
-      return stored === manifest;
+      const chunkIds = await writeChunks(fileKey, bytes);
+      const header = bytes.subarray(0, FILE_HEADER_LENGTH);
+      const isCreated = await createManifest(fileKey, { chunkIds, header }, removalId);
+      // An interrupted request may have left chunks of its own.
+      await deleteChunks(isCreated ? difference(await listChunkIds(fileKey), chunkIds) : chunkIds);
+      return isCreated;
     },
 
     async read(fileKey) {
       const manifest = await getManifest(fileKey);
+      return manifest ? readChunks(manifest.chunkIds) : null;
+    },
+
+    async readMetadata(fileKey) {
+      const manifest = await getManifest(fileKey);
       if (!manifest) return null;
-      const snapshots = await firestore.getAll(...manifest.chunkIds.map((id) => chunks.doc(id)));
-      if (snapshots.some((snapshot) => !snapshot.exists)) return null;
-      return Buffer.concat(snapshots.map((snapshot) => snapshot.get("bytes") as Buffer));
+      const { chunkIds, header } = manifest;
+      const lastChunk = await readChunks(chunkIds.slice(-1));
+      if (!lastChunk) return null;
+      return { header, sizeBytes: (chunkIds.length - 1) * CHUNK_BYTES + lastChunk.length };
     },
 
-    readHeader: async (fileKey) => (await getManifest(fileKey))?.header ?? null,
-
-    async remove(fileKey) {
-      await manifests.doc(fileKey).delete();
-      await removeChunks(fileKey);
+    async remove(fileKey, tombstone) {
+      await firestore
+        .batch()
+        .set(tombstones.doc(fileKey), tombstone)
+        .delete(manifests.doc(fileKey))
+        .commit();
+      await deleteChunks(await listChunkIds(fileKey));
     },
+
+    getRemovalId: async (fileKey) =>
+      (await tombstones.doc(fileKey).get()).get("removalId") as string | undefined,
   };
 }
 

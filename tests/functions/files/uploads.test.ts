@@ -17,6 +17,7 @@ import { buildMaterial } from "../../support/material/factories";
 
 const backend = setUpBackend();
 const PDF_BYTES = Buffer.from("%PDF-1.7 notes");
+const TEXT_BYTES = Buffer.from("Plain text");
 const KEY = { fileKey: "file1" };
 
 function startUpload(fields = {}, caller = TEACHER) {
@@ -24,15 +25,21 @@ function startUpload(fields = {}, caller = TEACHER) {
   return backend.call(startUploadContract, caller, { ...file, ...fields });
 }
 
+function putBytes(url, body, mime = PDF_MIME) {
+  const query = Object.fromEntries(new URL(url).searchParams);
+  const headers = { "content-type": mime };
+  return backend.services.fileStorage.handleRequest({ method: "PUT", query, headers, body });
+}
+
+/** Resolves to the upload URL that it used. */
 async function sendBytes(body = PDF_BYTES, mime = PDF_MIME) {
   const { uploadUrl } = await startUpload({ mime, sizeBytes: body.length });
-  const query = Object.fromEntries(new URL(uploadUrl).searchParams);
-  const headers = { "content-type": mime };
-  await backend.services.fileStorage.handleRequest({ method: "PUT", query, headers, body });
+  await putBytes(uploadUrl, body, mime);
+  return uploadUrl;
 }
 
 const completeUpload = () => backend.call(completeUploadContract, TEACHER, KEY);
-const isStored = async () => (await backend.services.fileStorage.readHeader("file1")) !== null;
+const isStored = async () => (await backend.services.fileStorage.readMetadata("file1")) !== null;
 
 async function uploadFile() {
   await sendBytes();
@@ -67,9 +74,36 @@ describe("uploading", () => {
     [PDF_MIME, "notAPdf"],
     ["image/jpeg", "imageUnreadable"],
   ])("text that is declared as %s is refused and not kept", async (mime, code) => {
-    await sendBytes(Buffer.from("Plain text"), mime);
+    await sendBytes(TEXT_BYTES, mime);
 
     expect(await getRejectionCode(completeUpload())).toBe(code);
+    expect(await isStored()).toBe(false);
+  });
+
+  test("the URL of a refused upload does not work again", async () => {
+    const uploadUrl = await sendBytes(TEXT_BYTES);
+    await getRejectionCode(completeUpload());
+
+    await putBytes(uploadUrl, TEXT_BYTES);
+
+    expect(await isStored()).toBe(false);
+  });
+
+  test("a retry of a refused upload is refused for the same reason", async () => {
+    await sendBytes(TEXT_BYTES);
+    await getRejectionCode(completeUpload());
+
+    await sendBytes(TEXT_BYTES);
+
+    expect(await getRejectionCode(completeUpload())).toBe("notAPdf");
+  });
+
+  test("a stored file of another size than declared is refused and not kept", async () => {
+    await startUpload({ sizeBytes: PDF_BYTES.length + 1 });
+    const file = { ...KEY, mime: PDF_MIME, sizeBytes: PDF_BYTES.length };
+    await putBytes(await backend.services.fileStorage.createUploadUrl(file), PDF_BYTES);
+
+    expect(await getRejectionCode(completeUpload())).toBe("uploadIncomplete");
     expect(await isStored()).toBe(false);
   });
 

@@ -50,14 +50,14 @@ async function listTraces(user, ownedFiles) {
   const isTrace = (value) => identifiers.some((text) => JSON.stringify(value).includes(text));
   const documents = Object.entries(await readAllDocuments(backend)).filter(isTrace);
   const authUsers = (await backend.context.auth.listUsers()).users.filter(isTrace);
-  const headers = await Promise.all(
-    ownedFiles.map(({ id }) => backend.services.fileStorage.readHeader(id)),
+  const storedFiles = await Promise.all(
+    ownedFiles.map(({ id }) => backend.services.fileStorage.readMetadata(id)),
   );
   return [
     ...documents.map(([path]) => path),
     ...authUsers.map(({ uid }) => `auth/${uid}`),
     ...ownedFiles
-      .filter((_file, index) => headers[index] !== null)
+      .filter((_file, index) => storedFiles[index] !== null)
       .map(({ id }) => `storage/${id}`),
   ];
 }
