@@ -33,11 +33,11 @@ export function describeFileStorageContract(createStorage) {
     return { isOk: response.ok, body: Buffer.from(await response.arrayBuffer()) };
   }
 
-  async function upload(bytes = BYTES, file = FILE) {
+  async function uploadFile(bytes = BYTES, file = FILE) {
     return sendRequest("PUT", await storage.createUploadUrl(file), bytes);
   }
 
-  async function download(file = FILE) {
+  async function downloadFile(file = FILE) {
     return sendRequest("GET", await storage.createDownloadUrl(file));
   }
 
@@ -45,13 +45,13 @@ export function describeFileStorageContract(createStorage) {
     const bytes = randomBytes(MAX_PDF_BYTES);
     const file = { ...FILE, sizeBytes: bytes.length };
 
-    await upload(bytes, file);
+    await uploadFile(bytes, file);
 
-    expect(bytes.equals((await download(file)).body)).toBe(true);
+    expect(bytes.equals((await downloadFile(file)).body)).toBe(true);
   });
 
   test("the header is the start of the stored file", async () => {
-    await upload();
+    await uploadFile();
 
     const { header } = await storage.readMetadata(FILE.fileKey);
 
@@ -59,7 +59,7 @@ export function describeFileStorageContract(createStorage) {
   });
 
   test("the size is that of the stored file", async () => {
-    await upload();
+    await uploadFile();
 
     expect((await storage.readMetadata(FILE.fileKey)).sizeBytes).toBe(BYTES.length);
   });
@@ -81,7 +81,7 @@ export function describeFileStorageContract(createStorage) {
   });
 
   test("an upload URL refuses more bytes than declared", async () => {
-    expect((await upload(Buffer.concat([BYTES, BYTES]))).isOk).toBe(false);
+    expect((await uploadFile(Buffer.concat([BYTES, BYTES]))).isOk).toBe(false);
   });
 
   test("an upload URL works once", async () => {
@@ -91,7 +91,7 @@ export function describeFileStorageContract(createStorage) {
     const second = await sendRequest("PUT", url, randomBytes(BYTES.length));
 
     expect(second.isOk).toBe(false);
-    expect(BYTES.equals((await download()).body)).toBe(true);
+    expect(BYTES.equals((await downloadFile()).body)).toBe(true);
   });
 
   test("a used upload URL stores nothing after its file is removed", async () => {
@@ -114,10 +114,10 @@ export function describeFileStorageContract(createStorage) {
   });
 
   test("a removed file can be uploaded again with a new URL", async () => {
-    await upload();
+    await uploadFile();
     await storage.remove(FILE.fileKey);
 
-    expect((await upload()).isOk).toBe(true);
+    expect((await uploadFile()).isOk).toBe(true);
   });
 
   test("a second removal revokes an upload URL issued after the first", async () => {
@@ -132,24 +132,24 @@ export function describeFileStorageContract(createStorage) {
   test("of two parallel uploads, exactly one is stored, whole", async () => {
     const bodies = [BYTES, randomBytes(BYTES.length)];
 
-    const responses = await Promise.all(bodies.map((body) => upload(body)));
+    const responses = await Promise.all(bodies.map((body) => uploadFile(body)));
 
     const accepted = bodies.filter((_body, index) => responses[index].isOk);
     expect(accepted.length).toBe(1);
-    expect(accepted[0].equals((await download()).body)).toBe(true);
+    expect(accepted[0].equals((await downloadFile()).body)).toBe(true);
   });
 
   test("an upload that was cut off is not readable", async () => {
-    await upload(BYTES.subarray(0, BYTES.length / 2));
+    await uploadFile(BYTES.subarray(0, BYTES.length / 2));
 
     expect(await storage.readMetadata(FILE.fileKey)).toBeNull();
-    expect((await download()).isOk).toBe(false);
+    expect((await downloadFile()).isOk).toBe(false);
   });
 
   test("an upload that was cut off can be retried", async () => {
-    await upload(BYTES.subarray(0, BYTES.length / 2));
+    await uploadFile(BYTES.subarray(0, BYTES.length / 2));
 
-    expect((await upload()).isOk).toBe(true);
+    expect((await uploadFile()).isOk).toBe(true);
   });
 
   test("an upload URL expires", async () => {
@@ -161,7 +161,7 @@ export function describeFileStorageContract(createStorage) {
   });
 
   test("a download URL expires", async () => {
-    await upload();
+    await uploadFile();
     const url = await storage.createDownloadUrl(FILE);
 
     now = addDuration(now, { minutes: DOWNLOAD_URL_LIFETIME_MIN });
@@ -176,18 +176,18 @@ export function describeFileStorageContract(createStorage) {
   });
 
   test("an altered URL is refused", async () => {
-    await upload();
+    await uploadFile();
     const url = await storage.createDownloadUrl(FILE);
 
     expect((await sendRequest("GET", `${url}0`)).isOk).toBe(false);
   });
 
   test("a removed file is not readable", async () => {
-    await upload();
+    await uploadFile();
 
     await storage.remove(FILE.fileKey);
 
-    expect((await download()).isOk).toBe(false);
+    expect((await downloadFile()).isOk).toBe(false);
   });
 
   test("removing an absent file succeeds", async () => {

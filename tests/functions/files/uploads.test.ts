@@ -195,9 +195,16 @@ describe("cleanup", () => {
 
     await runJobAfter({ days: 1 }, "removeUnreferencedFiles");
     await runJobAfter({ hours: 23 }, "removeUnreferencedFiles");
-    expect(await backend.list(fileRecords)).toHaveLength(1);
 
-    await runJobAfter({ hours: 1 }, "removeUnreferencedFiles");
+    expect(await backend.list(fileRecords)).toHaveLength(1);
+  });
+
+  test("a file that is still unreferenced a day later is removed", async () => {
+    await uploadFile();
+
+    await runJobAfter({ days: 1 }, "removeUnreferencedFiles");
+    await runJobAfter({ days: 1 }, "removeUnreferencedFiles");
+
     expect(await backend.list(fileRecords)).toHaveLength(0);
   });
 
