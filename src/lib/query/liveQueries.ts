@@ -1,5 +1,6 @@
 import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import type { Collection, Entity } from "@tarang/domain/common";
+import { isEqual } from "es-toolkit";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useServices, type ListQuery } from "../../services";
 import { useStore } from "../store";
@@ -15,7 +16,7 @@ interface LiveOptions {
 
 function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: LiveOptions = {}) {
   const queryKey = [...key, "live"];
-  const { data } = useQuery<T>({ queryKey, queryFn: skipToken, meta: { ...options } });
+  const result = useQuery<T>({ queryKey, queryFn: skipToken, meta: { ...options } });
   const listener = getSharedListener(useQueryClient(), queryKey);
   const error = useStore(listener.error);
   useReportReadFailure(error);
@@ -28,7 +29,13 @@ function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: LiveOpt
     if (error) listener.restart();
     return Promise.resolve();
   }
-  return { data, error, refetch };
+  return {
+    data: result.data,
+    error,
+    refetch,
+    // A function, because TanStack Query renders again for each property that is read.
+    hasReceivedSnapshot: () => result.isFetchedAfterMount,
+  };
 }
 
 /** `data` is null if the document does not exist. A null `id` reads nothing. */
@@ -45,16 +52,24 @@ export function useLiveDocument<T extends Entity>(
   );
 }
 
-export function useLiveList<T extends Entity>(
-  query: ListQuery<T> | null,
-  options?: LiveOptions,
-): QueryState<T[]> {
+function useLiveListQuery<T extends Entity>(query: ListQuery<T> | null, options?: LiveOptions) {
   const { database } = useServices();
   return useLiveQuery<T[]>(
     getListKey("list", query),
     query === null ? null : (observer) => database.watchList(query, observer),
     options,
   );
+}
+
+export function useLiveList<T extends Entity>(
+  query: ListQuery<T> | null,
+  options?: LiveOptions,
+): QueryState<T[]> {
+  return useLiveListQuery(query, options);
+}
+
+function startsWith<T>(items: T[] | undefined, prefix: T[]): boolean {
+  return isEqual(items?.slice(0, prefix.length), prefix);
 }
 
 /** A live list whose limit grows by a page on each `loadMore`. */
@@ -67,14 +82,19 @@ export function useLivePagedList<T extends Entity>(
   const [extension, setExtension] = useState<{ keyHash: string; loadedItems: T[] } | null>(null);
   const loadedItems = extension?.keyHash === keyHash ? extension.loadedItems : undefined;
   const limit = (loadedItems?.length ?? 0) + pageSize;
-  const state = useLiveList(query && { ...query, limit }, options);
-  const isPageFull = state.data?.length === limit;
+  const live = useLiveListQuery(query && { ...query, limit }, options);
+  // A longer list saved on an earlier visit may lack the newest of `loadedItems`.
+  const isOutdated =
+    loadedItems && !live.hasReceivedSnapshot() && !startsWith(live.data, loadedItems);
+  const items = isOutdated ? undefined : live.data;
+  const isPageFull = items?.length === limit;
   return {
-    ...state,
-    data: state.data ?? loadedItems,
-    hasMore: isPageFull || (loadedItems !== undefined && state.data === undefined),
+    data: items ?? loadedItems,
+    error: live.error,
+    refetch: live.refetch,
+    hasMore: isPageFull || (loadedItems !== undefined && items === undefined),
     loadMore() {
-      if (isPageFull && state.data) setExtension({ keyHash, loadedItems: state.data });
+      if (isPageFull) setExtension({ keyHash, loadedItems: items });
     },
   };
 }
