@@ -5,23 +5,14 @@ import { useTranslation } from "react-i18next";
 import { joinDetails } from "../../lib/format";
 import { Column, ListCard, ListRow, Row } from "../ui";
 import { formatFileSize } from "./formatFileSize";
-import { ImageViewer, type ViewerAction } from "./ImageViewer";
+import { ImageViewer } from "./ImageViewer";
 import { PdfViewer } from "./PdfReader";
 import { Thumbnail } from "./Thumbnail";
 
-interface AttachmentListProps {
-  attachments: Attachment[];
-  thumbnailSize?: number;
-  /** A button that the viewer shows under an image. */
-  getAction?: (image: Attachment) => ViewerAction | null | undefined;
-}
+const THUMBNAIL_SIZE = 96;
 
 /** Images as thumbnails and PDFs as rows. A tap opens the viewer. */
-export function AttachmentList({
-  attachments,
-  thumbnailSize = 96,
-  getAction,
-}: AttachmentListProps) {
+export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
   const { t } = useTranslation("files");
   const [openFileKey, setOpenFileKey] = useState<string | null>(null);
   if (attachments.length === 0) return null;
@@ -30,7 +21,6 @@ export function AttachmentList({
   const images = imageFiles.map((image, index) => ({
     fileKey: image.fileKey,
     label: t("photoNumber", { number: index + 1 }),
-    action: getAction?.(image),
   }));
   const openPdf = pdfs.find(({ fileKey }) => fileKey === openFileKey);
   const openImageIndex = images.findIndex(({ fileKey }) => fileKey === openFileKey);
@@ -44,7 +34,7 @@ export function AttachmentList({
               key={fileKey}
               fileKey={fileKey}
               label={label}
-              size={thumbnailSize}
+              size={THUMBNAIL_SIZE}
               onPress={() => setOpenFileKey(fileKey)}
             />
           ))}

@@ -10,9 +10,6 @@ import { IconButton, Row, Text, ToastHost } from "../ui";
 interface FullScreenModalProps {
   title: string;
   onClose: () => void;
-  /** Hides it while still mounted, so that iOS can report `onDismiss`. */
-  isHidden?: boolean;
-  onDismiss?: () => void;
   /** Usually one `IconButton`. */
   action?: ReactNode;
   footer?: ReactNode;
@@ -24,8 +21,6 @@ export function FullScreenModal(props: FullScreenModalProps) {
   return (
     <Modal
       aria-label={props.title}
-      visible={!props.isHidden}
-      onDismiss={props.onDismiss}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -158,8 +158,7 @@ export function useAttachmentDrafts(options: DraftOptions) {
     },
     remove: (fileKey: string) =>
       store.set(store.get().filter((draft) => draft.attachment.fileKey !== fileKey)),
-    reset: (uploadedAttachments: Attachment[] = []) =>
-      store.set(uploadedAttachments.map(toUploadedDraft)),
+    reset: () => store.set([]),
     uploadAll,
     /** Pins the files on the phone for an outbox entry, whose sender calls `uploadKeptFiles`. */
     keepAll: async (): Promise<Attachment[]> => {
