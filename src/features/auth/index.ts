@@ -4,6 +4,6 @@ export { WardSwitcher } from "./components/WardSwitcher";
 export { AccountContext, useAccount, useUpdateUser, useUser, type Account } from "./hooks/account";
 export { useAccountSync } from "./hooks/accountSync";
 export { useCapabilities } from "./hooks/capabilities";
-export { useWardLinks } from "./hooks/parentLinks";
+export { useWardLinks, useWardName } from "./hooks/parentLinks";
 export { selectedWardStore, useSelectedWard } from "./hooks/selectedWard";
 export { useRequestCode } from "./hooks/signIn";

@@ -2,4 +2,4 @@ export { BatchField } from "./components/BatchField";
 export { BatchMenu } from "./components/BatchMenu";
 export { useBatch, useCurrentBatches, useTeacherBatches, type BatchSummary } from "./hooks/batches";
 export { useCourse, useTeacherCourses } from "./hooks/courses";
-export { useActiveEnrollments, useEnrollments } from "./hooks/enrollments";
+export { useActiveEnrollments, useEnrollment, useEnrollments } from "./hooks/enrollments";

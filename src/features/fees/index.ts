@@ -1,5 +1,5 @@
 export { DueBanner } from "./components/DueBanner";
 export { DueRow } from "./components/DueRow";
 export { PaymentRecovery } from "./components/PaymentRecovery";
-export { useOpenDues } from "./hooks/dues";
+export { useEnrollmentDues, useOpenDues } from "./hooks/dues";
 export { useFeeTotals } from "./hooks/totals";

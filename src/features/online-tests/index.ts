@@ -4,4 +4,4 @@ export { MarksPills, QuestionCard } from "./components/QuestionCard";
 export { SolutionView } from "./components/SolutionView";
 export { PendingTestRow } from "./components/TestRows";
 export { AnswerSync } from "./hooks/answerOutbox";
-export { usePendingTests, type PendingTest } from "./hooks/tests";
+export { usePendingTests, useTest, type PendingTest } from "./hooks/tests";

@@ -4,7 +4,6 @@ import {
   submissions,
   type Submission,
 } from "@tarang/domain/assignments";
-import { useEffect, useEffectEvent } from "react";
 import {
   combineQueries,
   mapQuery,
@@ -13,6 +12,7 @@ import {
   useCount,
   useLiveList,
   useLivePagedList,
+  useRefetchOnChange,
 } from "../../../lib/query";
 import type { ListQuery } from "../../../services";
 import { useAccount } from "../../auth";
@@ -37,16 +37,15 @@ export function useSubmissionList(status: Status, assignmentId?: string) {
   return useLivePagedList(useSubmissionQuery(status, assignmentId));
 }
 
+function useNewestSubmissionId(status: Status, assignmentId?: string): string | undefined {
+  const query = useSubmissionQuery(status, assignmentId);
+  return useLiveList({ ...query, orderBy: [["submittedAt", "desc"]], limit: 1 }).data?.[0]?.id;
+}
+
 /** A count cannot be listened to, so it is read again when the newest submission changes. */
 export function useSubmissionCount(status: Status, assignmentId?: string) {
-  const query = useSubmissionQuery(status, assignmentId);
-  const count = useCount(query);
-  const newest = useLiveList({ ...query, orderBy: [["submittedAt", "desc"]], limit: 1 });
-  const newestId = newest.data && (newest.data[0]?.id ?? null);
-  const refetchCount = useEffectEvent(() => void count.refetch());
-  useEffect(() => {
-    if (newestId !== undefined) refetchCount();
-  }, [newestId]);
+  const count = useCount(useSubmissionQuery(status, assignmentId));
+  useRefetchOnChange(count, useNewestSubmissionId(status, assignmentId));
   return count;
 }
 
@@ -54,6 +53,8 @@ export function useSubmissionCount(status: Status, assignmentId?: string) {
 export function useGradingSummary() {
   const count = useSubmissionCount("submitted");
   const oldest = useLiveList({ ...useSubmissionQuery("submitted"), limit: 1 });
+  // Grading on another phone starts with the oldest.
+  useRefetchOnChange(count, oldest.data?.[0]?.id);
   return mapQuery(combineQueries({ count, oldest }), (data) => ({
     count: data.count,
     oldestTitle: data.oldest[0]?.assignmentTitle ?? null,
@@ -74,7 +75,9 @@ export function useNextSubmission(current: Submission, assignmentId?: string): S
 }
 
 export function useMissingStudents(assignmentId: string) {
-  return useCallableQuery(listMissingStudentsContract, { assignmentId });
+  const students = useCallableQuery(listMissingStudentsContract, { assignmentId });
+  useRefetchOnChange(students, useNewestSubmissionId("submitted", assignmentId));
+  return students;
 }
 
 export function useGradeSubmission() {

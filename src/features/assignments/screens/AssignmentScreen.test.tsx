@@ -1,9 +1,9 @@
 import { assignments, submissions } from "@tarang/domain/assignments";
 import { AppError } from "@tarang/domain/common";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildAssignment, buildSubmission } from "../../../../tests/support/assignments/factories";
-import { TEACHER } from "../../../../tests/support/factories";
+import { STUDENT, TEACHER } from "../../../../tests/support/factories";
 import { AssignmentScreen } from "./AssignmentScreen";
 
 const assignment = buildAssignment();
@@ -68,4 +68,18 @@ test("the teacher sees who has not submitted", async () => {
   fireEvent.press(await screen.findByRole("checkbox", { name: "Not submitted · 1" }));
 
   expect(await screen.findByText("Kabir Rao")).toBeOnTheScreen();
+});
+
+test("a student who submits leaves the teacher's count of missing work", async () => {
+  const listMissingStudents = jest.fn(() => [STUDENT]);
+  const { database } = await renderAssignment([], {
+    user: TEACHER,
+    callables: { listMissingStudents },
+  });
+  await screen.findByText("Not submitted · 1");
+  listMissingStudents.mockReturnValue([]);
+
+  act(() => database.save(submissions, buildSubmission()));
+
+  expect(await screen.findByText("Not submitted · 0")).toBeOnTheScreen();
 });

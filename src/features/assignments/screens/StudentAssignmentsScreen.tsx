@@ -1,15 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState, Header, QueryList, Screen } from "../../../components/ui";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
-import { useAccount, useWardLinks } from "../../auth";
+import { useAccount, useWardName } from "../../auth";
 import { AssignmentRow } from "../components/AssignmentRow";
 import { useStudentAssignments } from "../hooks/studentAssignments";
-
-function WardHeader({ studentId }: { studentId: string }) {
-  const { t } = useTranslation("assignments");
-  const link = useWardLinks().data?.find((ward) => ward.studentId === studentId);
-  return <Header title={t("listTitle")} subtitle={link?.studentName} />;
-}
 
 /** One student's assignments across their batches. A parent sees the status and marks only. */
 export function StudentAssignmentsScreen({ route }: ScreenProps<"StudentAssignments">) {
@@ -17,15 +11,12 @@ export function StudentAssignmentsScreen({ route }: ScreenProps<"StudentAssignme
   const navigation = useAppNavigation();
   const { role } = useAccount();
   const { studentId } = route.params;
+  const wardName = useWardName(studentId);
   const query = useStudentAssignments(studentId, "all");
   const openAssignment = (assignmentId: string) =>
     navigation.navigate("Assignment", { assignmentId });
   return (
-    <Screen
-      header={
-        role === "parent" ? <WardHeader studentId={studentId} /> : <Header title={t("listTitle")} />
-      }
-    >
+    <Screen header={<Header title={t("listTitle")} subtitle={wardName} />}>
       <QueryList
         query={query}
         renderItem={(assignment) => (

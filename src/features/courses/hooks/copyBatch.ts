@@ -1,5 +1,5 @@
-import { copyBatchMaterialContract, materials } from "@tarang/domain/material";
-import { copyBatchTestsContract, testDrafts } from "@tarang/domain/test-builder";
+import { copyBatchMaterialContract } from "@tarang/domain/material";
+import { copyBatchTestsContract } from "@tarang/domain/test-builder";
 import { compact, sumBy } from "es-toolkit";
 import { useAction } from "../../../lib/query";
 import { useServices } from "../../../services";
@@ -14,17 +14,14 @@ interface CopyRequest {
 /** Resolves to the number of copied items. Repeating a request copies nothing twice. */
 export function useCopyBatchContent() {
   const { callFunction } = useServices();
-  return useAction(
-    async ({ includesMaterial, includesTests, ...batchIds }: CopyRequest) => {
-      const contracts = compact([
-        includesMaterial && copyBatchMaterialContract,
-        includesTests && copyBatchTestsContract,
-      ]);
-      const results = await Promise.all(
-        contracts.map((contract) => callFunction(contract, batchIds)),
-      );
-      return sumBy(results, ({ copiedCount }) => copiedCount);
-    },
-    { invalidates: [materials, testDrafts] },
-  );
+  return useAction(async ({ includesMaterial, includesTests, ...batchIds }: CopyRequest) => {
+    const contracts = compact([
+      includesMaterial && copyBatchMaterialContract,
+      includesTests && copyBatchTestsContract,
+    ]);
+    const results = await Promise.all(
+      contracts.map((contract) => callFunction(contract, batchIds)),
+    );
+    return sumBy(results, ({ copiedCount }) => copiedCount);
+  });
 }

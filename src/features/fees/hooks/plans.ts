@@ -12,6 +12,8 @@ export function useBatchPricing(batchId: string) {
     course: useCourse(batchQuery.data?.courseId ?? null),
     plan: useDocument(feePlans, batchId),
   });
+  // Without a batch there is no course to read, so `query` would never have data.
+  if (batchQuery.data === null) return mapQuery(batchQuery, () => null);
   return mapQuery(query, ({ batch, course, plan }) => {
     if (!batch || !course) return null;
     const { priceMinor } = course;

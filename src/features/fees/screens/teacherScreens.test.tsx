@@ -107,3 +107,9 @@ test("a student is moved to the chosen batch after a confirmation", async () => 
     expect(moveStudent).toHaveBeenCalledWith(expect.objectContaining({ toBatchId: "batch2" })),
   );
 });
+
+test("the fee plan of a deleted batch is unavailable", async () => {
+  await renderScreen(FeePlanScreen, { user: TEACHER, params: { batchId: "deleted" } });
+
+  expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ export function useTest(testId: string) {
 }
 
 /** One page of the tests with `status` in the student's active batches, nearest closing first. */
-function useBatchTests(status: "published" | "ranked"): QueryState<OnlineTest[]> {
+function useEnrolledTests(status: "published" | "ranked"): QueryState<OnlineTest[]> {
   const enrollments = useActiveEnrollments(useAccount().userId);
   const batchIds = (enrollments.data ?? [])
     .slice(0, MAX_BATCHES_PER_QUERY)
@@ -62,7 +62,7 @@ function getPendingState(test: OnlineTest, attempt: Attempt | undefined, now: Da
 export function usePendingTests(): QueryState<PendingTest[]> {
   const { userId } = useAccount();
   const now = useServerNow();
-  const tests = useBatchTests("published");
+  const tests = useEnrolledTests("published");
   const unrankedAttempts = useLiveList({
     collection: attempts,
     where: [
@@ -87,7 +87,7 @@ export function usePendingTests(): QueryState<PendingTest[]> {
 export function useMissedTests(): QueryState<OnlineTest[]> {
   const { userId } = useAccount();
   const enrollments = useActiveEnrollments(userId);
-  const tests = useBatchTests("ranked");
+  const tests = useEnrolledTests("ranked");
   const testIds = (tests.data ?? []).map(({ id }) => id);
   const ownAttempts = useLiveList(
     testIds.length === 0

@@ -43,6 +43,7 @@ export function RecordingLinkSheet({ sessionId, ...sheet }: RecordingLinkSheetPr
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
+        onChangeText={() => attachRecording.isError && attachRecording.reset()}
         onSubmitEditing={() => void submit()}
       />
     </Sheet>

@@ -1,14 +1,10 @@
 import { attachRecordingContract, removeRecordingContract } from "@tarang/domain/recordings";
-import { sessions } from "@tarang/domain/sessions";
 import { useCallableAction } from "../../../lib/query";
 
 export function useAttachRecording() {
-  return useCallableAction(attachRecordingContract, {
-    invalidates: [sessions],
-    isErrorShownInline: true,
-  });
+  return useCallableAction(attachRecordingContract, { isErrorShownInline: true });
 }
 
 export function useRemoveRecording() {
-  return useCallableAction(removeRecordingContract, { invalidates: [sessions] });
+  return useCallableAction(removeRecordingContract);
 }

@@ -8,7 +8,6 @@ import {
 import type { Session } from "@tarang/domain/sessions";
 import { serverTimestamp } from "firebase/firestore";
 import { useOutbox, useOutboxSender, type OutboxEntry } from "../../../lib/outbox";
-import { useInvalidate } from "../../../lib/query";
 import { isConnectionError, reportError } from "../../../lib/reportError";
 import { getServerNow } from "../../../lib/serverClock";
 import { setDocument, useServices, type Database } from "../../../services";
@@ -33,11 +32,9 @@ async function sendProgress(database: Database, { payload, createdAt }: Progress
 /** Sends saved positions in the background. */
 export function WatchProgressSync() {
   const { database } = useServices();
-  const invalidate = useInvalidate();
   useOutboxSender<ProgressEntry["payload"]>(OUTBOX_KIND, async (entry) => {
     try {
       await sendProgress(database, entry);
-      invalidate([watchProgress]);
     } catch (error) {
       if (isConnectionError(error)) throw error;
       // The student has lost access to the class, so there is nothing to retry.

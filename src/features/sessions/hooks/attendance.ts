@@ -1,5 +1,3 @@
-import { joinIds } from "@tarang/domain/common";
-import { enrollments } from "@tarang/domain/courses";
 import {
   attendanceRecords,
   attendanceSummaries,
@@ -15,7 +13,6 @@ import {
   mapQuery,
   useCallableAction,
   useCount,
-  useDocument,
   useLiveList,
   useLivePagedList,
 } from "../../../lib/query";
@@ -114,9 +111,4 @@ export function useCorrectAttendance() {
 
 export function useConfirmAttendance() {
   return useCallableAction(confirmAttendanceContract);
-}
-
-/** Holds the names of the student and the batch, which a parent can read nowhere else. */
-export function useEnrollment(batchId: string, studentId: string) {
-  return useDocument(enrollments, joinIds(batchId, studentId));
 }

@@ -3,13 +3,14 @@ import {
   endSessionContract,
   hasEndedEarly,
   joinSessionContract,
+  sessions,
   startSessionContract,
   type SeriesScope,
   type Session,
 } from "@tarang/domain/sessions";
 import { useTranslation } from "react-i18next";
 import { useConfirm } from "../../../lib/confirm";
-import { useAction, useCallableAction } from "../../../lib/query";
+import { useAction } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
 import { showToast } from "../../../lib/toast";
 import { useServices } from "../../../services";
@@ -29,7 +30,15 @@ export function useOpenMeetingLink(sessionId: string) {
 export function useCancelSession(session: Session) {
   const { t } = useTranslation("sessions");
   const confirm = useConfirm();
-  const cancel = useCallableAction(cancelSessionContract);
+  const { callFunction } = useServices();
+  // The toast is part of the action, because the listener may unmount the caller before the reply.
+  const cancel = useAction(
+    async (scope: SeriesScope) => {
+      await callFunction(cancelSessionContract, { sessionId: session.id, scope });
+      showToast(t("cancel.done"));
+    },
+    { invalidates: [sessions] },
+  );
   return async (scope: SeriesScope) => {
     const isScheduled = session.status === "scheduled";
     const scheduledTitle = t(scope === "one" ? "cancel.title" : "cancel.followingTitle");
@@ -40,11 +49,7 @@ export function useCancelSession(session: Session) {
       cancelLabel: t("cancel.keep"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    cancel.mutate(
-      { sessionId: session.id, scope },
-      { onSuccess: () => showToast(t("cancel.done")) },
-    );
+    if (isConfirmed) cancel.mutate(scope);
   };
 }
 

@@ -19,10 +19,11 @@ import {
 import { formatDate, formatDatePattern, joinDetails } from "../../../lib/format";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
+import { useEnrollment } from "../../courses";
 import { AttendancePill } from "../components/AttendancePill";
 import { DateTile } from "../components/DateTile";
 import { formatAttendedTime } from "../formatSession";
-import { useAttendanceHistory, useAttendanceSummary, useEnrollment } from "../hooks/attendance";
+import { useAttendanceHistory, useAttendanceSummary } from "../hooks/attendance";
 
 function SummaryHero({ summary }: { summary: AttendanceSummary }) {
   const { t } = useTranslation("sessions");

@@ -1,36 +1,22 @@
 import { assignments, submissions } from "@tarang/domain/assignments";
-import { joinIds } from "@tarang/domain/common";
-import { enrollments } from "@tarang/domain/courses";
-import { feeDues } from "@tarang/domain/fees";
-import { sumBy } from "es-toolkit";
-import { combineQueries, mapQuery, useDocument, useList, useLiveList } from "../../../lib/query";
+import { sumAmounts } from "@tarang/domain/fees";
+import { combineQueries, mapQuery, useList } from "../../../lib/query";
 import { useAccount } from "../../auth";
+import { useEnrollmentDues } from "../../fees";
 
 // What the teacher's page about one student reads from other features' collections.
 
 const RECENT_ASSIGNMENT_COUNT = 20;
 
-type StudentField = "teacherId" | "batchId" | "studentId";
-
-function useStudentFilters(batchId: string, studentId: string): [StudentField, "==", string][] {
-  return [
-    ["teacherId", "==", useAccount().userId],
-    ["batchId", "==", batchId],
-    ["studentId", "==", studentId],
-  ];
-}
-
-export function useEnrollment(batchId: string, studentId: string) {
-  return useDocument(enrollments, joinIds(batchId, studentId));
-}
-
 export function useOpenAmountMinor(batchId: string, studentId: string) {
-  const query = useLiveList({ collection: feeDues, where: useStudentFilters(batchId, studentId) });
-  return mapQuery(query, (dues) => sumBy(dues, (due) => (due.isOpen ? due.amountMinor : 0)));
+  return mapQuery(useEnrollmentDues(batchId, studentId), (dues) =>
+    sumAmounts(dues.filter(({ isOpen }) => isOpen)),
+  );
 }
 
 /** The batch's latest assignments, each with the student's submission or null. */
 export function useRecentWork(batchId: string, studentId: string) {
+  const { userId } = useAccount();
   const query = combineQueries({
     latest: useList({
       collection: assignments,
@@ -38,7 +24,14 @@ export function useRecentWork(batchId: string, studentId: string) {
       orderBy: [["dueAt", "desc"]],
       limit: RECENT_ASSIGNMENT_COUNT,
     }),
-    submitted: useList({ collection: submissions, where: useStudentFilters(batchId, studentId) }),
+    submitted: useList({
+      collection: submissions,
+      where: [
+        ["teacherId", "==", userId],
+        ["batchId", "==", batchId],
+        ["studentId", "==", studentId],
+      ],
+    }),
   });
   return mapQuery(query, ({ latest, submitted }) =>
     latest.map((assignment) => ({

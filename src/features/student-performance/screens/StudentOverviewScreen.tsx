@@ -19,13 +19,14 @@ import {
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { combineQueries, mapQuery } from "../../../lib/query";
 import { createStyles, radii, spacing } from "../../../theme";
+import { useEnrollment } from "../../courses";
 import { useAttendanceSummary } from "../../sessions";
 import { AttentionReasons } from "../components/AttentionRow";
 import { RecentWork } from "../components/RecentWork";
 import { ScoreDetails } from "../components/ScoreDetails";
 import { formatPercent, NO_FIGURE } from "../format";
 import { useAttentionReasons } from "../hooks/attention";
-import { useEnrollment, useOpenAmountMinor, useRecentWork } from "../hooks/studentRecords";
+import { useOpenAmountMinor, useRecentWork } from "../hooks/studentRecords";
 import { useSummaries } from "../hooks/summaries";
 
 export function StudentOverviewScreen({ route }: ScreenProps<"StudentOverview">) {

@@ -19,6 +19,11 @@ export function ExtendSheet({ test, ...sheet }: ExtendSheetProps) {
   const [pickedTime, setPickedTime] = useState<Date | null>(null);
   const closesAt = pickedTime ?? addDuration(test.closesAt, { hours: 1 });
 
+  function pickTime(time: Date | null) {
+    setPickedTime(time);
+    if (extendTest.isError) extendTest.reset();
+  }
+
   function finishExtending() {
     sheet.onClose();
     showToast(t("extend.done"));
@@ -28,7 +33,7 @@ export function ExtendSheet({ test, ...sheet }: ExtendSheetProps) {
     <Sheet
       {...sheet}
       title={t("extend.title")}
-      onClosed={() => setPickedTime(null)}
+      onClosed={() => pickTime(null)}
       footer={
         <Button
           label={t("extend.confirm")}
@@ -44,7 +49,7 @@ export function ExtendSheet({ test, ...sheet }: ExtendSheetProps) {
         hint={t("extend.hint")}
         error={extendTest.error ? describeError(extendTest.error) : undefined}
         value={closesAt}
-        onChange={setPickedTime}
+        onChange={pickTime}
       />
     </Sheet>
   );

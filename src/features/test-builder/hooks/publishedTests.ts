@@ -35,10 +35,6 @@ export function useBatchTests(batchId: string) {
   });
 }
 
-export function usePublishedTest(testId: string) {
-  return useLiveDocument(onlineTests, testId);
-}
-
 export function useTestPaper(testId: string) {
   return useLiveDocument(testPapers, testId, { isTransient: true });
 }

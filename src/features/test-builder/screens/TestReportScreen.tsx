@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { Banner, Header, QueryView, Screen, SegmentedControl } from "../../../components/ui";
 import type { ScreenProps } from "../../../lib/navigation";
 import { useServerNow } from "../../../lib/serverClock";
+import { useTest } from "../../online-tests";
 import { Absentees } from "../components/Absentees";
 import { PublishedOverview } from "../components/PublishedOverview";
 import { QuestionAnalysis } from "../components/QuestionAnalysis";
 import { RankedResults } from "../components/RankedResults";
 import { ReportMenu } from "../components/ReportMenu";
-import { usePublishedTest } from "../hooks/publishedTests";
 
 const TABS = ["results", "questions", "absent"] as const;
 type Tab = (typeof TABS)[number];
@@ -28,7 +28,7 @@ function ReportContent({ test, tab }: { test: OnlineTest; tab: Tab }) {
 /** The teacher's page for a published test: its schedule until it is ranked, and then its report. */
 export function TestReportScreen({ route }: ScreenProps<"TestReport">) {
   const { t } = useTranslation("testBuilder");
-  const query = usePublishedTest(route.params.testId);
+  const query = useTest(route.params.testId);
   const [tab, setTab] = useState<Tab>("results");
   const test = query.data;
   return (

@@ -1,0 +1,31 @@
+import { sessions } from "@tarang/domain/sessions";
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../../tests/support/app/actions";
+import { MemoryDatabase } from "../../../../tests/support/app/MemoryDatabase";
+import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { TEACHER } from "../../../../tests/support/factories";
+import { buildSession } from "../../../../tests/support/sessions/factories";
+import { toastStore } from "../../../lib/toast";
+import { SessionScreen } from "./SessionScreen";
+
+test("a cancellation is confirmed even if the listener reports it before the reply", async () => {
+  const session = buildSession();
+  const database = new MemoryDatabase();
+  async function cancelSession() {
+    database.save(sessions, { ...session, status: "cancelled" });
+    await screen.findByText(/This class was cancelled/);
+  }
+  await renderScreen(SessionScreen, {
+    user: TEACHER,
+    params: { sessionId: session.id },
+    documents: [[sessions, session]],
+    callables: { cancelSession },
+    services: { database },
+  });
+
+  await pressButton("More options");
+  await pressButton("Cancel this class");
+  await pressButton("Yes, cancel");
+
+  await waitFor(() => expect(toastStore.get()?.message).toBe("Cancelled"));
+});
