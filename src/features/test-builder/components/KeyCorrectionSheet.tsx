@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ListCard, Sheet, SwitchRow, Text } from "../../../components/ui";
 import { showToast } from "../../../lib/toast";
+import { InvalidFieldCountContext } from "../hooks/invalidFields";
 import { useCorrectKey } from "../hooks/publishedTests";
 import { KeyFields } from "./KeyFields";
 
@@ -26,11 +27,13 @@ export function KeyCorrectionSheet({
   const correctKey = useCorrectKey();
   const [question, setQuestion] = useState(initialQuestion);
   const [areProblemsShown, setAreProblemsShown] = useState(false);
+  const [invalidFieldCount, setInvalidFieldCount] = useState(0);
   const problems = findQuestionProblems(question);
   const change = (patch: Partial<Question>) => setQuestion({ ...question, ...patch });
 
   function saveKey() {
     setAreProblemsShown(true);
+    if (invalidFieldCount > 0) return;
     if (problems.answer ?? problems.rangeEnd ?? problems.alternativeAnswers) return;
     const input = { testId, questionId: question.id, key: answerKeySchema.parse(question) };
     correctKey.mutate(input, {
@@ -53,11 +56,13 @@ export function KeyCorrectionSheet({
         />
       }
     >
-      <KeyFields
-        question={question}
-        problems={areProblemsShown ? problems : {}}
-        onChange={change}
-      />
+      <InvalidFieldCountContext value={setInvalidFieldCount}>
+        <KeyFields
+          question={question}
+          problems={areProblemsShown ? problems : {}}
+          onChange={change}
+        />
+      </InvalidFieldCountContext>
       <ListCard>
         <SwitchRow
           title={t("key.drop")}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { TextField, type FieldProps } from "../../../components/ui";
+import { useReportInvalidField } from "../hooks/invalidFields";
 
 interface NumberFieldProps<Value> extends FieldProps {
   schema: z.ZodType<Value>;
@@ -20,6 +21,8 @@ export function NumberField<Value extends number | null>(props: NumberFieldProps
   // The typed text stands for `value` only until that is changed from outside, as by a preset.
   const [typed, setTyped] = useState<{ text: string; value: Value; isValid: boolean } | null>(null);
   const current = typed?.value === value ? typed : null;
+  const isInvalid = current?.isValid === false;
+  useReportInvalidField(isInvalid);
 
   function changeText(text: string) {
     const result = schema.safeParse(
@@ -36,7 +39,7 @@ export function NumberField<Value extends number | null>(props: NumberFieldProps
       maxLength={24}
       value={current?.text ?? String(value ?? "")}
       onChangeText={changeText}
-      error={current?.isValid === false ? (invalidMessage ?? t("field.invalid")) : undefined}
+      error={isInvalid ? (invalidMessage ?? t("field.invalid")) : undefined}
     />
   );
 }

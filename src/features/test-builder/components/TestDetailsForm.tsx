@@ -24,6 +24,7 @@ import { getServerNow } from "../../../lib/serverClock";
 import type { EditedTest } from "../api/drafts";
 import { useAutoSavedState } from "../hooks/autoSavedState";
 import { useTestEditing } from "../hooks/editedTest";
+import { InvalidFieldCountContext } from "../hooks/invalidFields";
 import { MarkingField } from "./MarkingField";
 import { NumberField } from "./NumberField";
 
@@ -48,6 +49,7 @@ export function TestDetailsForm({
     changeContent((current) => ({ ...current, ...saved })),
   );
   const [areProblemsShown, setAreProblemsShown] = useState(props.areProblemsShown);
+  const [invalidFieldCount, setInvalidFieldCount] = useState(0);
   const problems = findSettingsProblems(settings, mode === "draft" ? getServerNow() : null);
 
   /** The window keeps its length. */
@@ -61,11 +63,11 @@ export function TestDetailsForm({
   function continueToQuestions() {
     flush();
     setAreProblemsShown(true);
-    if (Object.keys(problems).length === 0) onContinue();
+    if (Object.keys(problems).length === 0 && invalidFieldCount === 0) onContinue();
   }
 
   return (
-    <>
+    <InvalidFieldCountContext value={setInvalidFieldCount}>
       <ScrollContent>
         <TextField
           label={t("details.title")}
@@ -135,6 +137,6 @@ export function TestDetailsForm({
       <Footer>
         <Button label={t("details.continue")} onPress={continueToQuestions} />
       </Footer>
-    </>
+    </InvalidFieldCountContext>
   );
 }

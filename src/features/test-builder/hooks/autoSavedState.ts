@@ -3,19 +3,19 @@ import { AppState } from "react-native";
 
 const SAVE_DELAY_MS = 500;
 
-/** Form state that is passed to `save` after a pause in typing, on unmount and on backgrounding. */
-export function useAutoSavedState<T extends object>(
-  initialValue: T | (() => T),
-  save: (value: T) => void,
-) {
+/**
+ * Form state that is passed to `save` after a pause in typing, on unmount and on backgrounding.
+ * `save` returns false if it refuses the value.
+ */
+export function useAutoSavedState<T extends object>(initialValue: T, save: (value: T) => boolean) {
   const [value, setValue] = useState(initialValue);
   const latest = useRef({ value, isSaved: true });
   const isMounted = useRef(true);
 
-  function flush() {
-    if (latest.current.isSaved) return;
-    latest.current.isSaved = true;
-    save(latest.current.value);
+  /** Returns whether the latest value is saved. */
+  function flush(): boolean {
+    latest.current.isSaved ||= save(latest.current.value);
+    return latest.current.isSaved;
   }
 
   function change(patch: Partial<T>) {

@@ -17,6 +17,7 @@ import { QuestionForm } from "../components/QuestionForm";
 import { SaveStatus } from "../components/SaveStatus";
 import { useAutoSavedState } from "../hooks/autoSavedState";
 import { useTestEditing } from "../hooks/editedTest";
+import { InvalidFieldCountContext } from "../hooks/invalidFields";
 
 /** A new question is of the same kind, chapter and marking as the last one. */
 function createNextQuestion(id: string, { questions, markingPreset }: DraftContent): Question {
@@ -59,26 +60,30 @@ function QuestionEditor({ edited, questionId, ...props }: QuestionEditorProps) {
     changeQuestions((all) => upsertQuestion(all, saved)),
   );
   const [areProblemsShown, setAreProblemsShown] = useState(props.areProblemsShown ?? false);
+  const [invalidFieldCount, setInvalidFieldCount] = useState(0);
   const problems = findQuestionProblems(question);
   const firstProblem = describeFieldError(
-    problems.text ?? problems.options ?? Object.values(problems)[0],
+    problems.text ??
+      problems.options ??
+      Object.values(problems)[0] ??
+      (invalidFieldCount > 0 ? "invalidInput" : undefined),
   );
   const nextQuestion = content.questions[index + 1];
-  const canGoOn =
+  const canContinue =
     nextQuestion !== undefined || (mode !== "locked" && index + 1 < MAX_QUESTION_COUNT);
 
   function saveAndCheck(): boolean {
-    flush();
+    const isSaved = flush();
     setAreProblemsShown(true);
-    return firstProblem === undefined;
+    return isSaved && firstProblem === undefined;
   }
 
-  function finish() {
+  function finishEditing() {
     const isUntouched = storedIndex === -1 && question === initialQuestion;
     if (isUntouched || saveAndCheck()) navigation.goBack();
   }
 
-  function openNext() {
+  function openNextQuestion() {
     if (saveAndCheck())
       navigation.setParams({ questionId: nextQuestion?.id ?? createId(), areProblemsShown: false });
   }
@@ -93,26 +98,28 @@ function QuestionEditor({ edited, questionId, ...props }: QuestionEditorProps) {
         />
       }
     >
-      <QuestionForm
-        edited={edited}
-        question={question}
-        problems={areProblemsShown ? problems : {}}
-        onChange={change}
-      />
+      <InvalidFieldCountContext value={setInvalidFieldCount}>
+        <QuestionForm
+          edited={edited}
+          question={question}
+          problems={areProblemsShown ? problems : {}}
+          onChange={change}
+        />
+      </InvalidFieldCountContext>
       <Footer>
         {areProblemsShown && firstProblem && <FieldError message={firstProblem} />}
         <Row>
           <Button
-            isFlexible={!canGoOn}
-            variant={canGoOn ? "secondary" : "primary"}
+            isFlexible={!canContinue}
+            variant={canContinue ? "secondary" : "primary"}
             label={t("common:done")}
-            onPress={finish}
+            onPress={finishEditing}
           />
-          {canGoOn && (
+          {canContinue && (
             <Button
               isFlexible
               label={t(nextQuestion ? "next" : "question.addNext")}
-              onPress={openNext}
+              onPress={openNextQuestion}
             />
           )}
         </Row>

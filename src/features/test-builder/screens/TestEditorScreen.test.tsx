@@ -1,7 +1,8 @@
 import { AppError } from "@tarang/domain/common";
 import { attempts, onlineTests, testPapers } from "@tarang/domain/online-tests";
 import { testDraftPapers, testDrafts } from "@tarang/domain/test-builder";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, TEACHER } from "../../../../tests/support/factories";
 import {
@@ -14,7 +15,6 @@ import { buildDraftDocuments } from "../../../../tests/support/test-builder/fact
 import { describeError } from "../../../i18n";
 import { TestEditorScreen } from "./TestEditorScreen";
 
-const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }));
 const getSavedDraft = (outbox) => outbox.entries.get()[0]?.payload;
 
 function renderDraft(fields = {}) {
@@ -32,16 +32,26 @@ test("a new draft saves itself as its title is typed", async () => {
     params: { batchId: BATCH.id },
   });
 
-  fireEvent.changeText(await screen.findByLabelText("Test title"), "Optics");
+  await fillField("Test title", "Optics");
 
   await waitFor(() => expect(getSavedDraft(outbox)).toMatchObject({ title: "Optics" }));
+});
+
+test("the details stay open while the duration is out of range", async () => {
+  await renderDraft();
+  await pressRole("tab", "Details");
+  await fillField("Time allowed (minutes)", "99999");
+
+  await pressButton("Continue to questions");
+
+  expect(screen.getByLabelText("Time allowed (minutes)")).toHaveDisplayValue("99999");
 });
 
 test("a question moves down", async () => {
   const { outbox } = await renderDraft();
 
-  await press("More options: Question 1");
-  await press("Move down");
+  await pressButton("More options: Question 1");
+  await pressButton("Move down");
 
   await waitFor(() =>
     expect(getSavedDraft(outbox)?.questions).toEqual([POWER_QUESTION, FORCE_QUESTION]),
@@ -51,8 +61,8 @@ test("a question moves down", async () => {
 test("a preset changes the marks of every question", async () => {
   const { outbox } = await renderDraft({ title: "" });
 
-  await press("Marking scheme, My own");
-  fireEvent.press(await screen.findByRole("radio", { name: "JEE Advanced" }));
+  await pressButton("Marking scheme, My own");
+  await pressRole("radio", "JEE Advanced");
 
   await waitFor(() =>
     expect(getSavedDraft(outbox)?.questions).toMatchObject([{ marks: 3 }, { marks: 3 }]),
@@ -64,7 +74,7 @@ test("publishing leads to the first unfinished question", async () => {
     questions: [FORCE_QUESTION, { ...POWER_QUESTION, answer: "" }],
   });
 
-  await press("Publish");
+  await pressButton("Publish");
 
   expect(onNavigate).toHaveBeenCalledWith({
     name: "QuestionEditor",
@@ -75,7 +85,7 @@ test("publishing leads to the first unfinished question", async () => {
 test("publishing with a closing time in the past shows the error at that field", async () => {
   await renderDraft({ opensAt: new Date(0), closesAt: new Date(1) });
 
-  await press("Publish");
+  await pressButton("Publish");
 
   expect(
     await screen.findByText(describeError(new AppError("closingTimePassed"))),

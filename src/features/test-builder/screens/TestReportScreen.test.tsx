@@ -6,12 +6,14 @@ import {
   testPapers,
   testReports,
 } from "@tarang/domain/online-tests";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { TEACHER } from "../../../../tests/support/factories";
 import {
   buildRankedAttempt,
   buildTestWithPaper,
+  SPEED_QUESTION,
 } from "../../../../tests/support/online-tests/factories";
 import { TestReportScreen } from "./TestReportScreen";
 
@@ -26,13 +28,10 @@ const report = {
   questions: new QuestionTally(paper.questions).statistics,
 };
 
-const press = async (role: string, name: string) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
-function renderReport(callables) {
+function renderReport(callables, questions = paper.questions) {
   const documents = [
     [onlineTests, rankedTest],
-    [testPapers, paper],
+    [testPapers, { ...paper, questions }],
     [testReports, report],
     [attempts, attempt],
   ];
@@ -51,7 +50,7 @@ test("the export holds each result and each absent student", async () => {
   });
   const { services } = await renderReport({ getResultSheet });
 
-  await press("button", "Export results (CSV)");
+  await pressButton("Export results (CSV)");
 
   await waitFor(() => expect(services.sharing.shareTextFile).toHaveBeenCalled());
   const [{ text }] = services.sharing.shareTextFile.mock.lastCall;
@@ -65,14 +64,29 @@ test("a corrected key is sent for rescoring", async () => {
   const correctKey = jest.fn();
   await renderReport({ correctKey });
 
-  await press("tab", "Questions");
-  await press("button", "Correct the key of question 1");
-  await press("checkbox", "D is correct");
-  await press("button", "Save and rescore");
+  await pressRole("tab", "Questions");
+  await pressButton("Correct the key of question 1");
+  await pressRole("checkbox", "D is correct");
+  await pressButton("Save and rescore");
 
   await waitFor(() =>
     expect(correctKey).toHaveBeenCalledWith(
       expect.objectContaining({ questionId: "q1", key: expect.objectContaining({ answer: "D" }) }),
     ),
   );
+});
+
+test("a key with an unreadable tolerance is not sent", async () => {
+  const correctKey = jest.fn();
+  await renderReport({ correctKey }, [SPEED_QUESTION]);
+  await pressRole("tab", "Questions");
+  await pressButton("Correct the key of question 1");
+  await fillField("Tolerance (±)", "0,2");
+  await pressButton("Save and rescore");
+
+  await fillField("Tolerance (±)", "0.2");
+  await pressButton("Save and rescore");
+
+  await screen.findByText("Key corrected");
+  expect(correctKey.mock.calls).toMatchObject([[{ key: { tolerance: 0.2 } }]]);
 });

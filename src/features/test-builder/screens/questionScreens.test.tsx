@@ -1,16 +1,17 @@
+import { AppError } from "@tarang/domain/common";
+import { MAX_QUESTION_COUNT } from "@tarang/domain/online-tests";
 import { testDraftPapers, testDrafts } from "@tarang/domain/test-builder";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { TEACHER } from "../../../../tests/support/factories";
 import { SPEED_QUESTION } from "../../../../tests/support/online-tests/factories";
 import { buildDraftDocuments } from "../../../../tests/support/test-builder/factories";
+import { describeError } from "../../../i18n";
 import { QuestionEditorScreen } from "./QuestionEditorScreen";
 import { QuestionImportScreen } from "./QuestionImportScreen";
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const getSavedQuestions = (outbox) => outbox.entries.get()[0]?.payload.questions;
 
 function renderForDraft(Screen, fields = {}, services = {}) {
@@ -26,7 +27,7 @@ function renderForDraft(Screen, fields = {}, services = {}) {
 test("a change to a question is saved without a tap", async () => {
   const { outbox } = await renderForDraft(QuestionEditorScreen);
 
-  await type("Tolerance (±)", "0.2");
+  await fillField("Tolerance (±)", "0.2");
 
   await waitFor(() => expect(getSavedQuestions(outbox)).toMatchObject([{ tolerance: 0.2 }]));
 });
@@ -34,17 +35,46 @@ test("a change to a question is saved without a tap", async () => {
 test("Done stays on a question whose key is unreadable", async () => {
   const { onNavigate } = await renderForDraft(QuestionEditorScreen);
 
-  await type("Correct answer", "1,5");
-  await press("Done");
+  await fillField("Correct answer", "1,5");
+  await pressButton("Done");
 
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test("Done stays on a question whose marks are out of range", async () => {
+  const { onNavigate } = await renderForDraft(QuestionEditorScreen);
+  await fillField("Marks", "5000");
+
+  await pressButton("Done");
+
+  expect(screen.getByText(/Some details aren't valid/)).toBeOnTheScreen();
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test("Done stays on a question that the paper has no room for", async () => {
+  const questions = range(MAX_QUESTION_COUNT).map((index) => ({
+    ...SPEED_QUESTION,
+    id: `other${index}`,
+  }));
+  const { onNavigate } = await renderForDraft(QuestionEditorScreen, { questions });
+  await fillField("Question", "Find the acceleration.");
+  await fillField("Correct answer", "2");
+
+  await pressButton("Done");
+
+  expect(
+    screen.getByText(
+      describeError(new AppError("tooManyQuestions", { limit: MAX_QUESTION_COUNT })),
+    ),
+  ).toBeOnTheScreen();
   expect(onNavigate).not.toHaveBeenCalled();
 });
 
 test("the review names the line of text that was not imported", async () => {
   await renderForDraft(QuestionImportScreen);
 
-  await type("Or paste your questions", "1. Find g.\nAnswer: 9.8\nSection B");
-  await press("Review questions");
+  await fillField("Or paste your questions", "1. Find g.\nAnswer: 9.8\nSection B");
+  await pressButton("Review questions");
 
   expect(await screen.findByText("Line 3: this text belongs to no question.")).toBeOnTheScreen();
 });
@@ -55,9 +85,9 @@ test("imported questions take the test's marking preset", async () => {
     questions: [],
   });
 
-  await type("Or paste your questions", "1. Unit?\n(A) joule\n(B) watt\nAnswer: B");
-  await press("Review questions");
-  await press("Add 1 question");
+  await fillField("Or paste your questions", "1. Unit?\n(A) joule\n(B) watt\nAnswer: B");
+  await pressButton("Review questions");
+  await pressButton("Add 1 question");
 
   await waitFor(() =>
     expect(getSavedQuestions(outbox)).toMatchObject([{ marks: 3, penaltyMarks: 1 }]),
@@ -71,7 +101,7 @@ test("a file in another encoding shows the cause", async () => {
   });
   await renderForDraft(QuestionImportScreen, {}, { filePicker: { pickDataFile } });
 
-  await press(/^Choose a file/);
+  await pressButton(/^Choose a file/);
 
   expect(await screen.findByText(/isn't saved as UTF-8/)).toBeOnTheScreen();
 });
