@@ -31,3 +31,6 @@ export interface InboxItem {
 }
 
 export const inboxItems = defineCollection<InboxItem>("inboxItems");
+
+/** A job deletes older items, read or not. */
+export const INBOX_RETENTION_DAYS = 180;

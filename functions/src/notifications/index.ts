@@ -5,7 +5,7 @@ import {
   registerPushTokenContract,
 } from "@tarang/domain/notifications";
 import { defineCallable, defineUserData, type Feature } from "../core";
-import { markInboxItemsRead, markInboxRead } from "./inbox";
+import { deleteExpiredInboxItems, markInboxItemsRead, markInboxRead } from "./inbox";
 import { registerPushToken } from "./pushTokens";
 
 export { notifyUsers, reviseNotice, withdrawNotice, type Notice } from "./notifyUsers";
@@ -16,6 +16,7 @@ export const notificationsFeature: Feature = {
     defineCallable(markInboxItemsReadContract, markInboxItemsRead),
     defineCallable(markInboxReadContract, markInboxRead),
   ],
+  jobs: { deleteExpiredInboxItems },
   userData: [
     defineUserData({
       collection: inboxItems,

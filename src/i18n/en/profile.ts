@@ -58,7 +58,7 @@ export const profile = {
     },
     stored: {
       title: "What we keep",
-      text: "Your name, number or e-mail, batches, attendance, answers, marks, doubts, messages, photos and fee records. Photos are stored without their location.",
+      text: "Your name, number or e-mail, batches, attendance, answers, marks, doubts, messages, photos and fee records. Photos are stored without their location. Notifications are deleted after six months.",
     },
     classmates: {
       title: "What classmates see",

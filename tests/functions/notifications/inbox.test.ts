@@ -1,5 +1,7 @@
 import { users } from "@tarang/domain/auth";
+import { addDuration } from "@tarang/domain/common";
 import {
+  INBOX_RETENTION_DAYS,
   inboxItems,
   markInboxItemsReadContract,
   markInboxReadContract,
@@ -69,4 +71,16 @@ describe("push tokens", () => {
 
     expect(await getTokens(STUDENT)).toEqual([...pushTokens.slice(1), "newest"]);
   });
+});
+
+test("the job deletes only the items that have reached the retention period", async () => {
+  const cutoff = addDuration(backend.now, { days: -INBOX_RETENTION_DAYS });
+  await backend.saveAll(inboxItems, [
+    buildInboxItem({ id: "expired", createdAt: cutoff }),
+    buildInboxItem({ id: "retained", createdAt: addDuration(cutoff, { minutes: 1 }) }),
+  ]);
+
+  await backend.runJob("deleteExpiredInboxItems");
+
+  expect(await backend.list(inboxItems)).toMatchObject([{ id: "retained" }]);
 });
