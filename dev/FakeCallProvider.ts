@@ -22,9 +22,11 @@ interface FakeCall {
   speakerId: string | null;
   host: { media: PublishedMedia; seenAtMs: number } | null;
   hasEnded: boolean;
+  /** By participant. A token is valid until its holder's next removal. */
+  removalCounts: Record<string, number>;
 }
 
-type TokenClaims = CallParticipant & { expiresAtMs: number };
+type TokenClaims = CallParticipant & { expiresAtMs: number; removalCount: number };
 
 function readToken(token: string): TokenClaims {
   const [payload = "", signature = ""] = token.split(".");
@@ -44,7 +46,11 @@ export class FakeCallProvider implements CallProvider {
   }
 
   createCredentials(participant: CallParticipant) {
-    const claims: TokenClaims = { ...participant, expiresAtMs: Date.now() + TOKEN_LIFETIME_MS };
+    const claims: TokenClaims = {
+      ...participant,
+      expiresAtMs: Date.now() + TOKEN_LIFETIME_MS,
+      removalCount: this.getRemovalCount(participant.callId, participant.participantId),
+    };
     const payload = Buffer.from(JSON.stringify(claims)).toString("base64url");
     return Promise.resolve({
       serverUrl: `${this.settings.providersUrl}/callProvider`,
@@ -54,6 +60,12 @@ export class FakeCallProvider implements CallProvider {
 
   setSpeaker(callId: string, participantId: string | null): Promise<void> {
     this.getCall(callId).speakerId = participantId;
+    return Promise.resolve();
+  }
+
+  removeParticipant(callId: string, participantId: string): Promise<void> {
+    const removalCount = this.getRemovalCount(callId, participantId) + 1;
+    this.getCall(callId).removalCounts[participantId] = removalCount;
     return Promise.resolve();
   }
 
@@ -74,9 +86,10 @@ export class FakeCallProvider implements CallProvider {
 
   /** A client reports what it tries to publish, and learns the state of the call. */
   exchangeState(token: string, requestedMedia: PublishedMedia): CallState {
-    const { callId, participantId, role } = readToken(token);
+    const { callId, participantId, role, removalCount } = readToken(token);
     const call = this.getCall(callId);
-    if (call.hasEnded) throw new AppError("forbidden");
+    const isRevoked = removalCount < this.getRemovalCount(callId, participantId);
+    if (call.hasEnded || isRevoked) throw new AppError("forbidden");
     const isHost = role === "host";
     if (isHost) call.host = { media: requestedMedia, seenAtMs: Date.now() };
     const canSpeak = isHost || call.speakerId === participantId;
@@ -96,8 +109,17 @@ export class FakeCallProvider implements CallProvider {
   }
 
   getCall(callId: string): FakeCall {
-    const call = this.calls.get(callId) ?? { speakerId: null, host: null, hasEnded: false };
+    const call = this.calls.get(callId) ?? {
+      speakerId: null,
+      host: null,
+      hasEnded: false,
+      removalCounts: {},
+    };
     this.calls.set(callId, call);
     return call;
+  }
+
+  private getRemovalCount(callId: string, participantId: string): number {
+    return this.getCall(callId).removalCounts[participantId] ?? 0;
   }
 }

@@ -60,6 +60,22 @@ export function describeCallProvider(createHarness) {
     expect(await harness.tryPublishing(altered)).toBeNull();
   });
 
+  test("a removal revokes that viewer's credentials only", async () => {
+    const removed = await provider.createCredentials(VIEWER);
+    const other = await provider.createCredentials(OTHER_VIEWER);
+
+    await provider.removeParticipant(VIEWER.callId, VIEWER.participantId);
+
+    expect(await harness.tryPublishing(removed)).toBeNull();
+    expect(await harness.tryPublishing(other)).not.toBeNull();
+  });
+
+  test("a removed viewer connects again with new credentials", async () => {
+    await provider.removeParticipant(VIEWER.callId, VIEWER.participantId);
+
+    expect(await connect(VIEWER)).not.toBeNull();
+  });
+
   test("an ended call refuses connections, and can be ended again", async () => {
     const credentials = await provider.createCredentials(HOST);
 

@@ -1,3 +1,4 @@
+import { removeStudentContract } from "@tarang/domain/fees";
 import { startSessionContract } from "@tarang/domain/sessions";
 import {
   createBatch,
@@ -93,4 +94,19 @@ test("a class chats, votes, recovers from a drop and ends", async ({ backend, op
 
   await expectText(student, /\d+ of 60 min/);
   await expectText(student, "Watch the recording");
+});
+
+test("a student who is removed from the batch leaves the class", async ({ backend, openApp }) => {
+  const { teacher, batch } = await createBatch(backend);
+  const sessionId = await scheduleClass(backend, { teacher, batch }, 5);
+  await backend.call(startSessionContract, teacher, { sessionId });
+  const student = await createEnrolledStudent(backend, batch);
+  const page = await openApp(student);
+  await tapButton(page, "Join class");
+  await tapButton(page, "Raise hand");
+  await expectText(page, "Hand raised");
+
+  await backend.call(removeStudentContract, teacher, { batchId: batch.id, studentId: student.id });
+
+  await expectText(page, "You're no longer in this batch");
 });

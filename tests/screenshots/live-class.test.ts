@@ -1,3 +1,4 @@
+import { removeStudentContract } from "@tarang/domain/fees";
 import {
   classMessages,
   classPolls,
@@ -76,6 +77,18 @@ test("a live class", async ({ backend, openApp }) => {
   await backend.call(endSessionContract, teacher, { sessionId });
   await expectText(student, "Class has ended");
   await captureScreen(student, "live-class/ended");
+});
+
+test("a removed student", async ({ backend, openApp }) => {
+  const { teacher, batch } = await createBatch(backend);
+  await scheduleClass(backend, { teacher, batch }, 9);
+  const student = await createEnrolledStudent(backend, batch);
+  const page = await openApp(student);
+  await tapButton(page, "Join class");
+  await expectText(page, "Class starts in");
+  await backend.call(removeStudentContract, teacher, { batchId: batch.id, studentId: student.id });
+  await expectText(page, "You're no longer in this batch");
+  await captureScreen(page, "live-class/removed");
 });
 
 test("the teacher's device check", async ({ backend, openApp }) => {

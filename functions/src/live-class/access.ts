@@ -24,9 +24,12 @@ export async function getCallCredentials(
   if (!isHost) await requireActiveEnrollment(context, session.batchId);
   assertLive(session);
   if (!services.callProvider) throw new AppError("callsUnavailable");
-  return services.callProvider.createCredentials({
+  const credentials = await services.callProvider.createCredentials({
     callId: sessionId,
     participantId: caller.id,
     role: isHost ? "host" : "viewer",
   });
+  // A removal since the first check would not have revoked these credentials.
+  if (!isHost) await requireActiveEnrollment(context, session.batchId);
+  return credentials;
 }

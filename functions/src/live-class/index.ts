@@ -23,6 +23,7 @@ import {
 } from "./chat";
 import { admitHand, closeEndedCall, followSpeakerChange, lowerAllHands, muteAll } from "./hands";
 import { closePoll, openPoll } from "./polls";
+import { removeFormerStudent } from "./removal";
 import { refreshOpenRooms } from "./rooms";
 
 const OWN_DATA = { isExported: true, onPurge: "delete" } as const;
@@ -39,7 +40,7 @@ export const liveClassFeature: Feature = {
     defineCallable(openPollContract, openPoll),
     defineCallable(closePollContract, closePoll),
   ],
-  triggers: [followSpeakerChange, closeEndedCall, hideDeletedParticipant],
+  triggers: [followSpeakerChange, closeEndedCall, hideDeletedParticipant, removeFormerStudent],
   jobs: { refreshOpenRooms },
   userData: [
     defineUserData({

@@ -29,6 +29,11 @@ export interface CallProvider {
   createCredentials(participant: CallParticipant): Promise<CallCredentials>;
   /** Lets one viewer publish audio and mutes the previous one. Null mutes all viewers. */
   setSpeaker(callId: string, participantId: string | null): Promise<void>;
+  /**
+   * Disconnects the participant, and revokes the credentials issued to them so far. It accepts one
+   * who is not in the call.
+   */
+  removeParticipant(callId: string, participantId: string): Promise<void>;
   /** Disconnects everyone for good, and starts delivering the recording. It is idempotent. */
   endCall(callId: string): Promise<void>;
   /** Resolves to null unless the request carries the provider's valid signature. */

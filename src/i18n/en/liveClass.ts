@@ -127,6 +127,9 @@ export const liveClass = {
     cancelledMessage: "It was cancelled or never started, and doesn't count towards attendance.",
     unavailableTitle: "This class can't open here",
     unavailableMessage: "It needs a meeting link. Open the class details to continue.",
+    removedTitle: "You're no longer in this batch",
+    removedMessage:
+      "Your enrollment has ended, so this class is closed for you. Your results and receipts stay. Talk to your teacher to join again.",
     details: "Class details",
   },
 };

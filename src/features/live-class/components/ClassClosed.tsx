@@ -5,7 +5,7 @@ import { useAppNavigation } from "../../../lib/navigation";
 
 interface ClassClosedProps {
   session: Session;
-  reason: "ended" | "cancelled" | "unavailable";
+  reason: "ended" | "cancelled" | "unavailable" | "removed";
 }
 
 export function ClassClosed({ session, reason }: ClassClosedProps) {
@@ -21,11 +21,17 @@ export function ClassClosed({ session, reason }: ClassClosedProps) {
         />
       </ScrollContent>
       <Footer isPlain>
-        <Button
-          label={t("over.details")}
-          onPress={() => navigation.popTo("Session", { sessionId: session.id })}
-        />
-        <Button variant="ghost" label={t("common:done")} onPress={() => navigation.goBack()} />
+        {reason === "removed" ? (
+          <Button label={t("common:done")} onPress={() => navigation.popToTop()} />
+        ) : (
+          <>
+            <Button
+              label={t("over.details")}
+              onPress={() => navigation.popTo("Session", { sessionId: session.id })}
+            />
+            <Button variant="ghost" label={t("common:done")} onPress={() => navigation.goBack()} />
+          </>
+        )}
       </Footer>
     </Screen>
   );

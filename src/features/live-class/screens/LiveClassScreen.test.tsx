@@ -1,9 +1,10 @@
 import { addDuration, AppError } from "@tarang/domain/common";
+import { enrollments } from "@tarang/domain/courses";
 import { classChatStates, classRooms, handRaises } from "@tarang/domain/live-class";
 import { sessions } from "@tarang/domain/sessions";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
-import { STUDENT, TEACHER } from "../../../../tests/support/factories";
+import { buildEnrollment, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import {
   buildChatState,
   buildHand,
@@ -58,6 +59,15 @@ describe("a student", () => {
     act(() => database.save(sessions, live));
 
     await expectText("Raise hand");
+  });
+
+  test("is told why the class closes when their enrollment ends", async () => {
+    const { database } = await renderConnected();
+
+    act(() => database.save(enrollments, buildEnrollment(STUDENT, { status: "expired" })));
+
+    await expectText("You're no longer in this batch");
+    expect(screen.queryByText("Raise hand")).toBeNull();
   });
 
   test("sees their position behind an earlier hand", async () => {

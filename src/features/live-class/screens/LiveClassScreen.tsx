@@ -22,6 +22,7 @@ import { StudentLobby } from "../components/StudentLobby";
 import { TeacherClass } from "../components/TeacherClass";
 import { TeacherLobby } from "../components/TeacherLobby";
 import { useHostDevices } from "../hooks/devices";
+import { useHasEnrollmentEnded } from "../hooks/enrollment";
 import { useOwnPresence } from "../hooks/presence";
 
 const PHASE_CHECK_INTERVAL_MS = 5000;
@@ -72,25 +73,36 @@ function ClassFlow({ session, shouldStart }: { session: Session; shouldStart: bo
   );
 }
 
+function ClassContent({ sessionId, shouldStart }: { sessionId: string; shouldStart: boolean }) {
+  const query = useSession(sessionId);
+  const session = query.data;
+  const hasEnrollmentEnded = useHasEnrollmentEnded(session?.batchId);
+
+  if (session && hasEnrollmentEnded) return <ClassClosed session={session} reason="removed" />;
+  if (!session || getErrorCode(query.error) === "forbidden") {
+    return (
+      <Screen header={<Header title="" />}>
+        <QueryView query={query} skeleton={<ListSkeleton hasHero rowCount={1} />}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    // Its own provider keeps the confirmation sheets dark too.
+    <ConfirmProvider>
+      <ClassFlow session={session} shouldStart={shouldStart} />
+    </ConfirmProvider>
+  );
+}
+
 export function LiveClassScreen({ route }: ScreenProps<"LiveClass">) {
-  const query = useSession(route.params.sessionId);
+  const { sessionId, shouldStart = false } = route.params;
   const isFocused = useIsFocused();
-  const isRefused = getErrorCode(query.error) === "forbidden";
   return (
     <ThemeProvider scheme="dark">
       {isFocused && <StatusBar style="light" />}
-      {query.data && !isRefused ? (
-        // Its own provider keeps the confirmation sheets dark too.
-        <ConfirmProvider>
-          <ClassFlow session={query.data} shouldStart={route.params.shouldStart ?? false} />
-        </ConfirmProvider>
-      ) : (
-        <Screen header={<Header title="" />}>
-          <QueryView query={query} skeleton={<ListSkeleton hasHero rowCount={1} />}>
-            {() => null}
-          </QueryView>
-        </Screen>
-      )}
+      <ClassContent sessionId={sessionId} shouldStart={shouldStart} />
     </ThemeProvider>
   );
 }
