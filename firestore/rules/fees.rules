@@ -20,7 +20,8 @@ match /batchInvitations/{invitationId} {
 
 // A student sees the plan before enrolling. The document is absent for the default plan.
 match /feePlans/{batchId} {
-  allow get: if isSignedIn();
+  allow get: if ownsBatch(batchId)
+    || (isSignedIn() && getCourse(getBatch(batchId).courseId).published == true);
 }
 
 match /upiAccounts/{teacherId} {

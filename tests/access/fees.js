@@ -1,8 +1,8 @@
-import { batches } from "@tarang/domain/courses";
+import { batches, courses } from "@tarang/domain/courses";
 import * as fees from "@tarang/domain/fees";
 import { batchSchedules } from "../../functions/src/fees/batchSchedule";
 import { SIGNED_IN } from "../support/actors";
-import { BATCH, buildBatch, PARENT, STUDENT, TEACHER } from "../support/factories";
+import { BATCH, buildBatch, buildCourse, PARENT, STUDENT, TEACHER } from "../support/factories";
 import { buildDue, buildPayment, buildReceipt, UPI_ACCOUNT } from "../support/fees/factories";
 
 const STUDENTS = ["student", "classmate", "unenrolled", "unpaid", "expired"];
@@ -78,8 +78,16 @@ export const access = {
     },
     {
       collection: fees.feePlans,
+      title: "of a published course",
       document: { id: BATCH.id, instalments: [] },
       allowed: { get: SIGNED_IN },
+    },
+    {
+      collection: fees.feePlans,
+      title: "of an unpublished course",
+      document: { id: BATCH.id, instalments: [] },
+      arrange: (driver) => driver.save(courses, buildCourse({ published: false })),
+      allowed: { get: ["teacher"] },
     },
     {
       collection: fees.upiAccounts,
