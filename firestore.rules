@@ -28,12 +28,14 @@ service cloud.firestore {
         && request.resource.data.teacherId == request.auth.uid
         && request.resource.data.postId.matches('[A-Za-z0-9]{1,40}')
         && announcementId == request.resource.data.postId + '_' + request.resource.data.batchId
+        && isCounted('announcement', announcementId)
         && request.resource.data.isForAllBatches is bool
         && request.resource.data.createdAt == request.time
         && isValidAnnouncementContent(request.resource.data)
         && (request.resource.data.link == null || isValidAnnouncementLink(request.resource.data.link));
       allow update: if isUser(resource.data.teacherId)
         && changesOnly(['kind', 'title', 'body'])
+        && isCounted('announcement', resource.data.postId)
         && isValidAnnouncementContent(request.resource.data);
       allow delete: if isUser(resource.data.teacherId);
     }
@@ -69,6 +71,7 @@ service cloud.firestore {
     match /assignments/{assignmentId} {
       allow read: if isBatchMember(resource.data.batchId);
       allow create: if ownsBatch(request.resource.data.batchId)
+        && isCounted('assignment', assignmentId)
         && assignmentId.matches('[A-Za-z0-9]{1,40}')
         && hasFields(['batchId', 'teacherId', 'title', 'brief', 'attachments', 'fileKeys', 'dueAt', 'maxMarks', 'remindAt', 'hasGrades', 'createdAt'])
         && request.resource.data.teacherId == request.auth.uid
@@ -76,6 +79,7 @@ service cloud.firestore {
         && request.resource.data.createdAt == request.time
         && isValidAssignment(request.resource.data);
       allow update: if isUser(resource.data.teacherId)
+        && isCounted('assignment', assignmentId)
         && changesOnly(['title', 'brief', 'attachments', 'fileKeys', 'dueAt', 'maxMarks', 'remindAt'])
         && (!resource.data.hasGrades || request.resource.data.maxMarks == resource.data.maxMarks)
         && isValidAssignment(request.resource.data);
@@ -95,6 +99,7 @@ service cloud.firestore {
       allow update: if isUser(userId)
         && changesOnly(['name', 'language', 'pushTokens', 'mutedCategories'])
         && isText(request.resource.data.name, 1, 60)
+        && (request.resource.data.name == resource.data.name || isCounted('rename', userId))
         && request.resource.data.language in ['en', 'hi']
         && request.resource.data.pushTokens is list
         && request.resource.data.pushTokens.size() <= 20
@@ -104,10 +109,6 @@ service cloud.firestore {
 
     match /parentLinks/{linkId} {
       allow read: if isUser(resource.data.parentId) || isUser(resource.data.studentId);
-    }
-
-    match /postingSuspensions/{suspensionId} {
-      allow get: if isUser(suspensionId.split('_')[1]);
     }
 
     // chat.rules
@@ -145,7 +146,7 @@ service cloud.firestore {
       allow create: if hasFields(['threadId', 'parentId', 'teacherId', 'authorId', 'text', 'imageKeys', 'createdAt'])
         && isWrittenByChatMember(getChatThread(request.resource.data.threadId))
         && hasLinkedChatWard(getChatThread(request.resource.data.threadId))
-        && isWithinPostingLimit('chatMessages')
+        && isCounted('chatMessage', messageId)
         && request.resource.data.authorId == request.auth.uid
         && request.resource.data.createdAt == request.time
         && isValidChatContent(request.resource.data);
@@ -155,7 +156,9 @@ service cloud.firestore {
       allow create, update: if hasFields(['parentId', 'teacherId', 'readAt'])
         && isWrittenByChatMember(getChatThread(request.resource.data.parentId + '_' + request.resource.data.teacherId))
         && markerId == request.resource.data.parentId + '_' + request.resource.data.teacherId + '_' + request.auth.uid
-        && request.resource.data.readAt == request.time;
+        && request.resource.data.readAt == request.time
+        // Not markerId, which would keep the other member's id in the counter after their purge.
+        && isCounted('chatReadMarker', request.auth.uid);
     }
 
     // common.rules
@@ -231,12 +234,6 @@ service cloud.firestore {
         && value.join('').size() <= value.size() * 200;
     }
 
-    // A trigger suspends a user who reaches the hourly limit of a collection: see auth/postingLimit.ts.
-    function isWithinPostingLimit(collectionName) {
-      let suspension = /databases/$(database)/documents/postingSuspensions/$(collectionName + '_' + request.auth.uid);
-      return !exists(suspension) || get(suspension).data.expiresAt <= request.time;
-    }
-
     // courses.rules
 
     function isValidCourse(course) {
@@ -260,6 +257,7 @@ service cloud.firestore {
     match /courses/{courseId} {
       allow read: if isUser(resource.data.teacherId) || (isSignedIn() && resource.data.published == true);
       allow create: if hasRole('teacher')
+        && isCounted('course', courseId)
         && hasFields(['teacherId', 'teacherName', 'title', 'description', 'priceMinor', 'currency', 'published', 'createdAt'])
         && request.resource.data.teacherId == request.auth.uid
         && request.resource.data.teacherName == getAccount().name
@@ -267,6 +265,7 @@ service cloud.firestore {
         && request.resource.data.createdAt == request.time
         && isValidCourse(request.resource.data);
       allow update: if isUser(resource.data.teacherId)
+        && isCounted('course', courseId)
         && changesOnly(['title', 'description', 'priceMinor', 'published'])
         && isValidCourse(request.resource.data);
     }
@@ -274,10 +273,12 @@ service cloud.firestore {
     match /batches/{batchId} {
       allow read: if isUser(resource.data.teacherId)
         || (isSignedIn() && getCourse(resource.data.courseId).published == true);
-      // Unpublishing a course closes admissions, but its students and their parents still open the batch.
-      allow get: if hasRole('parent')
-        || (hasRole('student') && exists(/databases/$(database)/documents/enrollments/$(batchId + '_' + request.auth.uid)));
+      // Unpublishing a course closes admissions, but its students still open the batch.
+      // A parent's screens take its name from the enrollment.
+      allow get: if hasRole('student')
+        && exists(/databases/$(database)/documents/enrollments/$(batchId + '_' + request.auth.uid));
       allow create: if hasRole('teacher')
+        && isCounted('batch', batchId)
         && batchId.matches('[A-Za-z0-9]{1,40}')
         && hasFields(['courseId', 'courseTitle', 'teacherId', 'teacherName', 'name', 'startDate', 'endDate', 'timeZone', 'createdAt'])
         && getCourse(request.resource.data.courseId).teacherId == request.auth.uid
@@ -288,6 +289,7 @@ service cloud.firestore {
         && request.resource.data.createdAt == request.time
         && isValidBatch(request.resource.data);
       allow update: if isUser(resource.data.teacherId)
+        && isCounted('batch', batchId)
         && changesOnly(['name', 'startDate', 'endDate'])
         && isValidBatch(request.resource.data);
     }
@@ -340,7 +342,7 @@ service cloud.firestore {
     match /doubts/{doubtId} {
       allow read: if isDoubtParticipant(resource.data);
       allow create: if isEnrolled(request.resource.data.batchId)
-        && isWithinPostingLimit('doubts')
+        && isCounted('doubt', doubtId)
         && doubtId.matches('[A-Za-z0-9]{1,40}')
         && hasFields(['batchId', 'teacherId', 'studentId', 'studentName', 'chapter', 'text', 'imageKeys', 'question', 'status', 'isFollowUp', 'waitingSince', 'updatedAt', 'createdAt'])
         && isValidNewDoubt(request.resource.data);
@@ -350,7 +352,7 @@ service cloud.firestore {
     match /doubtReplies/{replyId} {
       allow read: if isDoubtParticipant(getDoubt(resource.data.doubtId));
       allow create: if canReplyToDoubt(getDoubt(request.resource.data.doubtId))
-        && isWithinPostingLimit('doubtReplies')
+        && isCounted('doubtReply', replyId)
         && replyId.matches('[A-Za-z0-9]{1,40}')
         && hasFields(['doubtId', 'authorId', 'authorName', 'text', 'imageKeys', 'createdAt'])
         && request.resource.data.authorId == request.auth.uid
@@ -384,7 +386,8 @@ service cloud.firestore {
 
     // A student sees the plan before enrolling. The document is absent for the default plan.
     match /feePlans/{batchId} {
-      allow get: if isSignedIn();
+      allow get: if ownsBatch(batchId)
+        || (isSignedIn() && getCourse(getBatch(batchId).courseId).published == true);
     }
 
     match /upiAccounts/{teacherId} {
@@ -434,7 +437,8 @@ service cloud.firestore {
         && request.resource.data.studentId == request.auth.uid
         && request.resource.data.studentName == getAccount().name
         && request.resource.data.raisedAt == request.time
-        && request.resource.data.state == 'raised';
+        && request.resource.data.state == 'raised'
+        && isCounted('handRaise', handId);
       allow update: if isUser(resource.data.studentId)
         && changesOnly(['state'])
         && request.resource.data.state == 'lowered';
@@ -450,7 +454,7 @@ service cloud.firestore {
         && request.resource.data.createdAt == request.time
         && getClassSession(request.resource.data.sessionId).batchId == request.resource.data.batchId
         && getClassSession(request.resource.data.sessionId).status == 'live'
-        && (ownsClassSession(request.resource.data.sessionId)
+        && ((ownsClassSession(request.resource.data.sessionId) && isCounted('teacherClassMessage', messageId))
           || (getClassSession(request.resource.data.sessionId).isChatOpen
             && isClassMessageMetered(request.resource.data.sessionId, messageId)));
     }
@@ -495,18 +499,14 @@ service cloud.firestore {
         && material.updatedAt == request.time;
     }
 
+    // addMaterials creates them, because rules cannot count a batch's documents.
     match /materials/{materialId} {
       allow read: if isBatchMember(resource.data.batchId);
-      allow create: if ownsBatch(request.resource.data.batchId)
-        && hasFields(['batchId', 'teacherId', 'chapter', 'title', 'fileKey', 'mime', 'sizeBytes', 'uploadId', 'updatedAt'])
-        && materialId == request.resource.data.batchId + '_' + request.resource.data.fileKey
-        && request.resource.data.teacherId == request.auth.uid
-        && hasValidMaterialDetails(request.resource.data)
-        && hasNewMaterialFile(request.resource.data);
       allow update: if isUser(resource.data.teacherId)
         && changesOnly(['chapter', 'title', 'fileKey', 'mime', 'sizeBytes', 'uploadId', 'updatedAt'])
         && hasValidMaterialDetails(request.resource.data)
-        && (changesOnly(['chapter', 'title']) || hasNewMaterialFile(request.resource.data));
+        && (changesOnly(['chapter', 'title'])
+          || (hasNewMaterialFile(request.resource.data) && isCounted('materialFile', materialId)));
       allow delete: if isUser(resource.data.teacherId);
     }
 
@@ -694,6 +694,60 @@ service cloud.firestore {
         && request.resource.data.teacherId == request.auth.uid
         && getAfter(/databases/$(database)/documents/testDrafts/$(testId)).data.teacherId == request.auth.uid
         && isText(request.resource.data.questionsJson, 2, 900000);
+    }
+
+    // write-limits.rules
+
+    // domain/src/auth/writeCounter.ts has the same figures.
+    function getMaxWritesPerWindow(kind) {
+      return {
+        'announcement': 200,
+        'assignment': 60,
+        'batch': 60,
+        'chatMessage': 300,
+        'chatReadMarker': 600,
+        'course': 60,
+        'doubt': 30,
+        'doubtReply': 300,
+        'handRaise': 60,
+        'materialFile': 100,
+        'rename': 10,
+        'teacherClassMessage': 300
+      }[kind];
+    }
+
+    // Whether the same commit advances the user's counter of this kind, and names subjectId in it.
+    function isCounted(kind, subjectId) {
+      let counter = getAfter(/databases/$(database)/documents/writeCounters/$(kind + '_' + request.auth.uid)).data;
+      return counter.subjectId == subjectId && counter.countedAt == request.time;
+    }
+
+    function isValidWriteCounter(counterId, counter) {
+      return hasFields(['kind', 'userId', 'count', 'windowStartedAt', 'subjectId', 'countedAt'])
+        && isUser(counter.userId)
+        && counterId == counter.kind + '_' + counter.userId
+        && isIntBetween(counter.count, 1, getMaxWritesPerWindow(counter.kind))
+        && isText(counter.subjectId, 1, 250)
+        && counter.countedAt == request.time;
+    }
+
+    function startsWriteWindow(counter) {
+      return counter.count == 1
+        && counter.windowStartedAt == request.time
+        && (resource == null || request.time >= resource.data.windowStartedAt + duration.value(1, 'h'));
+    }
+
+    function continuesWriteWindow(counter) {
+      return resource != null
+        && counter.count == resource.data.count + 1
+        && counter.windowStartedAt == resource.data.windowStartedAt;
+    }
+
+    match /writeCounters/{counterId} {
+      // The id decides, because the document is absent until the first write.
+      allow get: if isUser(counterId.split('_')[1]);
+      allow create, update: if isValidWriteCounter(counterId, request.resource.data)
+        && (startsWriteWindow(request.resource.data) || continuesWriteWindow(request.resource.data));
     }
   }
 }

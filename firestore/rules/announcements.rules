@@ -21,12 +21,14 @@ match /announcements/{announcementId} {
     && request.resource.data.teacherId == request.auth.uid
     && request.resource.data.postId.matches('[A-Za-z0-9]{1,40}')
     && announcementId == request.resource.data.postId + '_' + request.resource.data.batchId
+    && isCounted('announcement', announcementId)
     && request.resource.data.isForAllBatches is bool
     && request.resource.data.createdAt == request.time
     && isValidAnnouncementContent(request.resource.data)
     && (request.resource.data.link == null || isValidAnnouncementLink(request.resource.data.link));
   allow update: if isUser(resource.data.teacherId)
     && changesOnly(['kind', 'title', 'body'])
+    && isCounted('announcement', resource.data.postId)
     && isValidAnnouncementContent(request.resource.data);
   allow delete: if isUser(resource.data.teacherId);
 }

@@ -27,6 +27,7 @@ function isValidAssignment(assignment) {
 match /assignments/{assignmentId} {
   allow read: if isBatchMember(resource.data.batchId);
   allow create: if ownsBatch(request.resource.data.batchId)
+    && isCounted('assignment', assignmentId)
     && assignmentId.matches('[A-Za-z0-9]{1,40}')
     && hasFields(['batchId', 'teacherId', 'title', 'brief', 'attachments', 'fileKeys', 'dueAt', 'maxMarks', 'remindAt', 'hasGrades', 'createdAt'])
     && request.resource.data.teacherId == request.auth.uid
@@ -34,6 +35,7 @@ match /assignments/{assignmentId} {
     && request.resource.data.createdAt == request.time
     && isValidAssignment(request.resource.data);
   allow update: if isUser(resource.data.teacherId)
+    && isCounted('assignment', assignmentId)
     && changesOnly(['title', 'brief', 'attachments', 'fileKeys', 'dueAt', 'maxMarks', 'remindAt'])
     && (!resource.data.hasGrades || request.resource.data.maxMarks == resource.data.maxMarks)
     && isValidAssignment(request.resource.data);

@@ -3,6 +3,7 @@ match /users/{userId} {
   allow update: if isUser(userId)
     && changesOnly(['name', 'language', 'pushTokens', 'mutedCategories'])
     && isText(request.resource.data.name, 1, 60)
+    && (request.resource.data.name == resource.data.name || isCounted('rename', userId))
     && request.resource.data.language in ['en', 'hi']
     && request.resource.data.pushTokens is list
     && request.resource.data.pushTokens.size() <= 20
@@ -12,8 +13,4 @@ match /users/{userId} {
 
 match /parentLinks/{linkId} {
   allow read: if isUser(resource.data.parentId) || isUser(resource.data.studentId);
-}
-
-match /postingSuspensions/{suspensionId} {
-  allow get: if isUser(suspensionId.split('_')[1]);
 }

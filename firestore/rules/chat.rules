@@ -31,7 +31,7 @@ match /chatMessages/{messageId} {
   allow create: if hasFields(['threadId', 'parentId', 'teacherId', 'authorId', 'text', 'imageKeys', 'createdAt'])
     && isWrittenByChatMember(getChatThread(request.resource.data.threadId))
     && hasLinkedChatWard(getChatThread(request.resource.data.threadId))
-    && isWithinPostingLimit('chatMessages')
+    && isCounted('chatMessage', messageId)
     && request.resource.data.authorId == request.auth.uid
     && request.resource.data.createdAt == request.time
     && isValidChatContent(request.resource.data);
@@ -41,5 +41,7 @@ match /chatReadMarkers/{markerId} {
   allow create, update: if hasFields(['parentId', 'teacherId', 'readAt'])
     && isWrittenByChatMember(getChatThread(request.resource.data.parentId + '_' + request.resource.data.teacherId))
     && markerId == request.resource.data.parentId + '_' + request.resource.data.teacherId + '_' + request.auth.uid
-    && request.resource.data.readAt == request.time;
+    && request.resource.data.readAt == request.time
+    // Not markerId, which would keep the other member's id in the counter after their purge.
+    && isCounted('chatReadMarker', request.auth.uid);
 }

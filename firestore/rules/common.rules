@@ -68,9 +68,3 @@ function isIdList(value, maxCount) {
     && value.join('').matches('[A-Za-z0-9_-]*')
     && value.join('').size() <= value.size() * 200;
 }
-
-// A trigger suspends a user who reaches the hourly limit of a collection: see auth/postingLimit.ts.
-function isWithinPostingLimit(collectionName) {
-  let suspension = /databases/$(database)/documents/postingSuspensions/$(collectionName + '_' + request.auth.uid);
-  return !exists(suspension) || get(suspension).data.expiresAt <= request.time;
-}

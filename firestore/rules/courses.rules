@@ -19,6 +19,7 @@ function getCourse(courseId) {
 match /courses/{courseId} {
   allow read: if isUser(resource.data.teacherId) || (isSignedIn() && resource.data.published == true);
   allow create: if hasRole('teacher')
+    && isCounted('course', courseId)
     && hasFields(['teacherId', 'teacherName', 'title', 'description', 'priceMinor', 'currency', 'published', 'createdAt'])
     && request.resource.data.teacherId == request.auth.uid
     && request.resource.data.teacherName == getAccount().name
@@ -26,6 +27,7 @@ match /courses/{courseId} {
     && request.resource.data.createdAt == request.time
     && isValidCourse(request.resource.data);
   allow update: if isUser(resource.data.teacherId)
+    && isCounted('course', courseId)
     && changesOnly(['title', 'description', 'priceMinor', 'published'])
     && isValidCourse(request.resource.data);
 }
@@ -33,10 +35,12 @@ match /courses/{courseId} {
 match /batches/{batchId} {
   allow read: if isUser(resource.data.teacherId)
     || (isSignedIn() && getCourse(resource.data.courseId).published == true);
-  // Unpublishing a course closes admissions, but its students and their parents still open the batch.
-  allow get: if hasRole('parent')
-    || (hasRole('student') && exists(/databases/$(database)/documents/enrollments/$(batchId + '_' + request.auth.uid)));
+  // Unpublishing a course closes admissions, but its students still open the batch.
+  // A parent's screens take its name from the enrollment.
+  allow get: if hasRole('student')
+    && exists(/databases/$(database)/documents/enrollments/$(batchId + '_' + request.auth.uid));
   allow create: if hasRole('teacher')
+    && isCounted('batch', batchId)
     && batchId.matches('[A-Za-z0-9]{1,40}')
     && hasFields(['courseId', 'courseTitle', 'teacherId', 'teacherName', 'name', 'startDate', 'endDate', 'timeZone', 'createdAt'])
     && getCourse(request.resource.data.courseId).teacherId == request.auth.uid
@@ -47,6 +51,7 @@ match /batches/{batchId} {
     && request.resource.data.createdAt == request.time
     && isValidBatch(request.resource.data);
   allow update: if isUser(resource.data.teacherId)
+    && isCounted('batch', batchId)
     && changesOnly(['name', 'startDate', 'endDate'])
     && isValidBatch(request.resource.data);
 }

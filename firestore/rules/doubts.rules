@@ -38,7 +38,7 @@ function canReplyToDoubt(doubt) {
 match /doubts/{doubtId} {
   allow read: if isDoubtParticipant(resource.data);
   allow create: if isEnrolled(request.resource.data.batchId)
-    && isWithinPostingLimit('doubts')
+    && isCounted('doubt', doubtId)
     && doubtId.matches('[A-Za-z0-9]{1,40}')
     && hasFields(['batchId', 'teacherId', 'studentId', 'studentName', 'chapter', 'text', 'imageKeys', 'question', 'status', 'isFollowUp', 'waitingSince', 'updatedAt', 'createdAt'])
     && isValidNewDoubt(request.resource.data);
@@ -48,7 +48,7 @@ match /doubts/{doubtId} {
 match /doubtReplies/{replyId} {
   allow read: if isDoubtParticipant(getDoubt(resource.data.doubtId));
   allow create: if canReplyToDoubt(getDoubt(request.resource.data.doubtId))
-    && isWithinPostingLimit('doubtReplies')
+    && isCounted('doubtReply', replyId)
     && replyId.matches('[A-Za-z0-9]{1,40}')
     && hasFields(['doubtId', 'authorId', 'authorName', 'text', 'imageKeys', 'createdAt'])
     && request.resource.data.authorId == request.auth.uid

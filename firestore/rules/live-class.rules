@@ -39,7 +39,8 @@ match /handRaises/{handId} {
     && request.resource.data.studentId == request.auth.uid
     && request.resource.data.studentName == getAccount().name
     && request.resource.data.raisedAt == request.time
-    && request.resource.data.state == 'raised';
+    && request.resource.data.state == 'raised'
+    && isCounted('handRaise', handId);
   allow update: if isUser(resource.data.studentId)
     && changesOnly(['state'])
     && request.resource.data.state == 'lowered';
@@ -55,7 +56,7 @@ match /classMessages/{messageId} {
     && request.resource.data.createdAt == request.time
     && getClassSession(request.resource.data.sessionId).batchId == request.resource.data.batchId
     && getClassSession(request.resource.data.sessionId).status == 'live'
-    && (ownsClassSession(request.resource.data.sessionId)
+    && ((ownsClassSession(request.resource.data.sessionId) && isCounted('teacherClassMessage', messageId))
       || (getClassSession(request.resource.data.sessionId).isChatOpen
         && isClassMessageMetered(request.resource.data.sessionId, messageId)));
 }

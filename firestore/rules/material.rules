@@ -13,18 +13,14 @@ function hasNewMaterialFile(material) {
     && material.updatedAt == request.time;
 }
 
+// addMaterials creates them, because rules cannot count a batch's documents.
 match /materials/{materialId} {
   allow read: if isBatchMember(resource.data.batchId);
-  allow create: if ownsBatch(request.resource.data.batchId)
-    && hasFields(['batchId', 'teacherId', 'chapter', 'title', 'fileKey', 'mime', 'sizeBytes', 'uploadId', 'updatedAt'])
-    && materialId == request.resource.data.batchId + '_' + request.resource.data.fileKey
-    && request.resource.data.teacherId == request.auth.uid
-    && hasValidMaterialDetails(request.resource.data)
-    && hasNewMaterialFile(request.resource.data);
   allow update: if isUser(resource.data.teacherId)
     && changesOnly(['chapter', 'title', 'fileKey', 'mime', 'sizeBytes', 'uploadId', 'updatedAt'])
     && hasValidMaterialDetails(request.resource.data)
-    && (changesOnly(['chapter', 'title']) || hasNewMaterialFile(request.resource.data));
+    && (changesOnly(['chapter', 'title'])
+      || (hasNewMaterialFile(request.resource.data) && isCounted('materialFile', materialId)));
   allow delete: if isUser(resource.data.teacherId);
 }
 

@@ -1,16 +1,17 @@
-import { postingSuspensions } from "@tarang/domain/auth";
+import { MAX_WRITES_PER_WINDOW, writeCounters } from "@tarang/domain/auth";
 import { AppError, defineCollection } from "@tarang/domain/common";
 import { renderScreen } from "../../tests/support/app/renderScreen";
-import { STUDENT } from "../../tests/support/factories";
+import { buildWriteCounter, STUDENT } from "../../tests/support/factories";
 import { useCreateOnce } from "./createOnce";
 
 const notes = defineCollection("notes");
+const fullCounter = buildWriteCounter(STUDENT, "doubt", { count: MAX_WRITES_PER_WINDOW.doubt });
 
 /** Tries to create a note that the rules deny, with `documents` in the database. */
 async function createDeniedNote(documents) {
   const onRender = jest.fn();
   function Probe() {
-    onRender(useCreateOnce());
+    onRender(useCreateOnce("doubt"));
     return null;
   }
   const { database } = await renderScreen(Probe, { documents });
@@ -23,12 +24,19 @@ test("a denied repetition of a stored document succeeds", async () => {
   await expect(createDeniedNote([[notes, { id: "note1" }]])).resolves.toBeUndefined();
 });
 
-test("a denial during a posting suspension is reported as a rate limit", async () => {
-  const suspension = { id: `notes_${STUDENT.id}`, expiresAt: new Date(Date.now() + 60_000) };
-
-  await expect(createDeniedNote([[postingSuspensions, suspension]])).rejects.toMatchObject({
-    code: "rateLimited",
+test("a new document past the hourly limit is refused with that reason", async () => {
+  await expect(createDeniedNote([[writeCounters, fullCounter]])).rejects.toMatchObject({
+    code: "hourlyLimitReached",
   });
+});
+
+test("a repetition of the document that reached the hourly limit succeeds", async () => {
+  const documents = [
+    [notes, { id: "note1" }],
+    [writeCounters, fullCounter],
+  ];
+
+  await expect(createDeniedNote(documents)).resolves.toBeUndefined();
 });
 
 test("any other denial stays forbidden", async () => {

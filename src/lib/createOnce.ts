@@ -1,22 +1,9 @@
-import { postingSuspensions } from "@tarang/domain/auth";
-import {
-  AppError,
-  getErrorCode,
-  joinIds,
-  type Collection,
-  type Entity,
-} from "@tarang/domain/common";
+import type { WriteKind } from "@tarang/domain/auth";
+import { getErrorCode, type Collection, type Entity, type ErrorCode } from "@tarang/domain/common";
 import { setDocument, useServices, type Database, type Fields } from "../services";
-import { useAccountStorage } from "./accountStorage";
-import { getServerNow } from "./serverClock";
+import { useCountedCommit } from "./countedCommit";
 
-async function isPostingSuspended(database: Database, collectionName: string, userId: string) {
-  const suspension = await database.getDocument(
-    postingSuspensions,
-    joinIds(collectionName, userId),
-  );
-  return suspension !== null && suspension.expiresAt > getServerNow();
-}
+const REFUSAL_CODES: ErrorCode[] = ["forbidden", "hourlyLimitReached"];
 
 async function isStored(database: Database, collection: Collection<Entity>, id: string) {
   try {
@@ -29,20 +16,18 @@ async function isStored(database: Database, collection: Collection<Entity>, id: 
 }
 
 /**
- * Returns a function that creates a document and may be repeated. Rules deny the repetition as an
- * update, so a denial counts as success if the document exists.
+ * Returns a function that creates a document within the limit of `kind`, and may be repeated. A
+ * repetition is refused and not counted, so a refusal is a success if the document exists.
  */
-export function useCreateOnce() {
+export function useCreateOnce(kind: WriteKind) {
   const { database } = useServices();
-  const { userId } = useAccountStorage();
+  const commitCounted = useCountedCommit(kind);
   return async <T extends Entity>(collection: Collection<T>, id: string, fields: Fields<T>) => {
     try {
-      await database.commit(setDocument(collection, id, fields));
+      await commitCounted(id, setDocument(collection, id, fields));
     } catch (error) {
-      if (getErrorCode(error) !== "forbidden") throw error;
-      if (await isStored(database, collection, id)) return;
-      const isSuspended = await isPostingSuspended(database, collection.name, userId);
-      throw isSuspended ? new AppError("rateLimited") : error;
+      const isRefused = REFUSAL_CODES.includes(getErrorCode(error));
+      if (!isRefused || !(await isStored(database, collection, id))) throw error;
     }
   };
 }

@@ -9,6 +9,7 @@ const row = {
   create: (actor) =>
     buildAnnouncement({ postId: "post2", teacherId: actor.id, createdAt: serverTimestamp() }),
   update: { title: "Mock test on Monday" },
+  counts: { create: (id) => ["announcement", id], update: () => ["announcement", "post1"] },
 };
 const allowed = {
   get: BATCH_MEMBERS,

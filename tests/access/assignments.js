@@ -52,6 +52,7 @@ export const access = {
         fileKeys: ["sheet"],
         createdAt: serverTimestamp(),
       }),
+      counts: { create: (id) => ["assignment", id], update: (id) => ["assignment", id] },
       update: { title: "Torque, revised" },
       allowed: {
         get: BATCH_MEMBERS,

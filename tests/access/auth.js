@@ -9,12 +9,14 @@ import {
   requestCodeContract,
   users,
   verifyCodeContract,
-  postingSuspensions,
+  writeCounters,
 } from "@tarang/domain/auth";
 import { defineCollection } from "@tarang/domain/common";
+import { increment, serverTimestamp } from "firebase/firestore";
 import { contactRecords, getContactId } from "../../functions/src/auth/contacts";
 import { ACTOR_NAMES, SIGNED_IN } from "../support/actors";
-import { buildParentLink, STUDENT } from "../support/factories";
+import { buildFirstCount } from "../support/backend/countedWrites";
+import { buildParentLink, buildWriteCounter, STUDENT } from "../support/factories";
 
 const contactRecord = {
   id: getContactId(STUDENT.email),
@@ -37,7 +39,16 @@ export const access = {
     {
       collection: users,
       document: STUDENT,
+      title: "settings",
+      update: { language: "hi" },
+      allowed: { get: ["student"], update: ["student"] },
+    },
+    {
+      collection: users,
+      document: STUDENT,
+      title: "name",
       update: { name: "Ananya S" },
+      counts: { update: (id) => ["rename", id] },
       allowed: { get: ["student"], update: ["student"] },
     },
     {
@@ -56,11 +67,12 @@ export const access = {
     },
     { collection: contactRecords, document: contactRecord, listBy: ["userId"], allowed: {} },
     {
-      collection: postingSuspensions,
-      document: { id: `doubts_${STUDENT.id}`, userId: STUDENT.id, expiresAt: new Date() },
+      collection: writeCounters,
+      document: buildWriteCounter(STUDENT, "doubt"),
       listBy: ["userId"],
-      update: { expiresAt: new Date(0) },
-      allowed: { get: ["student"] },
+      create: (actor) => buildFirstCount(actor, "rename", actor.id),
+      update: { count: increment(1), countedAt: serverTimestamp() },
+      allowed: { get: ["student"], create: SIGNED_IN, update: ["student"] },
     },
     defineServerOnlyRow("signInCodes"),
     defineServerOnlyRow("invitations"),

@@ -11,6 +11,7 @@ import { PARENT, STUDENT, TEACHER } from "../support/factories";
 
 const MEMBERS = ["parent", "teacher"];
 const saveThread = (driver) => driver.save(chatThreads, buildThread());
+const describeMarkerCount = (_id, actor) => ["chatReadMarker", actor.id];
 
 function defineFileRow(title, authorId, allowed) {
   return {
@@ -43,6 +44,7 @@ export const access = {
       create: (actor) =>
         buildChatMessage({ id: "message2", authorId: actor.id, createdAt: serverTimestamp() }),
       update: { text: "Edited" },
+      counts: { create: (id) => ["chatMessage", id] },
       allowed: { get: MEMBERS, list: MEMBERS, create: MEMBERS },
     },
     {
@@ -52,6 +54,7 @@ export const access = {
       listBy: ["parentId"],
       create: (actor) => buildReadMarker(actor.id, serverTimestamp()),
       update: { readAt: serverTimestamp() },
+      counts: { create: describeMarkerCount, update: describeMarkerCount },
       allowed: { create: MEMBERS, update: ["parent"] },
     },
   ],

@@ -28,6 +28,8 @@ export function buildOwnBatch(teacher) {
 }
 
 const unpublishedCourse = buildCourse({ published: false });
+const courseCounts = { create: (id) => ["course", id], update: (id) => ["course", id] };
+const batchCounts = { create: (id) => ["batch", id], update: (id) => ["batch", id] };
 const enrollmentReaders = ["student", "parent", "teacher"];
 
 function defineEnrollmentRow(field, list) {
@@ -50,6 +52,7 @@ export const access = {
       listBy: ["published"],
       create: buildOwnCourse,
       update: { priceMinor: 0 },
+      counts: courseCounts,
       allowed: {
         get: SIGNED_IN,
         list: SIGNED_IN,
@@ -63,6 +66,7 @@ export const access = {
       document: unpublishedCourse,
       listBy: ["teacherId"],
       update: { published: true },
+      counts: courseCounts,
       allowed: { get: ["teacher"], list: ["teacher"], update: ["teacher"] },
     },
     {
@@ -72,6 +76,7 @@ export const access = {
       listBy: ["courseId"],
       create: buildOwnBatch,
       update: { endDate: "2099-03-31" },
+      counts: batchCounts,
       allowed: { get: SIGNED_IN, list: SIGNED_IN, create: ["teacher"], update: ["teacher"] },
     },
     {
@@ -81,8 +86,9 @@ export const access = {
       arrange: (driver) => driver.save(courses, unpublishedCourse),
       listBy: ["teacherId"],
       update: { name: "Morning" },
+      counts: batchCounts,
       allowed: {
-        get: ["student", "classmate", "unpaid", "expired", "parent", "unlinkedParent", "teacher"],
+        get: ["student", "classmate", "unpaid", "expired", "teacher"],
         list: ["teacher"],
         update: ["teacher"],
       },

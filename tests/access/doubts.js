@@ -19,6 +19,7 @@ export const access = {
       listBy: ["studentId", "teacherId"],
       create: (actor) => buildDoubt({ id: "created", createdAt: serverTimestamp() }, actor),
       update: { status: "answered" },
+      counts: { create: (id) => ["doubt", id] },
       allowed: {
         get: PARTICIPANTS,
         list: PARTICIPANTS,
@@ -33,6 +34,7 @@ export const access = {
       listBy: ["doubtId"],
       create: (actor) => buildDoubtReply({ id: "created", createdAt: serverTimestamp() }, actor),
       update: { text: "Edited" },
+      counts: { create: (id) => ["doubtReply", id] },
       allowed: { get: PARTICIPANTS, list: PARTICIPANTS, create: PARTICIPANTS },
     },
   ],

@@ -71,18 +71,20 @@ export const access = {
       listBy: ["sessionId"],
       create: (actor) => buildHand(session, actor, { raisedAt: serverTimestamp() }),
       update: { state: "lowered" },
+      counts: { create: (id) => ["handRaise", id] },
       allowed: { ...READ_BY_OWNER_AND_TEACHER, create: ACTIVE_STUDENTS, update: ["student"] },
     },
     {
       collection: classMessages,
       // A student's message needs its chat state in the same commit, which the rules test covers.
-      title: "on its own",
+      title: "without a chat state",
       document: buildClassMessage(session),
       arrange: saveClass,
       listBy: ["batchId", "sessionId"],
       create: (actor) =>
         buildClassMessage(session, actor, { id: "message2", createdAt: serverTimestamp() }),
       update: { text: "Edited" },
+      counts: { create: (id) => ["teacherClassMessage", id] },
       allowed: { ...READ_BY_MEMBERS, create: ["teacher"] },
     },
     {

@@ -1,7 +1,12 @@
 import { joinIds } from "@tarang/domain/common";
 import { batches } from "@tarang/domain/courses";
 import { fileRecords, PDF_MIME } from "@tarang/domain/files";
-import { copyBatchMaterialContract, materials, materialViews } from "@tarang/domain/material";
+import {
+  addMaterialsContract,
+  copyBatchMaterialContract,
+  materials,
+  materialViews,
+} from "@tarang/domain/material";
 import { serverTimestamp } from "firebase/firestore";
 import { ACTORS, BATCH_MEMBERS } from "../support/actors";
 import { BATCH, buildBatch, STUDENT, TEACHER } from "../support/factories";
@@ -16,24 +21,27 @@ function buildViews({ id }) {
   return { id: joinIds(BATCH.id, id), batchId: BATCH.id, studentId: id, fileKeys: ["file1"] };
 }
 
+const saveNewFile = (driver) => driver.save(fileRecords, buildMaterialFile("file2"));
+
+const materialRow = {
+  collection: materials,
+  document: buildMaterial(),
+  arrange: saveNewFile,
+  listBy: ["batchId"],
+  create: (actor) =>
+    buildMaterial({ fileKey: "file2", teacherId: actor.id, updatedAt: serverTimestamp() }),
+  allowed: { get: BATCH_MEMBERS, list: BATCH_MEMBERS, update: ["teacher"], delete: ["teacher"] },
+};
+
 /** @type {import("../support/FeatureAccess").FeatureAccess} */
 export const access = {
   collections: [
+    { ...materialRow, title: "details", update: { title: "Rolling" } },
     {
-      collection: materials,
-      document: buildMaterial(),
-      arrange: (driver) => driver.save(fileRecords, buildMaterialFile("file2")),
-      listBy: ["batchId"],
-      create: (actor) =>
-        buildMaterial({ fileKey: "file2", teacherId: actor.id, updatedAt: serverTimestamp() }),
-      update: { title: "Rolling" },
-      allowed: {
-        get: BATCH_MEMBERS,
-        list: BATCH_MEMBERS,
-        create: ["teacher"],
-        update: ["teacher"],
-        delete: ["teacher"],
-      },
+      ...materialRow,
+      title: "file",
+      update: { fileKey: "file2", updatedAt: serverTimestamp() },
+      counts: { update: (id) => ["materialFile", id] },
     },
     {
       collection: materialViews,
@@ -45,6 +53,14 @@ export const access = {
     },
   ],
   callables: [
+    {
+      contract: addMaterialsContract,
+      async arrange(driver) {
+        const files = [{ fileKey: (await saveNewFile(driver)).id, title: "Rolling" }];
+        return { batchId: BATCH.id, uploadId: "upload2", chapter: "Rotational motion", files };
+      },
+      allowed: ["teacher"],
+    },
     {
       contract: copyBatchMaterialContract,
       async arrange(driver) {

@@ -7,14 +7,17 @@ import {
   getDocsFromServer,
   query,
   serverTimestamp,
-  setDoc,
-  updateDoc,
   where,
 } from "firebase/firestore";
 import { access } from "../access/announcements";
 import { ACTORS } from "../support/actors";
 import { buildAnnouncement } from "../support/announcements/factories";
-import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import {
+  createCountedBatch,
+  describeCollectionAccess,
+  isAllowed,
+  setUpRules,
+} from "../support/backend";
 import { BATCH, buildBatch, buildEnrollment, STUDENT, TEACHER } from "../support/factories";
 
 const rules = setUpRules();
@@ -23,8 +26,14 @@ const TEST_LINK = { title: "Mock test", target: { name: "Test", params: { testId
 describeCollectionAccess(rules, access);
 
 function postAnnouncement(fields) {
-  const { id, ...data } = buildAnnouncement({ createdAt: serverTimestamp(), ...fields });
-  return isAllowed(setDoc(doc(rules.connectAs(TEACHER), "announcements", id), data));
+  const post = buildAnnouncement({ createdAt: serverTimestamp(), ...fields });
+  return rules.tryCountedWrite(TEACHER, "set", "announcements", post, "announcement");
+}
+
+async function editAnnouncement(patch) {
+  const { id, postId } = await rules.backend.save(announcements, buildAnnouncement());
+  const change = { id, ...patch };
+  return rules.tryCountedWrite(TEACHER, "update", "announcements", change, "announcement", postId);
 }
 
 function listForBatches(batchIds) {
@@ -57,10 +66,18 @@ test.each([
 });
 
 test("an announcement cannot be moved to another batch", async () => {
-  const { id } = await rules.backend.save(announcements, buildAnnouncement());
-  const reference = doc(rules.connectAs(TEACHER), "announcements", id);
+  expect(await editAnnouncement({ batchId: "batch2" })).toBe(false);
+});
 
-  expect(await isAllowed(updateDoc(reference, { batchId: "batch2" }))).toBe(false);
+test("one commit edits a post in thirty batches", async () => {
+  const copies = range(30).map((index) => buildAnnouncement({ id: `post1_own${index}` }));
+  await rules.backend.saveAll(announcements, copies);
+  const firestore = rules.connectAs(TEACHER);
+  const batch = createCountedBatch(firestore, TEACHER, "announcement", "post1");
+
+  for (const { id } of copies) batch.update(doc(firestore, "announcements", id), { title: "New" });
+
+  expect(await isAllowed(batch.commit())).toBe(true);
 });
 
 test("a student lists the announcements of eight batches at once", async () => {

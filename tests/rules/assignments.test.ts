@@ -1,9 +1,8 @@
 import { assignments } from "@tarang/domain/assignments";
-import { omit } from "es-toolkit";
-import { doc, serverTimestamp, setDoc, updateDoc } from "firebase/firestore";
+import { serverTimestamp } from "firebase/firestore";
 import { access } from "../access/assignments";
 import { buildAssignment } from "../support/assignments/factories";
-import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import { describeCollectionAccess, setUpRules } from "../support/backend";
 import { TEACHER } from "../support/factories";
 import { buildAttachment } from "../support/files/factories";
 
@@ -11,11 +10,12 @@ const rules = setUpRules();
 
 describeCollectionAccess(rules, access);
 
-const getReference = () => doc(rules.connectAs(TEACHER), "assignments", "assignment1");
+function canWrite(operation, document) {
+  return rules.tryCountedWrite(TEACHER, operation, "assignments", document, "assignment");
+}
 
 function canCreate(fields) {
-  const assignment = buildAssignment({ createdAt: serverTimestamp(), ...fields });
-  return isAllowed(setDoc(getReference(), omit(assignment, ["id"])));
+  return canWrite("set", buildAssignment({ createdAt: serverTimestamp(), ...fields }));
 }
 
 function buildFiles(count) {
@@ -44,7 +44,7 @@ test.each([
   [true, { hasGrades: false }, false],
   [false, { batchId: "batch2" }, false],
 ])("with hasGrades %s, the change %j is allowed: %s", async (hasGrades, patch, expected) => {
-  await rules.backend.save(assignments, buildAssignment({ hasGrades }));
+  const { id } = await rules.backend.save(assignments, buildAssignment({ hasGrades }));
 
-  expect(await isAllowed(updateDoc(getReference(), patch))).toBe(expected);
+  expect(await canWrite("update", { id, ...patch })).toBe(expected);
 });

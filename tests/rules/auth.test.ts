@@ -1,6 +1,5 @@
-import { doc, updateDoc } from "firebase/firestore";
 import { access } from "../access/auth";
-import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import { describeCollectionAccess, setUpRules } from "../support/backend";
 import { STUDENT } from "../support/factories";
 
 const rules = setUpRules();
@@ -15,7 +14,7 @@ test.each([
   ["name to 61 characters", { name: "a".repeat(61) }],
   ["language to an unknown one", { language: "fr" }],
 ])("a user cannot change their %s", async (_description, patch) => {
-  const reference = doc(rules.connectAs(STUDENT), "users", STUDENT.id);
+  const change = { id: STUDENT.id, ...patch };
 
-  expect(await isAllowed(updateDoc(reference, patch))).toBe(false);
+  expect(await rules.tryCountedWrite(STUDENT, "update", "users", change, "rename")).toBe(false);
 });

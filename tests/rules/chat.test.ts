@@ -1,6 +1,6 @@
 import { chatMessages, chatThreads } from "@tarang/domain/chat";
 import { unlinkParentContract } from "@tarang/domain/parents";
-import { doc, getDocFromServer, serverTimestamp, setDoc } from "firebase/firestore";
+import { doc, getDocFromServer, serverTimestamp } from "firebase/firestore";
 import { access } from "../access/chat";
 import { ACTORS } from "../support/actors";
 import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
@@ -11,16 +11,18 @@ const rules = setUpRules();
 
 describeCollectionAccess(rules, access);
 
-async function writeAsParent(collectionName, { id, ...data }) {
+async function writeAsParent(collectionName, document, ...count) {
   await rules.backend.save(chatThreads, buildThread());
-  return isAllowed(setDoc(doc(rules.connectAs(PARENT), collectionName, id), data));
+  return rules.tryCountedWrite(PARENT, "set", collectionName, document, ...count);
 }
 
 function sendMessage(fields = {}) {
-  return writeAsParent(
-    "chatMessages",
-    buildChatMessage({ createdAt: serverTimestamp(), ...fields }),
-  );
+  const message = buildChatMessage({ createdAt: serverTimestamp(), ...fields });
+  return writeAsParent("chatMessages", message, "chatMessage");
+}
+
+function markAsRead(marker) {
+  return writeAsParent("chatReadMarkers", marker, "chatReadMarker", PARENT.id);
 }
 
 test("a message of images only is allowed", async () => {
@@ -57,5 +59,5 @@ test("a message is unreadable once its thread is gone", async () => {
 });
 
 test("a read marker with a forged time is denied", async () => {
-  expect(await writeAsParent("chatReadMarkers", buildReadMarker(PARENT.id))).toBe(false);
+  expect(await markAsRead(buildReadMarker(PARENT.id))).toBe(false);
 });

@@ -1,15 +1,19 @@
-import { doc, setDoc, updateDoc } from "firebase/firestore";
 import { access, buildOwnBatch, buildOwnCourse } from "../access/courses";
-import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import { describeCollectionAccess, setUpRules } from "../support/backend";
 import { BATCH, TEACHER } from "../support/factories";
 
 const rules = setUpRules();
 
 describeCollectionAccess(rules, access);
 
-function tryCreate(collectionName, { id, ...fields }) {
-  return isAllowed(setDoc(doc(rules.connectAs(TEACHER), collectionName, id), fields));
+const WRITE_KINDS = { courses: "course", batches: "batch" };
+
+function tryWrite(operation, collectionName, document) {
+  const kind = WRITE_KINDS[collectionName];
+  return rules.tryCountedWrite(TEACHER, operation, collectionName, document, kind);
 }
+
+const tryCreate = (collectionName, document) => tryWrite("set", collectionName, document);
 
 test.each([
   ["another teacher's id", { teacherId: "teacher2" }],
@@ -40,7 +44,5 @@ test("a batch can end on a leap day", async () => {
 });
 
 test("a batch cannot be moved to another course", async () => {
-  const reference = doc(rules.connectAs(TEACHER), "batches", BATCH.id);
-
-  expect(await isAllowed(updateDoc(reference, { courseId: "course2" }))).toBe(false);
+  expect(await tryWrite("update", "batches", { id: BATCH.id, courseId: "course2" })).toBe(false);
 });

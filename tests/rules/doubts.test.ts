@@ -1,8 +1,8 @@
 import { enrollments } from "@tarang/domain/courses";
 import { doubts } from "@tarang/domain/doubts";
-import { doc, serverTimestamp, setDoc } from "firebase/firestore";
+import { serverTimestamp } from "firebase/firestore";
 import { access } from "../access/doubts";
-import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
+import { describeCollectionAccess, setUpRules } from "../support/backend";
 import { buildDoubt, buildDoubtReply } from "../support/doubts/factories";
 import { buildEnrollment, STUDENT, TEACHER } from "../support/factories";
 
@@ -10,18 +10,15 @@ const rules = setUpRules();
 
 describeCollectionAccess(rules, access);
 
-function canStudentCreate(collectionName, { id, ...fields }) {
-  return isAllowed(setDoc(doc(rules.connectAs(STUDENT), collectionName, id), fields));
-}
-
 function canAsk(fields) {
-  return canStudentCreate("doubts", { ...buildDoubt({ createdAt: serverTimestamp() }), ...fields });
+  const doubt = { ...buildDoubt({ createdAt: serverTimestamp() }), ...fields };
+  return rules.tryCountedWrite(STUDENT, "set", "doubts", doubt, "doubt");
 }
 
 async function canReply(fields) {
   await rules.backend.save(doubts, buildDoubt());
   const reply = buildDoubtReply({ createdAt: serverTimestamp(), ...fields }, STUDENT);
-  return canStudentCreate("doubtReplies", reply);
+  return rules.tryCountedWrite(STUDENT, "set", "doubtReplies", reply, "doubtReply");
 }
 
 test.each([

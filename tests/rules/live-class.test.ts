@@ -61,11 +61,10 @@ describe("in a live class", () => {
   beforeEach(() => backend.save(sessions, session));
 
   describe("a hand", () => {
-    const raiseHand = (fields = {}) =>
-      commitAs(STUDENT, [
-        handRaises,
-        buildHand(session, STUDENT, { raisedAt: serverTimestamp(), ...fields }),
-      ]);
+    function raiseHand(fields = {}) {
+      const hand = buildHand(session, STUDENT, { raisedAt: serverTimestamp(), ...fields });
+      return rules.tryCountedWrite(STUDENT, "set", handRaises.name, hand, "handRaise");
+    }
 
     test("can be raised again after it was lowered", async () => {
       await backend.save(handRaises, buildHand(session, STUDENT, { state: "lowered" }));

@@ -1,8 +1,10 @@
-import type { User } from "@tarang/domain/auth";
+import type { User, WriteKind } from "@tarang/domain/auth";
 import type { Collection, Contract, Entity } from "@tarang/domain/common";
 import type { FileKind } from "@tarang/domain/files";
 import type { BackendDriver } from "../../dev/BackendDriver";
 import type { ActorName } from "./actors";
+
+type DescribeCount = (documentId: string, actor: User) => [kind: WriteKind, subjectId: string];
 
 interface CollectionRow {
   collection: Collection<Entity>;
@@ -18,6 +20,8 @@ interface CollectionRow {
   create?: (actor: User) => Entity & Record<string, unknown>;
   /** A valid change to `document`. */
   update?: Record<string, unknown>;
+  /** The operations that the rules accept only together with a write counter. */
+  counts?: Partial<Record<"create" | "update", DescribeCount>>;
   /** An operation that is left out is denied to everyone. */
   allowed: Partial<Record<"get" | "list" | "create" | "update" | "delete", ActorName[]>>;
 }

@@ -1,4 +1,4 @@
-import type { ParentLink, User } from "@tarang/domain/auth";
+import type { ParentLink, User, WriteCounter, WriteKind } from "@tarang/domain/auth";
 import {
   addDuration,
   CURRENCY,
@@ -96,5 +96,22 @@ export function buildParentLink(parent = PARENT, student = STUDENT): ParentLink 
     studentId: student.id,
     studentName: student.name,
     createdAt: CREATED_AT,
+  };
+}
+
+export function buildWriteCounter(
+  user: User,
+  kind: WriteKind,
+  fields: Partial<WriteCounter> = {},
+): WriteCounter {
+  return {
+    id: joinIds(kind, user.id),
+    kind,
+    userId: user.id,
+    count: 1,
+    windowStartedAt: new Date(),
+    subjectId: "subject1",
+    countedAt: new Date(),
+    ...fields,
   };
 }

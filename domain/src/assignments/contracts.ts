@@ -55,6 +55,7 @@ export const gradeSubmissionContract = defineContract({
   }),
   output: z.void(),
   errors: ["gradeOutOfRange", "submissionReplaced"],
+  maxCallsPerHour: 600,
 });
 
 export const listMissingStudentsContract = defineContract({

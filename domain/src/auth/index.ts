@@ -1,7 +1,7 @@
 export * from "./contact";
 export * from "./contracts";
 export * from "./parentLink";
-export * from "./postingSuspension";
 export * from "./signInCode";
 export * from "./user";
+export * from "./writeCounter";
 export type * from "./errorCodes";

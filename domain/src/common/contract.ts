@@ -12,6 +12,8 @@ export interface Contract<Input extends z.ZodType = z.ZodType, Output = unknown>
   output: z.ZodType<Output>;
   /** The codes that the handler throws, beside the common ones. */
   errors: readonly ErrorCode[];
+  /** Per account. A call that notifies someone or fans out sets it; further calls are `rateLimited`. */
+  maxCallsPerHour?: number;
 }
 
 export function defineContract<Input extends z.ZodType, Output>(

@@ -21,6 +21,7 @@ export const COMMON_ERROR_CODES = [
   "notFound",
   "invalidInput",
   "rateLimited",
+  "hourlyLimitReached",
   "offline",
   "unreachable",
   "unknown",

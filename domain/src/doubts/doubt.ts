@@ -77,4 +77,5 @@ export const setDoubtResolvedContract = defineContract({
   input: z.object({ doubtId: idSchema, isResolved: z.boolean() }),
   output: z.void(),
   errors: [],
+  maxCallsPerHour: 200,
 });

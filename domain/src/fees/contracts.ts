@@ -34,6 +34,7 @@ function defineTeacherAction<Shape extends z.ZodRawShape>(
     input: z.object(shape),
     output: z.void(),
     errors,
+    maxCallsPerHour: 600,
   });
 }
 
@@ -52,6 +53,7 @@ export const withdrawEnrollmentContract = defineContract({
   input: z.object({ batchId: idSchema }),
   output: z.void(),
   errors: ["enrollmentPaid", "paymentInProgress", "removedFromBatch"],
+  maxCallsPerHour: 60,
 });
 
 export const createOrderContract = defineContract({
@@ -102,6 +104,7 @@ export const remindUnpaidContract = defineContract({
   input: z.object({ batchId: idSchema }),
   output: z.custom<{ studentCount: number }>(),
   errors: [],
+  maxCallsPerHour: 60,
 });
 
 /** Null `instalments` return the batch to one payment of the course's price. */

@@ -17,6 +17,7 @@ function defineModerationContract<Input extends z.ZodType>(name: string, input: 
     input,
     output: z.void(),
     errors: ["sessionNotLive", "handNotRaised"],
+    maxCallsPerHour: 600,
   });
 }
 

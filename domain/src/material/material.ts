@@ -10,7 +10,6 @@ import {
 } from "../common";
 
 export const MAX_MATERIAL_COUNT = 300;
-/** The rules look up each file's record, and one commit may make 20 lookups. */
 export const MAX_FILES_PER_UPLOAD = 10;
 export const MAX_VIEWED_FILE_COUNT = 2 * MAX_MATERIAL_COUNT;
 
@@ -51,6 +50,24 @@ export const materialDestinationSchema = z.object({
 });
 export type MaterialDestination = z.infer<typeof materialDestinationSchema>;
 
+/** Adds only the files that the batch lacks, so a retry adds nothing. */
+export const addMaterialsContract = defineContract({
+  name: "addMaterials",
+  access: ["teacher"],
+  input: z.object({
+    batchId: idSchema,
+    uploadId: idSchema,
+    chapter: chapterSchema,
+    files: z
+      .array(z.object({ fileKey: idSchema, title: titleSchema }))
+      .min(1)
+      .max(MAX_FILES_PER_UPLOAD),
+  }),
+  output: z.void(),
+  errors: ["materialLimitReached"],
+  maxCallsPerHour: 200,
+});
+
 /** Copies only the files that `toBatchId` lacks, so a second call copies nothing. */
 export const copyBatchMaterialContract = defineContract({
   name: "copyBatchMaterial",
@@ -58,6 +75,7 @@ export const copyBatchMaterialContract = defineContract({
   input: z.object({ fromBatchId: idSchema, toBatchId: idSchema }),
   output: z.custom<{ copiedCount: number }>(),
   errors: ["materialLimitReached"],
+  maxCallsPerHour: 60,
 });
 
 /** A replaced file has a new key, so it is new again. */

@@ -60,6 +60,7 @@ export const updateTestContract = defineContract({
   input: testInput.extend({ content: testContentSchema }),
   output: z.void(),
   errors: ["testHasAttempts", "testCancelled", "testClosed", "closingTimePassed", "paperTooLarge"],
+  maxCallsPerHour: 60,
 });
 
 /** Changes one question's key. The scoring job then rescores, reranks and tells those affected. */
@@ -69,6 +70,7 @@ export const correctKeyContract = defineContract({
   input: testInput.extend({ questionId: idSchema, key: answerKeySchema }),
   output: z.void(),
   errors: ["answerKeyInvalid", "testCancelled", "paperTooLarge"],
+  maxCallsPerHour: 60,
 });
 
 /** Moves the close later, before it has passed. Running deadlines follow. */
@@ -78,6 +80,7 @@ export const extendTestContract = defineContract({
   input: testInput.extend({ closesAt: z.date() }),
   output: z.void(),
   errors: ["closingTimeNotLater", "testClosed", "testCancelled"],
+  maxCallsPerHour: 60,
 });
 
 /** Cancels a test before it closes, and discards its attempts. */

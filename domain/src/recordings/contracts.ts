@@ -21,6 +21,7 @@ export const attachRecordingContract = defineContract({
   input: recordingLinkSchema.extend({ sessionId: idSchema }),
   output: z.void(),
   errors: ["classNotEnded"],
+  maxCallsPerHour: 60,
 });
 
 export const removeRecordingContract = defineContract({

@@ -24,6 +24,7 @@ export const updateSessionContract = defineContract({
   input: sessionDetailsSchema.extend({ sessionId: idSchema, scope: seriesScopeSchema }),
   output: z.void(),
   errors: [...SCHEDULE_ERRORS, "sessionAlreadyStarted"],
+  maxCallsPerHour: 200,
 });
 
 export const cancelSessionContract = defineContract({
@@ -32,6 +33,7 @@ export const cancelSessionContract = defineContract({
   input: sessionInputSchema.extend({ scope: seriesScopeSchema }),
   output: z.void(),
   errors: ["sessionAlreadyStarted"],
+  maxCallsPerHour: 200,
 });
 
 export const startSessionContract = defineContract({
@@ -72,4 +74,5 @@ export const confirmAttendanceContract = defineContract({
   input: sessionInputSchema,
   output: z.void(),
   errors: [],
+  maxCallsPerHour: 60,
 });

@@ -40,6 +40,7 @@ export const savePeerGroupContract = defineContract({
   input: peerGroupFormSchema.extend({ batchId: idSchema, groupId: idSchema }),
   output: z.void(),
   errors: ["groupEmpty", "tooManyGroups"],
+  maxCallsPerHour: 200,
 });
 
 export const deletePeerGroupContract = defineContract({
@@ -60,6 +61,7 @@ export const splitBatchContract = defineContract({
   }),
   output: z.void(),
   errors: ["tooFewStudents"],
+  maxCallsPerHour: 60,
 });
 
 /** Deals `students`, strongest first, back and forth, so that groups match in size and strength. */

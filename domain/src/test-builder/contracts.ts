@@ -12,6 +12,7 @@ export const publishDraftContract = defineContract({
   /** If `wasPublished`, an earlier call succeeded and `content` was not applied. */
   output: z.custom<{ wasPublished: boolean }>(),
   errors: ["closingTimePassed", "paperTooLarge"],
+  maxCallsPerHour: 60,
 });
 
 /** Copies every draft and uncancelled test as a draft. A test that was already copied is skipped. */
@@ -23,6 +24,7 @@ export const copyBatchTestsContract = defineContract({
     .refine(({ fromBatchId, toBatchId }) => fromBatchId !== toBatchId),
   output: z.custom<{ copiedCount: number }>(),
   errors: [],
+  maxCallsPerHour: 60,
 });
 
 export interface Worksheet {

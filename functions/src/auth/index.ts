@@ -7,7 +7,7 @@ import {
   inviteTeacherContract,
   requestCodeContract,
   verifyCodeContract,
-  postingSuspensions,
+  writeCounters,
 } from "@tarang/domain/auth";
 import { defineCallable, definePublicCallable, defineUserData, type Feature } from "../core";
 import { getCapabilities } from "./capabilities";
@@ -19,7 +19,6 @@ import { requestCode } from "./signInCodes";
 export { findUserIdByContact, getContactId, releaseContacts } from "./contacts";
 export { createInvitation } from "./invitations";
 export { canActForStudent, listParentIds } from "./parentAccess";
-export { definePostingLimit } from "./postingLimit";
 export { consumeCode } from "./signInCodes";
 
 export const authFeature: Feature = {
@@ -41,7 +40,7 @@ export const authFeature: Feature = {
       onPurge: "delete",
     }),
     defineUserData({
-      collection: postingSuspensions,
+      collection: writeCounters,
       idField: "userId",
       isExported: false,
       onPurge: "delete",

@@ -7,7 +7,6 @@ import {
   openChatThreadContract,
   type ChatRole,
 } from "@tarang/domain/chat";
-import { definePostingLimit } from "../auth";
 import { defineCallable, defineTrigger, defineUserData, type Feature } from "../core";
 import { handleMessageWrite, handleReadMarkerWrite } from "./activity";
 import { listChatContacts } from "./contacts";
@@ -35,7 +34,6 @@ export const chatFeature: Feature = {
     defineCallable(openChatThreadContract, openChatThread),
   ],
   triggers: [
-    definePostingLimit(chatMessages, { authorIdField: "authorId", maxCountPerHour: 300 }),
     defineTrigger(chatMessages, handleMessageWrite),
     defineTrigger(chatReadMarkers, handleReadMarkerWrite),
     defineTrigger(parentLinks, updateThreadWards),

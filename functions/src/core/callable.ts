@@ -3,6 +3,7 @@ import { AppError, type Contract } from "@tarang/domain/common";
 import type { z } from "zod";
 import type { CallerContext, PublicContext } from "./context";
 import { getDocument } from "./firestore";
+import { consumeRateLimit } from "./rateLimit";
 
 export interface Callable {
   contract: Contract;
@@ -29,7 +30,13 @@ async function authorizeCaller(context: PublicContext, { access }: Contract): Pr
   return caller;
 }
 
-/** Runs `handler` after checking sign-in, account status, role and input. */
+async function countCall(context: CallerContext, { name, maxCallsPerHour }: Contract) {
+  if (maxCallsPerHour === undefined) return;
+  const limit = { name, maxCount: maxCallsPerHour, windowMin: 60 };
+  await consumeRateLimit(context, limit, context.caller.id);
+}
+
+/** Runs `handler` after checking sign-in, account status, role, input and rate. */
 export function defineCallable<Input extends z.ZodType, Output>(
   contract: Contract<Input, Output>,
   handler: Handler<CallerContext, Input, Output>,
@@ -37,8 +44,10 @@ export function defineCallable<Input extends z.ZodType, Output>(
   return {
     contract,
     run: async (context, input) => {
-      const caller = await authorizeCaller(context, contract);
-      return handler({ ...context, caller }, parseInput(contract.input, input));
+      const callerContext = { ...context, caller: await authorizeCaller(context, contract) };
+      const parsedInput = parseInput(contract.input, input);
+      await countCall(callerContext, contract);
+      return handler(callerContext, parsedInput);
     },
   };
 }

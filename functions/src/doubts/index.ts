@@ -1,5 +1,4 @@
 import { doubtReplies, doubts, setDoubtResolvedContract } from "@tarang/domain/doubts";
-import { definePostingLimit } from "../auth";
 import { defineCallable, defineUserData, type Feature } from "../core";
 import { doubtFilePolicy } from "./filePolicy";
 import { setDoubtResolved } from "./status";
@@ -7,11 +6,7 @@ import { doubtTriggers } from "./triggers";
 
 export const doubtsFeature: Feature = {
   callables: [defineCallable(setDoubtResolvedContract, setDoubtResolved)],
-  triggers: [
-    definePostingLimit(doubts, { authorIdField: "studentId", maxCountPerHour: 30 }),
-    definePostingLimit(doubtReplies, { authorIdField: "authorId", maxCountPerHour: 300 }),
-    ...doubtTriggers,
-  ],
+  triggers: doubtTriggers,
   filePolicies: { doubt: doubtFilePolicy },
   userData: [
     defineUserData({

@@ -1,11 +1,19 @@
-import { copyBatchMaterialContract, materials, materialViews } from "@tarang/domain/material";
+import {
+  addMaterialsContract,
+  copyBatchMaterialContract,
+  materials,
+  materialViews,
+} from "@tarang/domain/material";
 import { defineCallable, defineTrigger, defineUserData, type Feature } from "../core";
-import { copyBatchMaterial } from "./copyBatchMaterial";
+import { addMaterials, copyBatchMaterial } from "./adding";
 import { materialFilePolicy } from "./filePolicy";
 import { notifyBatch } from "./notifyBatch";
 
 export const materialFeature: Feature = {
-  callables: [defineCallable(copyBatchMaterialContract, copyBatchMaterial)],
+  callables: [
+    defineCallable(addMaterialsContract, addMaterials),
+    defineCallable(copyBatchMaterialContract, copyBatchMaterial),
+  ],
   triggers: [defineTrigger(materials, notifyBatch)],
   filePolicies: { material: materialFilePolicy },
   userData: [

@@ -1,3 +1,4 @@
+import type { WriteKind } from "@tarang/domain/auth";
 import type { Collection, Entity } from "@tarang/domain/common";
 import type { Attachment, FileKind } from "@tarang/domain/files";
 import { serverTimestamp, type FieldValue } from "firebase/firestore";
@@ -27,6 +28,7 @@ interface OutgoingMessage {
 
 interface SenderOptions<T extends Entity> {
   fileKind: FileKind;
+  writeKind: WriteKind;
   collection: Collection<T>;
   buildFields: (message: OutgoingMessage) => NoInfer<Fields<T>> | Promise<NoInfer<Fields<T>>>;
 }
@@ -34,10 +36,10 @@ interface SenderOptions<T extends Entity> {
 /** Uploads and writes the queued messages of `outboxKind`. Call it from a background component. */
 export function useMessageSender<T extends Entity>(
   outboxKind: string,
-  { fileKind, collection, buildFields }: SenderOptions<T>,
+  { fileKind, writeKind, collection, buildFields }: SenderOptions<T>,
 ): void {
   const { uploadKeptFiles } = useKeptFiles();
-  const createOnce = useCreateOnce();
+  const createOnce = useCreateOnce(writeKind);
   useOutboxSender<MessagePayload>(outboxKind, async ({ id, payload }) => {
     const { threadId, text, attachments } = payload;
     await uploadKeptFiles(attachments, fileKind);

@@ -100,6 +100,7 @@ export const commonErrors: Record<CommonErrorCode, string> = {
   notFound: "This is no longer available.",
   invalidInput: "Some details aren't valid. Please check them and try again.",
   rateLimited: "Too many tries. Please wait a while and try again.",
+  hourlyLimitReached: "You've reached the hourly limit for this. Try again in an hour.",
   offline: "You're offline. Connect to the internet and try again.",
   unreachable: "Couldn't reach Tarang. Check your connection and try again.",
   unknown: "Something went wrong. Please try again.",

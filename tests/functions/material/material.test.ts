@@ -1,8 +1,15 @@
 import { addDuration } from "@tarang/domain/common";
 import { batches } from "@tarang/domain/courses";
-import { copyBatchMaterialContract, materials, MAX_MATERIAL_COUNT } from "@tarang/domain/material";
+import { fileRecords } from "@tarang/domain/files";
+import {
+  addMaterialsContract,
+  copyBatchMaterialContract,
+  materials,
+  MAX_MATERIAL_COUNT,
+} from "@tarang/domain/material";
 import { inboxItems } from "@tarang/domain/notifications";
 import { range } from "es-toolkit";
+import { buildMaterialFile } from "../../access/material";
 import { ACTORS } from "../../support/actors";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
 import { BATCH, buildBatch, CLASSMATE, STUDENT, TEACHER } from "../../support/factories";
@@ -61,6 +68,61 @@ describe("notices", () => {
     await backend.runTriggers(materials, null, buildMaterial());
 
     expect(await listTitles()).toEqual([]);
+  });
+});
+
+describe("adding", () => {
+  function addFiles(...fileKeys) {
+    return backend.call(addMaterialsContract, TEACHER, {
+      batchId: BATCH.id,
+      uploadId: "upload1",
+      chapter: "Rotational motion",
+      files: fileKeys.map((fileKey) => ({ fileKey, title: "Rolling notes" })),
+    });
+  }
+
+  function fillBatch(count) {
+    const items = range(count).map((index) => buildMaterial({ fileKey: `key${index}` }));
+    return backend.saveAll(materials, items);
+  }
+
+  beforeEach(() => backend.saveAll(fileRecords, ["file1", "file2"].map(buildMaterialFile)));
+
+  test("the material takes its type and size from the file's record", async () => {
+    await addFiles("file1");
+
+    expect(await backend.list(materials)).toEqual([buildMaterial({ updatedAt: backend.now })]);
+  });
+
+  test.each([
+    ["another teacher's file", { ownerId: ACTORS.otherTeacher.id }],
+    ["a file of another kind", { kind: "question" }],
+  ])("%s is refused", async (_description, fields) => {
+    await backend.save(fileRecords, { ...buildMaterialFile("file1"), ...fields });
+
+    expect(await getRejectionCode(addFiles("file1"))).toBe("forbidden");
+  });
+
+  test("an upload that does not fit adds none of its files", async () => {
+    await fillBatch(MAX_MATERIAL_COUNT - 1);
+
+    expect(await getRejectionCode(addFiles("file1", "file2"))).toBe("materialLimitReached");
+    expect(await backend.list(materials)).toHaveLength(MAX_MATERIAL_COUNT - 1);
+  });
+
+  test("the upload that filled the batch can be retried", async () => {
+    await fillBatch(MAX_MATERIAL_COUNT - 1);
+    await addFiles("file1");
+
+    expect(await getRejectionCode(addFiles("file1"))).toBeNull();
+  });
+
+  test("simultaneous uploads do not exceed the limit", async () => {
+    await fillBatch(MAX_MATERIAL_COUNT - 1);
+
+    await Promise.allSettled([addFiles("file1"), addFiles("file2")]);
+
+    expect(await backend.list(materials)).toHaveLength(MAX_MATERIAL_COUNT);
   });
 });
 

@@ -11,8 +11,9 @@ const OPERATORS = {
   "array-contains": (actual, value) => actual.includes(value),
 };
 
-function resolveServerTimestamp(value) {
-  return value?._methodName === "serverTimestamp" ? new Date() : value;
+function resolveSentinel(value, previousValue) {
+  if (value?._methodName === "serverTimestamp") return new Date();
+  return value?._methodName === "increment" ? previousValue + value._operand : value;
 }
 
 /** The app's `Database`, in memory. It has no rules: tests/rules covers those. */
@@ -89,8 +90,9 @@ export class MemoryDatabase {
     for (const { operation, collectionName, id, fields } of writes) {
       const documents = (this.collections[collectionName] ??= {});
       const previous = operation === "update" ? documents[id] : {};
+      const resolveField = (value, name) => resolveSentinel(value, previous?.[name]);
       if (operation === "delete") delete documents[id];
-      else documents[id] = { ...previous, ...mapValues(fields, resolveServerTimestamp), id };
+      else documents[id] = { ...previous, ...mapValues(fields, resolveField), id };
     }
     this.notifyListeners();
   };

@@ -1,5 +1,4 @@
 import { users } from "@tarang/domain/auth";
-import { omit } from "es-toolkit";
 import {
   collection,
   deleteDoc,
@@ -7,12 +6,16 @@ import {
   getDocFromServer,
   getDocsFromServer,
   query,
-  setDoc,
-  updateDoc,
   where,
+  writeBatch,
 } from "firebase/firestore";
 import { ACTOR_NAMES, ACTORS } from "../actors";
+import { createCountedBatch } from "./countedWrites";
 import { isAllowed } from "./setUpRules";
+
+function createBatch(firestore, actor, count) {
+  return count ? createCountedBatch(firestore, actor, ...count) : writeBatch(firestore);
+}
 
 const OPERATIONS = {
   get: (firestore, row) => getDocFromServer(doc(firestore, row.collection.name, row.document.id)),
@@ -24,14 +27,17 @@ const OPERATIONS = {
       ),
     ),
   create(firestore, row, actor) {
-    const created = row.create?.(actor ?? ACTORS.student) ?? { ...row.document, id: "created" };
-    return setDoc(doc(firestore, row.collection.name, created.id), omit(created, ["id"]));
+    const { id, ...fields } = row.create?.(actor) ?? { ...row.document, id: "created" };
+    return createBatch(firestore, actor, row.counts?.create?.(id, actor))
+      .set(doc(firestore, row.collection.name, id), fields)
+      .commit();
   },
-  update: (firestore, row) =>
-    updateDoc(
-      doc(firestore, row.collection.name, row.document.id),
-      row.update ?? omit(row.document, ["id"]),
-    ),
+  update(firestore, row, actor) {
+    const { id, ...fields } = row.document;
+    return createBatch(firestore, actor, row.counts?.update?.(id, actor))
+      .update(doc(firestore, row.collection.name, id), row.update ?? fields)
+      .commit();
+  },
   delete: (firestore, row) => deleteDoc(doc(firestore, row.collection.name, row.document.id)),
 };
 
@@ -48,7 +54,7 @@ export function describeCollectionAccess({ backend, connectAs }, { collections }
 
   function tryOperation(row, operation, actorName) {
     const actor = ACTORS[actorName];
-    return isAllowed(OPERATIONS[operation](connectAs(actor), row, actor));
+    return isAllowed(OPERATIONS[operation](connectAs(actor), row, actor ?? ACTORS.student));
   }
 
   async function listAllowedActors(row, operation) {
@@ -86,6 +92,18 @@ export function describeCollectionAccess({ backend, connectAs }, { collections }
           );
 
           expect(results).not.toContain(true);
+        });
+
+        const describeCount = row.counts?.[operation];
+        if (!describeCount) continue;
+        test.each([
+          ["no count", undefined],
+          ["another subject's count", (...inputs) => [describeCount(...inputs)[0], "other"]],
+        ])(`${operation} is denied with %s`, async (_description, describeWrongCount) => {
+          await arrangeRow(row, operation);
+          const miscountedRow = { ...row, counts: { [operation]: describeWrongCount } };
+
+          expect(await tryOperation(miscountedRow, operation, expected[0])).toBe(false);
         });
       }
     });

@@ -1,3 +1,4 @@
+export * from "./countedWrites";
 export * from "./describeCollectionAccess";
 export * from "./describeServerAccess";
 export * from "./setUpBackend";

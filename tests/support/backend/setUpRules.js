@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { memoize } from "es-toolkit";
-import { setLogLevel } from "firebase/firestore";
+import { doc, setLogLevel } from "firebase/firestore";
 import { LOOPBACK_HOST, PORTS } from "../../../dev/settings";
+import { createCountedBatch } from "./countedWrites";
 import { setUpBackend } from "./setUpBackend";
 
 /** Loads the real rules. `connectAs(user)` gives that user's client Firestore; null is signed out. */
@@ -28,7 +29,22 @@ export function setUpRules() {
       ? environment.authenticatedContext(user.id, { role: user.role }).firestore()
       : environment.unauthenticatedContext().firestore(),
   );
-  return { backend, connectAs };
+
+  /** Resolves to whether `user` may make one write, together with their first count of `kind`. */
+  function tryCountedWrite(
+    user,
+    operation,
+    collectionName,
+    { id, ...fields },
+    kind,
+    subjectId = id,
+  ) {
+    const firestore = connectAs(user);
+    const batch = createCountedBatch(firestore, user, kind, subjectId);
+    return isAllowed(batch[operation](doc(firestore, collectionName, id), fields).commit());
+  }
+
+  return { backend, connectAs, tryCountedWrite };
 }
 
 /** Resolves to whether the rules allow `request`. Any other failure is thrown. */

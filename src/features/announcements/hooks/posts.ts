@@ -6,6 +6,7 @@ import {
 import { joinIds } from "@tarang/domain/common";
 import { serverTimestamp } from "firebase/firestore";
 import { useState } from "react";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { useCreateOnce } from "../../../lib/createOnce";
 import { useAction } from "../../../lib/query";
 import { deleteDocument, updateDocument, useServices, type Database } from "../../../services";
@@ -19,7 +20,7 @@ interface NewPost extends AnnouncementContent, Pick<Announcement, "isForAllBatch
 export function useCreatePost() {
   const { database } = useServices();
   const { userId } = useAccount();
-  const createOnce = useCreateOnce();
+  const createOnce = useCreateOnce("announcement");
   const [postId] = useState(() => database.createId());
   return useAction(({ batchIds, ...post }: NewPost) =>
     Promise.all(
@@ -48,9 +49,11 @@ function listPostCopies(database: Database, { teacherId, postId }: Announcement)
 
 export function useUpdatePost(announcement: Announcement) {
   const { database } = useServices();
+  const commitCounted = useCountedCommit("announcement");
   return useAction(async (content: AnnouncementContent) => {
     const copies = await listPostCopies(database, announcement);
-    await database.commit(...copies.map(({ id }) => updateDocument(announcements, id, content)));
+    const writes = copies.map(({ id }) => updateDocument(announcements, id, content));
+    await commitCounted(announcement.postId, ...writes);
   });
 }
 

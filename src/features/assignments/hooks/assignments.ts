@@ -8,6 +8,7 @@ import {
 import type { Attachment } from "@tarang/domain/files";
 import { isEqual } from "es-toolkit";
 import { serverTimestamp } from "firebase/firestore";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { useCreateOnce } from "../../../lib/createOnce";
 import { useNewId } from "../../../lib/newId";
 import { useAction, useLiveDocument, useLivePagedList } from "../../../lib/query";
@@ -33,9 +34,9 @@ export function useSaveAssignment(
   existing: Assignment | null,
   uploadFiles: () => Promise<Attachment[]>,
 ) {
-  const { database } = useServices();
   const { userId } = useAccount();
-  const createOnce = useCreateOnce();
+  const createOnce = useCreateOnce("assignment");
+  const commitCounted = useCountedCommit("assignment");
   const newId = useNewId();
   return useAction(
     async ({ batchId, ...details }: AssignmentDetails) => {
@@ -48,7 +49,7 @@ export function useSaveAssignment(
       const remindAt = getAssignmentReminderTime(details.dueAt, getServerNow());
       if (existing) {
         const patch = isEqual(existing.dueAt, details.dueAt) ? content : { ...content, remindAt };
-        return database.commit(updateDocument(assignments, existing.id, patch));
+        return commitCounted(existing.id, updateDocument(assignments, existing.id, patch));
       }
       return createOnce(assignments, newId, {
         ...content,

@@ -1,5 +1,6 @@
 import { users, type User } from "@tarang/domain/auth";
 import type { Role } from "@tarang/domain/common";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { createRequiredContext } from "../../../lib/createRequiredContext";
 import { useAction, useLiveDocument } from "../../../lib/query";
 import { updateDocument, useServices, type Fields } from "../../../services";
@@ -23,5 +24,9 @@ type UserPatch = Partial<
 export function useUpdateUser() {
   const { database } = useServices();
   const { userId } = useAccount();
-  return useAction((patch: UserPatch) => database.commit(updateDocument(users, userId, patch)));
+  const commitRename = useCountedCommit("rename");
+  return useAction((patch: UserPatch) => {
+    const write = updateDocument(users, userId, patch);
+    return patch.name === undefined ? database.commit(write) : commitRename(userId, write);
+  });
 }

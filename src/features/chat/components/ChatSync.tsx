@@ -8,6 +8,7 @@ export function ChatSync() {
   const { userId } = useAccount();
   useMessageSender(CHAT_OUTBOX_KIND, {
     fileKind: "chat",
+    writeKind: "chatMessage",
     collection: chatMessages,
     buildFields: (message) => ({
       ...message,

@@ -9,10 +9,11 @@ import {
 import { joinIds } from "@tarang/domain/common";
 import { serverTimestamp } from "firebase/firestore";
 import { useEffect, useSyncExternalStore } from "react";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { useIsOnline } from "../../../lib/network";
 import { useLivePagedList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
-import { setDocument, useServices } from "../../../services";
+import { setDocument } from "../../../services";
 import { useAccount } from "../../auth";
 import { useChatRole } from "./threads";
 
@@ -31,7 +32,7 @@ const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(lis
 
 /** Moves the user's read marker forward while `messages` are in front of them. */
 export function useMarkThreadRead(thread: ChatThread, messages: ChatMessage[] | undefined): void {
-  const { database } = useServices();
+  const commitCounted = useCountedCommit("chatReadMarker");
   const { userId } = useAccount();
   const role = useChatRole();
   const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
@@ -49,8 +50,7 @@ export function useMarkThreadRead(thread: ChatThread, messages: ChatMessage[] | 
   useEffect(() => {
     if (!isDue) return;
     const marker = { parentId, teacherId, readAt: serverTimestamp() };
-    database
-      .commit(setDocument(chatReadMarkers, joinIds(threadId, userId), marker))
-      .catch(reportError);
-  }, [isDue, receivedId, database, threadId, parentId, teacherId, userId]);
+    const write = setDocument(chatReadMarkers, joinIds(threadId, userId), marker);
+    commitCounted(userId, write).catch(reportError);
+  }, [isDue, receivedId, commitCounted, threadId, parentId, teacherId, userId]);
 }

@@ -1,10 +1,12 @@
 import { focusManager } from "@tanstack/react-query";
+import { MAX_WRITES_PER_WINDOW, writeCounters } from "@tarang/domain/auth";
 import { chatMessages, chatReadMarkers, chatThreads } from "@tarang/domain/chat";
 import { AppError } from "@tarang/domain/common";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildChatMessage, buildThread, THREAD_ID } from "../../../../tests/support/chat/factories";
-import { TEACHER } from "../../../../tests/support/factories";
+import { buildWriteCounter, TEACHER } from "../../../../tests/support/factories";
+import { AccountStorage } from "../../../lib/accountStorage";
 import { ChatSync } from "../components/ChatSync";
 import { ChatRoomScreen } from "./ChatRoomScreen";
 
@@ -58,6 +60,36 @@ test("a refused message can be retried", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
 
   await waitFor(() => expect(database.readList({ collection: chatMessages })).toHaveLength(2));
+});
+
+test("a message past the hourly limit stays, with the reason", async () => {
+  const { database } = await renderRoom();
+  const count = MAX_WRITES_PER_WINDOW.chatMessage;
+  act(() => database.save(writeCounters, buildWriteCounter(TEACHER, "chatMessage", { count })));
+  fireEvent.changeText(await screen.findByLabelText("Message"), "Very well.");
+
+  fireEvent.press(screen.getByRole("button", { name: "Send" }));
+
+  expect(await screen.findByText(/reached the hourly limit/)).toBeOnTheScreen();
+  expect(screen.getByText("Very well.")).toBeOnTheScreen();
+});
+
+test("a message that an earlier version queued is sent", async () => {
+  const payload = { threadId: THREAD_ID, text: "Very well.", attachments: [] };
+  const entry = {
+    id: "queued",
+    kind: "chatMessage",
+    payload,
+    createdAt: new Date(),
+    errorCode: null,
+  };
+  await new AccountStorage(TEACHER.id).writeValue("outbox:queued", entry);
+
+  const { database } = await renderRoom();
+
+  await waitFor(() =>
+    expect(database.readDocument(chatMessages, "queued")).toMatchObject({ text: "Very well." }),
+  );
 });
 
 test("a thread without a linked ward says why it is read-only", async () => {

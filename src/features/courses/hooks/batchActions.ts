@@ -6,13 +6,14 @@ import {
   type Course,
 } from "@tarang/domain/courses";
 import { serverTimestamp } from "firebase/firestore";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { useCreateOnce } from "../../../lib/createOnce";
 import { useNewId } from "../../../lib/newId";
 import { useAction, useCallableAction } from "../../../lib/query";
-import { updateDocument, useServices } from "../../../services";
+import { updateDocument } from "../../../services";
 
 export function useCreateBatch({ id: courseId, title, teacherId, teacherName }: Course) {
-  const createOnce = useCreateOnce();
+  const createOnce = useCreateOnce("batch");
   const id = useNewId();
   return useAction(
     (details: BatchDetails) =>
@@ -30,9 +31,9 @@ export function useCreateBatch({ id: courseId, title, teacherId, teacherName }: 
 }
 
 export function useUpdateBatch(batchId: string) {
-  const { database } = useServices();
+  const commitCounted = useCountedCommit("batch");
   return useAction(
-    (details: BatchDetails) => database.commit(updateDocument(batches, batchId, details)),
+    (details: BatchDetails) => commitCounted(batchId, updateDocument(batches, batchId, details)),
     { invalidates: [batches] },
   );
 }

@@ -2,6 +2,7 @@ import { users } from "@tarang/domain/auth";
 import { AppError, CURRENCY } from "@tarang/domain/common";
 import { courses, deleteCourseContract, type CourseDetails } from "@tarang/domain/courses";
 import { serverTimestamp } from "firebase/firestore";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { useCreateOnce } from "../../../lib/createOnce";
 import { useNewId } from "../../../lib/newId";
 import {
@@ -39,7 +40,7 @@ export function useTeacherCourses() {
 export function useCreateCourse() {
   const { database } = useServices();
   const { userId } = useAccount();
-  const createOnce = useCreateOnce();
+  const createOnce = useCreateOnce("course");
   const id = useNewId();
   return useAction(async (details: CourseDetails) => {
     // The rules require the current name, which another phone may have changed.
@@ -57,10 +58,10 @@ export function useCreateCourse() {
 }
 
 export function useUpdateCourse(courseId: string) {
-  const { database } = useServices();
+  const commitCounted = useCountedCommit("course");
   return useAction(
     (details: Partial<CourseDetails>) =>
-      database.commit(updateDocument(courses, courseId, details)),
+      commitCounted(courseId, updateDocument(courses, courseId, details)),
     { invalidates: [courses] },
   );
 }

@@ -50,7 +50,7 @@ export function useAskDoubt(uploadImages: () => Promise<Attachment[]>) {
   const { database } = useServices();
   const { userId } = useAccount();
   const getAuthorName = useAuthorName();
-  const createOnce = useCreateOnce();
+  const createOnce = useCreateOnce("doubt");
   const [doubtId] = useState(() => database.createId());
   return useAction(
     async ({ batch, chapter, text, question }: NewDoubt) => {

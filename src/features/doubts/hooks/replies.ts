@@ -29,6 +29,7 @@ export function useReplySender(): void {
   const getAuthorName = useAuthorName();
   useMessageSender(REPLY_OUTBOX_KIND, {
     fileKind: "doubt",
+    writeKind: "doubtReply",
     collection: doubtReplies,
     buildFields: ({ threadId, ...message }) => ({
       ...message,

@@ -2,6 +2,7 @@ import { AppError, getErrorCode, joinIds } from "@tarang/domain/common";
 import { classChatStates, classMessages, silenceStudentContract } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { serverTimestamp } from "firebase/firestore";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { useAction, useCallableAction, useLiveList } from "../../../lib/query";
 import { setDocument, useServices } from "../../../services";
 import { useAccount, useUser } from "../../auth";
@@ -44,6 +45,7 @@ export function useSendClassMessage({ id: sessionId, batchId }: Session) {
   const { database } = useServices();
   const { userId, role } = useAccount();
   const authorName = useUser().data?.name ?? "";
+  const commitAsTeacher = useCountedCommit("teacherClassMessage");
   return useAction(async (text: string) => {
     const messageId = database.createId();
     const createdAt = serverTimestamp();
@@ -55,7 +57,7 @@ export function useSendClassMessage({ id: sessionId, batchId }: Session) {
       text,
       createdAt,
     });
-    if (role === "teacher") return database.commit(message);
+    if (role === "teacher") return commitAsTeacher(messageId, message);
     const chatState = setDocument(classChatStates, joinIds(sessionId, userId), {
       sessionId,
       studentId: userId,

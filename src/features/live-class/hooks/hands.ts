@@ -3,6 +3,7 @@ import { handRaises, MAX_QUEUE_LENGTH } from "@tarang/domain/live-class";
 import { sortBy } from "es-toolkit";
 import { serverTimestamp } from "firebase/firestore";
 import { useEffect, useEffectEvent, useState } from "react";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { mapQuery, useAction, useList, useLiveDocument, useLiveList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { setDocument, updateDocument, useServices } from "../../../services";
@@ -33,22 +34,22 @@ export function useOwnHand(sessionId: string) {
   const { database } = useServices();
   const { userId: studentId } = useAccount();
   const studentName = useUser().data?.name ?? "";
+  const commitRaise = useCountedCommit("handRaise");
   const id = joinIds(sessionId, studentId);
   const { hand, isHandKnown, markHandStored } = useStoredHand(sessionId, studentId);
 
   const lowerHand = () => database.commit(updateDocument(handRaises, id, { state: "lowered" }));
   const raiseHand = () =>
-    database
-      .commit(
-        setDocument(handRaises, id, {
-          sessionId,
-          studentId,
-          studentName,
-          raisedAt: serverTimestamp(),
-          state: "raised",
-        }),
-      )
-      .then(markHandStored);
+    commitRaise(
+      id,
+      setDocument(handRaises, id, {
+        sessionId,
+        studentId,
+        studentName,
+        raisedAt: serverTimestamp(),
+        state: "raised",
+      }),
+    ).then(markHandStored);
   const toggle = useAction(hand ? lowerHand : raiseHand, { invalidates: [handRaises] });
 
   const lowerIfRaised = useEffectEvent(() => {

@@ -1,6 +1,6 @@
-import { AppError, joinIds, SYLLABUS_CHAPTERS } from "@tarang/domain/common";
-import type { Attachment } from "@tarang/domain/files";
+import { AppError, SYLLABUS_CHAPTERS } from "@tarang/domain/common";
 import {
+  addMaterialsContract,
   materials,
   MAX_MATERIAL_COUNT,
   type Material,
@@ -11,23 +11,13 @@ import { difference, uniq } from "es-toolkit";
 import { serverTimestamp } from "firebase/firestore";
 import { useState } from "react";
 import type { AttachmentDrafts } from "../../../components/attachments";
+import { useCountedCommit } from "../../../lib/countedCommit";
 import { useAction, useLiveDocument, useLiveList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
-import {
-  deleteDocument,
-  setDocument,
-  updateDocument,
-  useServices,
-  type ListQuery,
-} from "../../../services";
-import { useAccount } from "../../auth";
+import { deleteDocument, updateDocument, useServices, type ListQuery } from "../../../services";
 
 function queryBatchMaterials(batchId: string): ListQuery<Material> {
   return { collection: materials, where: [["batchId", "==", batchId]], limit: MAX_MATERIAL_COUNT };
-}
-
-function toFileFields({ fileKey, mime, sizeBytes }: Attachment, uploadId: string) {
-  return { fileKey, mime, sizeBytes, uploadId, updatedAt: serverTimestamp() };
 }
 
 export function useMaterials(batchId: string | null) {
@@ -44,33 +34,26 @@ export function useOwnChapters(batchId: string | null): string[] {
   return difference(uniq(chapters), SYLLABUS_CHAPTERS);
 }
 
-/** `titles` follow the order of the drafts. A retry writes the same documents again. */
+/** `titles` follow the order of the drafts. A retry adds no file twice. */
 export function useUploadMaterials(drafts: AttachmentDrafts) {
-  const { database } = useServices();
-  const { userId } = useAccount();
+  const { database, callFunction } = useServices();
   const [uploadId] = useState(() => database.createId());
 
   return useAction(async (upload: MaterialDestination & { titles: string[] }) => {
     const { batchIds, chapter, titles } = upload;
+    // The server checks this too, but only after the files have been uploaded.
     const counts = await Promise.all(
       batchIds.map((id) => database.getCount(queryBatchMaterials(id))),
     );
     if (Math.max(...counts) + titles.length > MAX_MATERIAL_COUNT) {
       throw new AppError("materialLimitReached", { limit: MAX_MATERIAL_COUNT });
     }
-    const files = await drafts.uploadAll();
-    // One commit per batch stays within the rules' limit on lookups.
+    const files = (await drafts.uploadAll()).map(({ fileKey, name }, index) => ({
+      fileKey,
+      title: titles[index] ?? name,
+    }));
     for (const batchId of batchIds) {
-      const writes = files.map((file, index) =>
-        setDocument(materials, joinIds(batchId, file.fileKey), {
-          ...toFileFields(file, uploadId),
-          batchId,
-          teacherId: userId,
-          chapter,
-          title: titles[index] ?? file.name,
-        }),
-      );
-      await database.commit(...writes);
+      await callFunction(addMaterialsContract, { batchId, uploadId, chapter, files });
     }
   });
 }
@@ -83,11 +66,14 @@ export function useUpdateMaterial(materialId: string) {
 }
 
 export function useReplaceMaterialFile(material: Material, drafts: AttachmentDrafts) {
-  const { database, mediaStore } = useServices();
+  const { mediaStore } = useServices();
+  const commitCounted = useCountedCommit("materialFile");
   return useAction(async () => {
     const [file] = await drafts.uploadAll();
     if (!file) throw new AppError("fileMissing");
-    await database.commit(updateDocument(materials, material.id, toFileFields(file, file.fileKey)));
+    const { fileKey, mime, sizeBytes } = file;
+    const fields = { fileKey, mime, sizeBytes, uploadId: fileKey, updatedAt: serverTimestamp() };
+    await commitCounted(material.id, updateDocument(materials, material.id, fields));
     // If this fails, the cleanup job removes the old file later.
     mediaStore.remove(material.fileKey).catch(reportError);
   });
