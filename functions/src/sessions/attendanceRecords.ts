@@ -1,5 +1,5 @@
 import { joinIds } from "@tarang/domain/common";
-import type { Enrollment } from "@tarang/domain/courses";
+import { batches, enrollments, hasBatchEnded, type Enrollment } from "@tarang/domain/courses";
 import {
   attendanceRecords,
   attendanceSummaries,
@@ -15,12 +15,14 @@ import {
   type Session,
   type TimeInterval,
 } from "@tarang/domain/sessions";
+import { countsInBatch } from "@tarang/domain/student-performance";
 import { chunk } from "es-toolkit";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
 import {
   getCollection,
   listDocuments,
+  requireDocument,
   requireInTransaction,
   runTransaction,
   type CallerContext,
@@ -76,15 +78,23 @@ function buildRecord(
   };
 }
 
+/** A class on the batch's last night may be settled after its enrollments have expired. */
+async function listBatchMembers(context: Context, batchId: string): Promise<Enrollment[]> {
+  const batch = await requireDocument(context, batches, batchId);
+  if (!hasBatchEnded(batch, context.getNow())) return listActiveEnrollments(context, batchId);
+  const query = getCollection(context, enrollments).where("batchId", "==", batchId);
+  return (await listDocuments(query)).filter(countsInBatch);
+}
+
 async function buildRecords(context: Context, session: Session): Promise<AttendanceRecord[]> {
   const { startedAt, endedAt } = session;
   if (startedAt === null || endedAt === null) return [];
-  const [enrollments, sessionPresences] = await Promise.all([
-    listActiveEnrollments(context, session.batchId),
+  const [members, sessionPresences] = await Promise.all([
+    listBatchMembers(context, session.batchId),
     listDocuments(getCollection(context, presences).where("sessionId", "==", session.id)),
   ]);
   const presenceByStudent = new Map(sessionPresences.map((item) => [item.studentId, item]));
-  return enrollments.flatMap((enrollment) => {
+  return members.flatMap((enrollment) => {
     const presence = presenceByStudent.get(enrollment.studentId);
     const record = buildRecord(session, { from: startedAt, to: endedAt }, enrollment, presence);
     const wasExpected = enrollment.activatedAt !== null && enrollment.activatedAt <= startedAt;

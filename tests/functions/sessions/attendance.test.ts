@@ -1,6 +1,6 @@
 import { users } from "@tarang/domain/auth";
-import { addDuration } from "@tarang/domain/common";
-import { enrollments } from "@tarang/domain/courses";
+import { addDuration, toCalendarDate } from "@tarang/domain/common";
+import { batches, enrollments } from "@tarang/domain/courses";
 import { inboxItems } from "@tarang/domain/notifications";
 import {
   attendanceRecords,
@@ -51,6 +51,20 @@ test.each([
   await settleSession();
 
   expect(await getRecord()).toMatchObject({ minutes, isPresent });
+});
+
+test("a class that is settled after its batch has ended still counts", async () => {
+  await attend(0, 60);
+  await backend.save(batches, {
+    ...BATCH,
+    endDate: toCalendarDate(session.startsAt, BATCH.timeZone),
+  });
+  await backend.save(enrollments, buildEnrollment(STUDENT, { status: "expired" }));
+  backend.now = addDuration(session.startsAt, { days: 1 });
+
+  await settleSession();
+
+  expect(await getRecord()).toMatchObject({ isPresent: true });
 });
 
 test("the summary counts a session once, also when two runs overlap", async () => {
