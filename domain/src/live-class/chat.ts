@@ -1,13 +1,13 @@
-import { clamp } from "es-toolkit";
 import { defineCollection } from "../common";
 
 export const MAX_CLASS_MESSAGE_LENGTH = 300;
 export const MIN_CHAT_INTERVAL_SEC = 5;
 /** The window over which `getChatIntervalSec` is given a message count. */
-export const CHAT_WINDOW_MIN = 30;
-const TARGET_MESSAGES_PER_HOUR = 300;
-/** The share of a class that is assumed to be writing while the chat is quiet. */
-const MIN_WRITER_SHARE = 0.1;
+export const CHAT_WINDOW_MIN = 60;
+/** The interval per participant in a quiet chat. */
+const MIN_SEC_PER_PARTICIPANT = 1.2;
+/** Each time the window gains this many messages, the interval grows by 1 s per participant. */
+const MESSAGES_PER_ADDED_SEC = 15;
 
 export interface ClassMessage {
   id: string;
@@ -36,11 +36,14 @@ export interface ClassChatState {
 
 export const classChatStates = defineCollection<ClassChatState>("classChatStates");
 
-/** The time between one student's messages that holds the class near its hourly target. */
+/**
+ * The time between one student's messages. It is proportional to both counts, so a class of any
+ * size that writes nonstop sends about 300 messages in its first hour, and no more in later ones.
+ */
 export function getChatIntervalSec(participantCount: number, recentMessageCount: number): number {
-  const targetCount = (TARGET_MESSAGES_PER_HOUR * CHAT_WINDOW_MIN) / 60;
-  const writerShare = clamp(recentMessageCount / targetCount, MIN_WRITER_SHARE, 1);
-  const writerCount = participantCount * writerShare;
-  const intervalSec = Math.round((writerCount * 3600) / TARGET_MESSAGES_PER_HOUR);
-  return Math.max(MIN_CHAT_INTERVAL_SEC, intervalSec);
+  const secPerParticipant = Math.max(
+    MIN_SEC_PER_PARTICIPANT,
+    recentMessageCount / MESSAGES_PER_ADDED_SEC,
+  );
+  return Math.max(MIN_CHAT_INTERVAL_SEC, Math.round(participantCount * secPerParticipant));
 }

@@ -2,11 +2,15 @@ import { getChatIntervalSec } from "./chat";
 import { getQueuePosition } from "./room";
 
 test.each([20, 200, 1000])(
-  "a busy chat of %i students is held to 300 messages an hour",
+  "after 180 messages, a chat of %i students is held to 300 messages an hour",
   (count) => {
-    expect((count * 3600) / getChatIntervalSec(count, 150)).toBe(300);
+    expect((count * 3600) / getChatIntervalSec(count, 180)).toBe(300);
   },
 );
+
+test("the interval keeps growing while the chat stays busy", () => {
+  expect([90, 180, 360].map((count) => getChatIntervalSec(20, count))).toEqual([120, 240, 480]);
+});
 
 test("a quiet chat has a shorter interval, which still grows with the class", () => {
   expect([2, 20, 200].map((count) => getChatIntervalSec(count, 0))).toEqual([5, 24, 240]);
