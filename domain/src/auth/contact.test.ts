@@ -7,6 +7,30 @@ test.each(["98765 43210", "09876543210", "919876543210", "+91 98765-43210"])(
   },
 );
 
+test.each([
+  ["an international prefix", "0091 98765 43210"],
+  ["a trunk prefix after the country code", "+91 (0) 98765 43210"],
+  ["dots", "987.654.3210"],
+  ["the direction marks of a copied number", "\u202A+91 98765 43210\u202C"],
+  ["an extension", "98765 43210 ext. 12"],
+  ["full-width digits", "９８７６５４３２１０"],
+  ["Urdu digits", "۹۸۷۶۵۴۳۲۱۰"],
+  ["Devanagari digits", "९८७६५ ४३२१०"],
+])("a phone number may have %s", (_description, text) => {
+  expect(normalizeContact(text)).toBe("+919876543210");
+});
+
+test("a national number that starts with 91 keeps those digits", () => {
+  expect(normalizeContact("91234 56789")).toBe("+919123456789");
+});
+
+test.each(["98765 4321", "98765 432101", "+9876543210", "98765 4321O", "9876543210, 9876543211"])(
+  "the mistyped phone number %s is refused",
+  (text) => {
+    expect(normalizeContact(text)).toBeNull();
+  },
+);
+
 test("an e-mail address ignores case and surrounding spaces", () => {
   expect(normalizeContact("  Meera@Example.COM ")).toBe("meera@example.com");
 });

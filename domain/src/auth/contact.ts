@@ -1,15 +1,28 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { z } from "zod";
 
 export type ContactKind = "phone" | "email";
 
 const MAX_CONTACT_LENGTH = 254;
-const INDIAN_MOBILE_NUMBER = /^\+91[6-9]\d{9}$/;
+/** The country code, the trunk prefix and the ten digits. */
+const INDIAN_MOBILE_NUMBER = /^(?:\+91|0091|91)?0?([6-9]\d{9})$/;
+/** Such as `ext. 12`, `#12` or `,12`, which an address book can append. */
+const EXTENSION = /(?:[\p{L}#,;~]\D*\d{1,9}#?|[ -]\d{1,6}#)$/u;
+const SEPARATORS = /[^\p{L}\p{N}+]/gu;
+/** Arabic-Indic, Urdu and Devanagari digits, each from zero to nine. */
+const LOCAL_DIGITS = "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९";
+
+function convertToAsciiDigits(text: string): string {
+  // NFKC converts the full-width forms.
+  return text
+    .normalize("NFKC")
+    .replace(/[٠-٩۰-۹०-९]/g, (digit) => String(LOCAL_DIGITS.indexOf(digit) % 10));
+}
 
 /** Returns the E.164 form of an Indian mobile number, or null. */
 function normalizePhone(text: string): string | null {
-  const number = parsePhoneNumberFromString(text.trim(), { defaultCountry: "IN", extract: false });
-  return number && INDIAN_MOBILE_NUMBER.test(number.number) ? number.number : null;
+  const number = convertToAsciiDigits(text.trim()).replace(EXTENSION, "").replace(SEPARATORS, "");
+  const nationalNumber = INDIAN_MOBILE_NUMBER.exec(number)?.[1];
+  return nationalNumber ? `+91${nationalNumber}` : null;
 }
 
 function normalizeEmail(text: string): string | null {
