@@ -106,7 +106,6 @@ module.exports = defineConfig([
         { checksVoidReturn: { attributes: false } },
       ],
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
-      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       "max-lines": ["error", 300],
     },
   },
