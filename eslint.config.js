@@ -70,6 +70,11 @@ const DATA_ACCESS_SYNTAX = [
   },
 ];
 
+const TOOLKIT_INDEX_IMPORT = {
+  regex: "^es-toolkit(/[^/]+)?$",
+  message: "Metro bundles a whole index. Import one function, as in es-toolkit/array/chunk.",
+};
+
 const TEST_FILES = ["**/*.test.{ts,tsx}", "tests/support/app/**"];
 
 module.exports = defineConfig([
@@ -140,8 +145,16 @@ module.exports = defineConfig([
     files: ["domain/**"],
     ignores: TEST_FILES,
     rules: {
-      "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "firebase*", "node:*"] }],
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ group: ["react*", "expo*", "firebase*", "node:*"] }, TOOLKIT_INDEX_IMPORT] },
+      ],
     },
+  },
+  {
+    files: ["src/**"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-imports": ["error", { patterns: [TOOLKIT_INDEX_IMPORT] }] },
   },
   {
     files: ["src/**", "functions/src/**"],

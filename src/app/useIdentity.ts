@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect, useState } from "react";
 import { eraseAccountStorage } from "../lib/accountStorage";
 import { reportError } from "../lib/reportError";

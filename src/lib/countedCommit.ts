@@ -6,7 +6,7 @@ import {
   type WriteKind,
 } from "@tarang/domain/auth";
 import { addDuration, AppError, getErrorCode, joinIds } from "@tarang/domain/common";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { increment, serverTimestamp } from "firebase/firestore";
 import { useCallback } from "react";
 import { setDocument, updateDocument, useServices, type Database, type Write } from "../services";

@@ -1,4 +1,4 @@
-import { cloneDeepWith } from "es-toolkit";
+import { cloneDeepWith } from "es-toolkit/object/cloneDeepWith";
 
 export interface Entity {
   id: string;

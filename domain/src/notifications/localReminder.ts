@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { addDuration, type Target } from "../common";
 import { CLASS_REMINDER_LEAD_MIN } from "../sessions";
 import type { NotificationCategory } from "./inboxItem";

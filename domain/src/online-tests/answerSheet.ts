@@ -1,4 +1,4 @@
-import { attempt as tryCatch } from "es-toolkit";
+import { attempt as tryCatch } from "es-toolkit/util/attempt";
 import { z } from "zod";
 import { defineCollection, idSchema } from "../common";
 import type { Attempt } from "./attempt";

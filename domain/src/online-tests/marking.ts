@@ -1,5 +1,6 @@
 import { Decimal } from "decimal.js";
-import { groupBy, sortBy } from "es-toolkit";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { sortBy } from "es-toolkit/array/sortBy";
 import {
   getQuestionKind,
   QUESTION_KINDS,

@@ -1,5 +1,6 @@
 import { Decimal } from "decimal.js";
-import { pick, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
+import { pick } from "es-toolkit/object/pick";
 import { z } from "zod";
 import { chapterSchema, idSchema } from "../common";
 import { parseNumericAnswer } from "./numericAnswer";

@@ -1,5 +1,6 @@
 import { Decimal } from "decimal.js";
-import { clamp, range } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
+import { range } from "es-toolkit/math/range";
 import { defineCollection } from "../common";
 import type { TestSummary } from "./onlineTest";
 import { sumMarks } from "./marking";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import { defineCollection } from "../common";
 
 /** Written by the student. The id is `{sessionId}_{studentId}`. */

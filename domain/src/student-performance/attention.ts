@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import { defineCollection } from "../common";
 import { getAttendancePercent, type AttendanceCounts } from "../sessions";
 import { getScoreTrend, listTakenTests } from "./figures";

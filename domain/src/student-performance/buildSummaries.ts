@@ -1,4 +1,5 @@
-import { omit, pick } from "es-toolkit";
+import { omit } from "es-toolkit/object/omit";
+import { pick } from "es-toolkit/object/pick";
 import { joinIds } from "../common";
 import type { Batch, Enrollment } from "../courses";
 import { sumMarks, type Attempt } from "../online-tests";

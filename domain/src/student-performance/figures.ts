@@ -1,4 +1,8 @@
-import { groupBy, mean, round, sortBy, sumBy } from "es-toolkit";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { mean } from "es-toolkit/math/mean";
+import { round } from "es-toolkit/math/round";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { ChapterAccuracy, Standing, TestResult } from "./summary";
 
 const PERCENT_DECIMAL_PLACES = 2;

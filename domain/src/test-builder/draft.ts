@@ -1,4 +1,5 @@
-import { omit, pick } from "es-toolkit";
+import { omit } from "es-toolkit/object/omit";
+import { pick } from "es-toolkit/object/pick";
 import { DateTime } from "luxon";
 import { z } from "zod";
 import { defineCollection, type ErrorCode } from "../common";

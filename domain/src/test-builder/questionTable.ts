@@ -1,4 +1,4 @@
-import { dropRightWhile } from "es-toolkit";
+import { dropRightWhile } from "es-toolkit/array/dropRightWhile";
 import Papa from "papaparse";
 import { parseNumericAnswer, type Question } from "../online-tests";
 import type { Worksheet } from "./contracts";

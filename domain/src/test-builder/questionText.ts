@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit";
+import { attempt } from "es-toolkit/util/attempt";
 import { addError, addQuestion, normalizeText, type ImportResult } from "./importResult";
 import { applyKeyList } from "./keyList";
 import { findDelimiter, readQuestionCsv } from "./questionTable";

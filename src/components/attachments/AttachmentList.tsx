@@ -1,5 +1,5 @@
 import { isPdf, type Attachment } from "@tarang/domain/files";
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails } from "../../lib/format";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import type { CropArea } from "../../services/files/FileServices";
 
 const MIN_SIDE = 0.1;

@@ -1,5 +1,5 @@
 import { BYTES_PER_MB } from "@tarang/domain/files";
-import { round } from "es-toolkit";
+import { round } from "es-toolkit/math/round";
 import { i18n } from "../../i18n";
 
 /** `320 KB` or `2.4 MB`. */

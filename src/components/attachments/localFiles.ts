@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
 import { useEffect, useSyncExternalStore } from "react";
 import { useIsOnline } from "../../lib/network";
 import { reportError } from "../../lib/reportError";

@@ -1,6 +1,6 @@
 import { AppError } from "@tarang/domain/common";
 import { isPdf, type Attachment, type FileKind } from "@tarang/domain/files";
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { useState } from "react";
 import { Store, useStore } from "../../lib/store";
 import { showErrorToast } from "../../lib/toast";

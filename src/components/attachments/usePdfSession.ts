@@ -1,5 +1,5 @@
 import type { Attachment } from "@tarang/domain/files";
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import { useRef, useState } from "react";
 import { useAccountStorage } from "../../lib/accountStorage";
 import { reportError } from "../../lib/reportError";

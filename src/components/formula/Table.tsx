@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import { View } from "react-native";
 import { createStyles, radii, spacing } from "../../theme";
 import { Paragraph, type Appearance } from "./Paragraph";

@@ -1,4 +1,5 @@
-import { mapKeys, pick } from "es-toolkit";
+import { mapKeys } from "es-toolkit/object/mapKeys";
+import { pick } from "es-toolkit/object/pick";
 import { LiteElement } from "mathjax-full/js/adaptors/lite/Element.js";
 import { liteAdaptor } from "mathjax-full/js/adaptors/liteAdaptor.js";
 import type { MmlNode } from "mathjax-full/js/core/MmlTree/MmlNode.js";

@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View, type FlatList } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";

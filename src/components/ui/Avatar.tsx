@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { View } from "react-native";
 import { radii, useColors, type Tone } from "../../theme";
 import { Text } from "./Text";

@@ -1,5 +1,6 @@
 import { MAX_CHAPTER_LENGTH, SYLLABUS_CHAPTERS } from "@tarang/domain/common";
-import { compact, uniq } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { uniq } from "es-toolkit/array/uniq";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

@@ -1,6 +1,6 @@
 import { formatMoney } from "@tarang/domain/common";
 import type { Receipt } from "@tarang/domain/fees";
-import { escape } from "es-toolkit";
+import { escape } from "es-toolkit/string/escape";
 import { getLanguage, i18n } from "../../i18n";
 import { formatDatePattern, formatTime } from "../../lib/format";
 import { lightColors } from "../../theme";

@@ -1,5 +1,5 @@
 import type { WatchPosition } from "@tarang/domain/recordings";
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import { Store } from "../../lib/store";
 import type {
   MediaPlayer,

@@ -1,5 +1,5 @@
 import { getErrorCode, type ErrorCode } from "@tarang/domain/common";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import type { AccountStorage } from "../accountStorage";
 import { isConnectionError, reportError } from "../reportError";
 import { getServerNow } from "../serverClock";

@@ -1,4 +1,4 @@
-import { mapValues } from "es-toolkit";
+import { mapValues } from "es-toolkit/object/mapValues";
 
 /** What a screen needs from a read. `data` is undefined until saved or fresh data exists. */
 export interface QueryState<T> {

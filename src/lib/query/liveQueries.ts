@@ -1,6 +1,6 @@
 import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import type { Collection, Entity } from "@tarang/domain/common";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useServices, type ListQuery } from "../../services";
 import { useStore } from "../store";

@@ -4,7 +4,8 @@ import {
   type PersistedClient,
   type PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
-import { orderBy, throttle } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { throttle } from "es-toolkit/function/throttle";
 import SuperJSON from "superjson";
 import type { AccountStorage } from "../accountStorage";
 import { isConnectionError } from "../reportError";

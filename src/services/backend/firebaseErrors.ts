@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { AppError, type ErrorCode, type ErrorValues } from "@tarang/domain/common";
-import { TimeoutError } from "es-toolkit";
+import { TimeoutError } from "es-toolkit/error/TimeoutError";
 
 interface FirebaseFailure {
   code?: string;

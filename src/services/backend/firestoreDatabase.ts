@@ -1,5 +1,5 @@
 import { AppError, type Collection, type Entity } from "@tarang/domain/common";
-import { withTimeout } from "es-toolkit";
+import { withTimeout } from "es-toolkit/promise/withTimeout";
 import {
   collection,
   disableNetwork,

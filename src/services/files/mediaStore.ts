@@ -5,7 +5,8 @@ import {
   removeFileContract,
   startUploadContract,
 } from "@tarang/domain/files";
-import { noop, omit } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
+import { omit } from "es-toolkit/object/omit";
 import { Store } from "../../lib/store";
 import type { CallFunction } from "../backend/Backend";
 import type { FileCache, MediaStore } from "./FileServices";

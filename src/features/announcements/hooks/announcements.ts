@@ -1,5 +1,6 @@
 import { announcements, type Announcement } from "@tarang/domain/announcements";
-import { clamp, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
+import { clamp } from "es-toolkit/math/clamp";
 import {
   mapQuery,
   PAGE_SIZE,

@@ -6,7 +6,7 @@ import {
 } from "@tarang/domain/assignments";
 import { MAX_TITLE_LENGTH } from "@tarang/domain/common";
 import type { Attachment } from "@tarang/domain/files";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { DateTime } from "luxon";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -3,7 +3,7 @@ import {
   MAX_FEEDBACK_LENGTH,
   type Submission,
 } from "@tarang/domain/assignments";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useState } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";

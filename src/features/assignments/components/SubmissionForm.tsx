@@ -6,7 +6,7 @@ import {
   type Submission,
 } from "@tarang/domain/assignments";
 import { AppError } from "@tarang/domain/common";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AttachmentPicker, useAttachmentDrafts } from "../../../components/attachments";

@@ -6,7 +6,7 @@ import {
   type AssignmentDetails,
 } from "@tarang/domain/assignments";
 import type { Attachment } from "@tarang/domain/files";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { serverTimestamp } from "firebase/firestore";
 import { useCountedCommit } from "../../../lib/countedCommit";
 import { useCreateOnce } from "../../../lib/createOnce";

@@ -1,6 +1,6 @@
 import { isLate, type Assignment } from "@tarang/domain/assignments";
 import type { Batch } from "@tarang/domain/courses";
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {

@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from "@tarang/domain/auth";
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { Row, Text } from "../../../components/ui";

@@ -1,5 +1,5 @@
 import { enrollments } from "@tarang/domain/courses";
-import { upperFirst } from "es-toolkit";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { usePagedList } from "../../../lib/query";
 import { useAccount } from "../../auth";
 

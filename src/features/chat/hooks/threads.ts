@@ -7,7 +7,7 @@ import {
   type ChatThread,
 } from "@tarang/domain/chat";
 import { joinIds } from "@tarang/domain/common";
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { useTranslation } from "react-i18next";
 import {
   useAction,

@@ -1,5 +1,5 @@
 import { batches, hasBatchEnded, type Batch } from "@tarang/domain/courses";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { mapQuery, useDocument, useList, useLiveList, type QueryState } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
 import { useAccount } from "../../auth";

@@ -1,6 +1,7 @@
 import { copyBatchMaterialContract } from "@tarang/domain/material";
 import { copyBatchTestsContract } from "@tarang/domain/test-builder";
-import { compact, sumBy } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { useAction } from "../../../lib/query";
 import { useServices } from "../../../services";
 

@@ -1,5 +1,5 @@
 import { doubts, type Doubt, type DoubtStatus } from "@tarang/domain/doubts";
-import { uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useEffect, useEffectEvent } from "react";
 import {
   combineQueries,

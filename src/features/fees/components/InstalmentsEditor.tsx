@@ -5,7 +5,7 @@ import {
   type feePlanFormSchema,
   type Instalment,
 } from "@tarang/domain/fees";
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { DateTime } from "luxon";
 import { Controller, useFieldArray, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";

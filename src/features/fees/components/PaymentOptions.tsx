@@ -1,6 +1,6 @@
 import { formatMoney } from "@tarang/domain/common";
 import { isOverdue, type FeeDue } from "@tarang/domain/fees";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {

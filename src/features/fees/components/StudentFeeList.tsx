@@ -1,6 +1,6 @@
 import { formatMoney } from "@tarang/domain/common";
 import { sumAmounts, type FeeDue, type Receipt } from "@tarang/domain/fees";
-import { minBy } from "es-toolkit";
+import { minBy } from "es-toolkit/array/minBy";
 import { useTranslation } from "react-i18next";
 import {
   Card,

@@ -1,6 +1,6 @@
 import { DEFAULT_TIME_ZONE, toCalendarDate } from "@tarang/domain/common";
 import { feeDues, SETTLED_STATUSES, type FeeDue } from "@tarang/domain/fees";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { mapQuery, useLiveDocument, useLiveList, useLivePagedList } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
 import type { ListQuery } from "../../../services";

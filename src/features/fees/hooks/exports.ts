@@ -5,7 +5,7 @@ import {
   toRupeesText,
 } from "@tarang/domain/common";
 import { feeDues, getDueState, type FeeDue, type Receipt } from "@tarang/domain/fees";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { i18n } from "../../../i18n";
 import { useAction } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
 import { useTranslation } from "react-i18next";
 import { Icon, Row, Text, Touchable } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";

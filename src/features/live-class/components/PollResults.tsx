@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit";
+import { sum } from "es-toolkit/math/sum";
 import { useTranslation } from "react-i18next";
 import { Column, ProgressBar, Row, Text } from "../../../components/ui";
 import { joinDetails } from "../../../lib/format";

@@ -1,5 +1,5 @@
 import type { ClassPoll } from "@tarang/domain/live-class";
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, IconButton, Pill, Row, Text } from "../../../components/ui";

@@ -1,6 +1,6 @@
 import { getErrorCode, type ErrorCode } from "@tarang/domain/common";
 import { getCallCredentialsContract } from "@tarang/domain/live-class";
-import { random } from "es-toolkit";
+import { random } from "es-toolkit/math/random";
 import { useEffect, useState } from "react";
 import { reportError } from "../../../lib/reportError";
 import { useServices } from "../../../services";

@@ -1,6 +1,6 @@
 import { joinIds } from "@tarang/domain/common";
 import { handRaises, MAX_QUEUE_LENGTH } from "@tarang/domain/live-class";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { serverTimestamp } from "firebase/firestore";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useCountedCommit } from "../../../lib/countedCommit";

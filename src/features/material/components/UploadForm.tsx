@@ -5,7 +5,7 @@ import {
   suggestTitle,
   type MaterialDestination,
 } from "@tarang/domain/material";
-import { xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";

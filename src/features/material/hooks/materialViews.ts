@@ -1,6 +1,6 @@
 import { joinIds } from "@tarang/domain/common";
 import { materialViews, MAX_VIEWED_FILE_COUNT, type Material } from "@tarang/domain/material";
-import { takeRight } from "es-toolkit";
+import { takeRight } from "es-toolkit/array/takeRight";
 import { useEffect, useEffectEvent } from "react";
 import { useIsOnline } from "../../../lib/network";
 import { useLiveDocument } from "../../../lib/query";

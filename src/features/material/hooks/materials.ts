@@ -7,7 +7,8 @@ import {
   type MaterialDestination,
   type MaterialDetails,
 } from "@tarang/domain/material";
-import { difference, uniq } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
+import { uniq } from "es-toolkit/array/uniq";
 import { serverTimestamp } from "firebase/firestore";
 import { useState } from "react";
 import type { AttachmentDrafts } from "../../../components/attachments";

@@ -1,5 +1,6 @@
 import { sortMaterials } from "@tarang/domain/material";
-import { sumBy, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { useTranslation } from "react-i18next";
 import { formatFileSize } from "../../../components/attachments";
 import {

@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
 import type { Target } from "@tarang/domain/common";
 import type { PushData } from "@tarang/domain/notifications";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { use, useEffect, useEffectEvent } from "react";
 import { pendingTargetStore } from "../../../lib/pendingTarget";
 import { useServices } from "../../../services";

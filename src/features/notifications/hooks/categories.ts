@@ -1,6 +1,6 @@
 import type { Role } from "@tarang/domain/common";
 import { NOTIFICATION_CATEGORIES, type NotificationCategory } from "@tarang/domain/notifications";
-import { without } from "es-toolkit";
+import { without } from "es-toolkit/array/without";
 import { mapQuery, type QueryState } from "../../../lib/query";
 import { useAccount, useCapabilities } from "../../auth";
 

@@ -5,7 +5,7 @@ import {
   markInboxReadContract,
   type InboxItem,
 } from "@tarang/domain/notifications";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect, useEffectEvent, useRef } from "react";
 import {
   useCallableAction,

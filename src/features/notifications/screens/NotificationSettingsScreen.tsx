@@ -1,5 +1,6 @@
 import type { NotificationCategory } from "@tarang/domain/notifications";
-import { union, without } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
+import { without } from "es-toolkit/array/without";
 import { useTranslation } from "react-i18next";
 import {
   EmptyState,

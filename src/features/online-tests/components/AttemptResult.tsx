@@ -1,5 +1,5 @@
 import { isMistake, type Attempt, type OutcomeCounts } from "@tarang/domain/online-tests";
-import { orderBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
 import { useTranslation } from "react-i18next";
 import {
   Banner,

@@ -1,4 +1,4 @@
-import { countBy } from "es-toolkit";
+import { countBy } from "es-toolkit/array/countBy";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Column, Icon, Row, Text, Touchable } from "../../../components/ui";

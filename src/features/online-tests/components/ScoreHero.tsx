@@ -1,5 +1,6 @@
 import { formatMarks, type Attempt } from "@tarang/domain/online-tests";
-import { clamp, round } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
+import { round } from "es-toolkit/math/round";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";

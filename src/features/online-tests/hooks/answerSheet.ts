@@ -5,7 +5,7 @@ import {
   type SheetEntry,
   type StartedAttempt,
 } from "@tarang/domain/online-tests";
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import { useEffect, useMemo, useState } from "react";
 import { useAccountStorage } from "../../../lib/accountStorage";
 import type { QueryState } from "../../../lib/query";

@@ -5,7 +5,7 @@ import {
   type Attempt,
   type OnlineTest,
 } from "@tarang/domain/online-tests";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import {
   combineQueries,
   mapQuery,

@@ -1,6 +1,6 @@
 import type { ParentLink } from "@tarang/domain/auth";
 import type { Enrollment } from "@tarang/domain/courses";
-import { uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useTranslation } from "react-i18next";
 import { ListCard, ListSkeleton, QueryView, Section } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";

@@ -6,7 +6,7 @@ import {
   regenerateLinkCodeContract,
   unlinkParentContract,
 } from "@tarang/domain/parents";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useTranslation } from "react-i18next";
 import { useConfirm } from "../../../lib/confirm";
 import {

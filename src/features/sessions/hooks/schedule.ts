@@ -11,7 +11,7 @@ import {
   type SessionPlan,
   type TimeSlot,
 } from "@tarang/domain/sessions";
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import { useNewId } from "../../../lib/newId";
 import {
   mapQuery,

@@ -7,7 +7,7 @@ import {
   sessions,
   type Session,
 } from "@tarang/domain/sessions";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import {
   combineQueries,
   mapQuery,

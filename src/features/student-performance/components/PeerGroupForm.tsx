@@ -1,5 +1,5 @@
 import { peerGroupFormSchema, type PeerGroup } from "@tarang/domain/student-performance";
-import { xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
 import { MAX_GROUP_COUNT } from "@tarang/domain/student-performance";
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Column, IconButton, Row, Sheet, Text } from "../../../components/ui";

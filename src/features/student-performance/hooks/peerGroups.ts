@@ -6,7 +6,7 @@ import {
   savePeerGroupContract,
   splitBatchContract,
 } from "@tarang/domain/student-performance";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import {
   combineQueries,
   mapQuery,

@@ -3,7 +3,7 @@ import {
   performanceSummaries,
   type PerformanceSummary,
 } from "@tarang/domain/student-performance";
-import { orderBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
 import { mapQuery, useLiveDocument, useLiveList } from "../../../lib/query";
 import { useAccount } from "../../auth";
 

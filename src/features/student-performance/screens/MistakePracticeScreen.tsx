@@ -1,5 +1,5 @@
 import type { MistakeCounts, TestResult } from "@tarang/domain/student-performance";
-import { orderBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
 import { useTranslation } from "react-i18next";
 import {
   Button,

@@ -8,7 +8,7 @@ import {
   toDraftDocuments,
   type DraftContent,
 } from "@tarang/domain/test-builder";
-import { omit } from "es-toolkit";
+import { omit } from "es-toolkit/object/omit";
 import { serverTimestamp } from "firebase/firestore";
 import { deleteDocument, setDocument, type Database } from "../../../services";
 

@@ -1,6 +1,6 @@
 import type { Question } from "@tarang/domain/online-tests";
 import { applyKeyList, MAX_KEY_LIST_LENGTH } from "@tarang/domain/test-builder";
-import { attempt } from "es-toolkit";
+import { attempt } from "es-toolkit/util/attempt";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ListCard, Pill, Row, Sheet, SwitchRow, TextField } from "../../../components/ui";

@@ -6,7 +6,7 @@ import {
   type QuestionKind,
 } from "@tarang/domain/online-tests";
 import { applyDraftMarking, changeQuestionKind } from "@tarang/domain/test-builder";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import { useTranslation } from "react-i18next";
 import { FormulaField } from "../../../components/formula";
 import {

@@ -1,6 +1,6 @@
 import type { Question } from "@tarang/domain/online-tests";
 import { insertQuestion, moveQuestion, removeQuestion } from "@tarang/domain/test-builder";
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

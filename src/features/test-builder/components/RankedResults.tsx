@@ -4,7 +4,7 @@ import {
   type OnlineTest,
   type TestReport,
 } from "@tarang/domain/online-tests";
-import { round } from "es-toolkit";
+import { round } from "es-toolkit/math/round";
 import { useTranslation } from "react-i18next";
 import {
   Button,

@@ -5,7 +5,7 @@ import {
   testSettingsSchema,
 } from "@tarang/domain/online-tests";
 import { findSettingsProblems } from "@tarang/domain/test-builder";
-import { pick } from "es-toolkit";
+import { pick } from "es-toolkit/object/pick";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {

@@ -1,7 +1,7 @@
 import type { Batch } from "@tarang/domain/courses";
 import { getTestPhase, type OnlineTest, type TestPhase } from "@tarang/domain/online-tests";
 import type { TestDraft } from "@tarang/domain/test-builder";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useTranslation } from "react-i18next";
 import {
   Button,

@@ -5,7 +5,7 @@ import {
   upsertQuestion,
   type DraftContent,
 } from "@tarang/domain/test-builder";
-import { pick } from "es-toolkit";
+import { pick } from "es-toolkit/object/pick";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, FieldError, Footer, Header, Row, Screen } from "../../../components/ui";

@@ -1,5 +1,9 @@
 // The script of the page that the PDF WebView shows. scripts/buildPdfViewer.ts bundles it.
-import { clamp, debounce, difference, maxBy, range } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
+import { maxBy } from "es-toolkit/array/maxBy";
+import { debounce } from "es-toolkit/function/debounce";
+import { clamp } from "es-toolkit/math/clamp";
+import { range } from "es-toolkit/math/range";
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { sendToApp, subscribeToApp } from "./bridge";
 import { openDocument, startWorker } from "./openDocument";
