@@ -1,5 +1,5 @@
 import { i18n } from "../i18n";
-import { formatDatePattern, formatTime } from "./format";
+import { formatDatePattern, formatTime, joinDetails } from "./format";
 
 const FRIDAY_EVENING = new Date(2027, 0, 15, 18, 5);
 
@@ -29,5 +29,13 @@ test.each([
 test.each(["en", "hi"])("in %s, a time ends in am or pm", async (language) => {
   await i18n.changeLanguage(language);
 
-  expect(formatTime(FRIDAY_EVENING)).toBe("6:05 pm");
+  expect(formatTime(FRIDAY_EVENING)).toBe("6:05\u00a0pm");
+});
+
+test("a subtitle leaves out its absent parts", () => {
+  expect(joinDetails("Optics", null, false, "Today")).toBe("Optics · Today");
+});
+
+test("a subtitle cannot wrap between a count and its unit", () => {
+  expect(joinDetails("Due soon", "20 marks")).toBe("Due soon · 20\u00a0marks");
 });

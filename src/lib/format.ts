@@ -1,10 +1,19 @@
 import { LOCALES } from "@tarang/domain/common";
+import { compact } from "es-toolkit";
 import { DateTime, Duration } from "luxon";
 import { getLanguage, i18n } from "../i18n";
 import { getServerNow } from "./serverClock";
 
 /** An instant, or a `yyyy-MM-dd` calendar date. */
 type DateValue = Date | string;
+
+export const NO_FIGURE = "–";
+const NO_BREAK_SPACE = "\u00a0";
+const COUNT_WITH_UNIT = /^\d+ \S+$/;
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", NO_BREAK_SPACE);
+}
 
 function toDateTime(value: DateValue): DateTime {
   const dateTime = typeof value === "string" ? DateTime.fromISO(value) : DateTime.fromJSDate(value);
@@ -19,7 +28,7 @@ function getNameWidth(token: string): "short" | "long" {
 /** `15 Jan`, with the year when it is not the current one. */
 export function formatDate(value: DateValue): string {
   const isThisYear = toDateTime(value).year === getServerNow().getFullYear();
-  return formatDatePattern(value, isThisYear ? "d MMM" : "d MMM yyyy");
+  return preventLineBreaks(formatDatePattern(value, isThisYear ? "d MMM" : "d MMM yyyy"));
 }
 
 /**
@@ -41,19 +50,24 @@ export function formatDatePattern(value: DateValue, pattern: string): string {
   return dateTime.toFormat(patternWithNames, { locale: "en-US" });
 }
 
-/** `Today`, `Tomorrow`, `Yesterday` or `Fri, 15 Jan`. */
-export function formatDay(value: DateValue): string {
+/** `Today`, `Tomorrow` or `Yesterday`, and null for any other day. */
+export function formatRelativeDay(value: DateValue): string | null {
   const today = toDateTime(getServerNow()).startOf("day");
   const dayOffset = Math.round(toDateTime(value).startOf("day").diff(today, "days").days);
   if (dayOffset === 0) return i18n.t("time.today");
   if (dayOffset === 1) return i18n.t("time.tomorrow");
   if (dayOffset === -1) return i18n.t("time.yesterday");
-  return `${formatDatePattern(value, "ccc")}, ${formatDate(value)}`;
+  return null;
+}
+
+/** A relative day, or `Fri, 15 Jan`. */
+export function formatDay(value: DateValue): string {
+  return formatRelativeDay(value) ?? `${formatDatePattern(value, "ccc")}, ${formatDate(value)}`;
 }
 
 /** `6:00 pm`. */
 export function formatTime(instant: Date): string {
-  return formatDatePattern(instant, "h:mm a").toLowerCase();
+  return preventLineBreaks(formatDatePattern(instant, "h:mm a").toLowerCase());
 }
 
 /** `Today, 6:00 pm`. */
@@ -83,7 +97,20 @@ export function formatClock(totalSec: number): string {
   return duration.toFormat(totalSec >= 3600 ? "h:mm:ss" : "m:ss");
 }
 
-/** Joins the parts of a subtitle, and leaves out the absent ones. */
+/** `63%`, or a dash where there is no figure yet. */
+export function formatPercent(percent: number | null | undefined): string {
+  if (percent === null || percent === undefined) return NO_FIGURE;
+  return `${Math.round(percent)}%`.replace("-", "−");
+}
+
+/** `Graded (2)`, or the label alone while `count` is zero or unknown. */
+export function appendCount(label: string, count: number | undefined): string {
+  return count ? `${label} (${count})` : label;
+}
+
+/** Joins the parts of a subtitle, and leaves out the absent ones. A count stays with its unit. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  return compact(parts)
+    .map((part) => (COUNT_WITH_UNIT.test(part) ? preventLineBreaks(part) : part))
+    .join(" · ");
 }

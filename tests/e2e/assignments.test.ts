@@ -94,5 +94,5 @@ test("grading goes from one submission straight to the next", async ({ backend, 
   await findField(page, "Marks out of 20").fill("12");
   await tapButton(page, "Save grade");
 
-  await expectText(page, "Graded · 2");
+  await expectText(page, "Graded (2)");
 });

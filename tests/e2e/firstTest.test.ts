@@ -29,7 +29,6 @@ test("a new student pays ₹2,000 and takes the test that the teacher typed", as
   const title = `Mechanics ${backend.createId()}`;
   const teacher = await openApp(await signUp(backend, { role: "teacher", name: "Meera Iyer" }));
   await createCourseInApp(teacher, { title, fee: "2000", batchName: "Evening" });
-  await tapRow(teacher, "Evening");
   await tapTab(teacher, "Tests");
   await startDraft(teacher, "Kinematics check");
   await enterQuestions(teacher, QUESTIONS);

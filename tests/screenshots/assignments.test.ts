@@ -67,7 +67,7 @@ test("grading", async ({ backend, openApp }) => {
   await captureScreen(page, "assignments/list-teacher");
 
   await tapRow(page, "Collisions worksheet");
-  await expectText(page, "Not submitted · 5");
+  await expectText(page, "Not submitted (5)");
   await captureScreen(page, "assignments/submissions");
 
   await tapButton(page, "Back");

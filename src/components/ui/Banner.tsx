@@ -34,5 +34,5 @@ export function Banner({ message, icon, tone = "primary", action }: BannerProps)
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radii.lg },
   // An action that would leave the message less than this width moves below it.
-  message: { flexGrow: 1, flexBasis: 150 },
+  message: { flexGrow: 1, flexBasis: 170 },
 });

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   },
   small: { borderRadius: radii.pill, gap: spacing.xs },
   disabled: { opacity: 0.5 },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -15,7 +15,7 @@ export interface FieldProps {
 export function FieldError({ message }: { message: string }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <Row role="alert" gap="xs" align="flex-start">
+    <Row role="alert" gap="xs">
       <Icon name="alert-circle" size={16} color="danger" />
       <Text isFlexible variant="caption" color="danger">
         {message}

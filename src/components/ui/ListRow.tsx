@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   },
   body: { columnGap: spacing.md, rowGap: spacing.xs },
   // A `trailing` element that would leave the text less than this width moves below it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   action: { paddingRight: spacing.md },
 });

@@ -19,6 +19,7 @@ export * from "./Illustration";
 export * from "./Layout";
 export * from "./ListRow";
 export * from "./Logo";
+export * from "./PercentBar";
 export * from "./Pill";
 export * from "./ProgressBar";
 export * from "./QueryList";

@@ -1,3 +1,4 @@
 export { PerformanceSummaryRow } from "./components/PerformanceSummaryRow";
 export { WardProgress } from "./components/WardProgress";
+export { WeakChapters } from "./components/WeakChapters";
 export { useNeedsAttentionCount } from "./hooks/attention";

@@ -44,11 +44,6 @@ export const announcements = {
       Course: "You have no published courses",
     },
   },
-  noBatch: {
-    title: "No one to tell yet",
-    message: "Announcements go to the students of your running batches.",
-    action: "Go to Batches",
-  },
   edit: {
     title: "Edit announcement",
     hint: "Students see the new text in their inbox. They aren't alerted again.",

@@ -7,6 +7,11 @@ export const courses = {
   enrollIn: "Enroll in {{title}}",
   dateRange: "{{start}} to {{end}}",
   status: { pending_payment: "Payment due", active: "Enrolled", expired: "Ended" },
+  noBatch: {
+    title: "Create a batch first",
+    message: "Everything you share with students belongs to a running batch.",
+    action: "Go to Batches",
+  },
   catalogue: {
     myBatches: "My batches",
     explore: "Explore courses",
@@ -84,7 +89,7 @@ export const courses = {
     deleted: "Batch deleted.",
   },
   copy: {
-    title: "Copy to another batch",
+    title: "Copy content",
     destination: "Copy to",
     material: "Study material",
     materialHint: "Every file, in its chapter",

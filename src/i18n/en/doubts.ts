@@ -30,7 +30,6 @@ export const doubts = {
     textPlaceholder: "What have you tried, and where are you stuck?",
     textHint: "Optional if you add a photo.",
     send: "Send to teacher",
-    sent: "Sent to your teacher",
   },
   thread: {
     reply: "Reply",

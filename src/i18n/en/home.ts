@@ -3,6 +3,9 @@ export const home = {
     emptyTitle: "Join your first batch",
     emptyMessage: "Your classes, tests and announcements will appear here once you enroll.",
     browse: "Browse courses",
+    pendingTitle: "Your seat is waiting",
+    pendingMessage:
+      "Classes, material and tests of {{batch}} open as soon as your first payment is confirmed.",
     noClassTitle: "No class scheduled",
     noClassMessage: "A good time to catch up on notes and recordings.",
     openCourses: "Open my courses",

@@ -57,6 +57,7 @@ export const liveClass = {
   },
   hand: {
     next: "Hand raised. You're next.",
+    raised: "Hand raised. Your teacher can see it.",
     position: "Hand raised. You're number {{position}} in line.",
     estimate: "Hand raised. You're about number {{position}} in line.",
     farBack: "Hand raised. More than {{count}} are ahead of you.",
@@ -65,7 +66,6 @@ export const liveClass = {
   },
   panels: {
     hands: "Hands",
-    handsWithCount: "Hands ({{count}})",
     chat: "Chat",
     people: "People",
     poll: "Poll",
@@ -95,6 +95,8 @@ export const liveClass = {
     empty: "No students are here yet.",
     joinedAt: "Joined at {{time}}",
     disconnected: "Lost connection",
+    unsilence: "Allow chat",
+    silence: "Silence",
     silenced: "Silenced",
   },
   poll: {

@@ -4,7 +4,6 @@ export const material = {
   title: "Material",
   search: "Search material",
   filter: { all: "All", new: "New", saved: "Saved" },
-  filterCount: "{{filter}} ({{total}})",
   typePdf: "PDF",
   typeImage: "Image",
   new: "New",
@@ -52,8 +51,6 @@ export const material = {
     submitCount_other: "Upload {{count}} files",
     done_one: "{{count}} file shared with your students",
     done_other: "{{count}} files shared with your students",
-    noBatchTitle: "Create a batch first",
-    noBatchMessage: "Material belongs to a batch. Create one in the Batches tab, then come back.",
   },
   edit: {
     action: "Rename or move",

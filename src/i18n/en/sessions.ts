@@ -94,8 +94,6 @@ export const sessions = {
     scheduled_one: "Class scheduled",
     scheduled_other: "{{count}} classes scheduled",
     saved: "Changes saved",
-    noBatchTitle: "Create a batch first",
-    noBatchMessage: "Classes belong to a batch. Create one in the Batches tab, then come back.",
     overlap_one: "This overlaps “{{title}}” ({{time}}).",
     overlap_other: "This overlaps {{count}} of your classes, first “{{title}}” ({{time}}).",
   },

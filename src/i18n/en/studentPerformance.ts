@@ -35,6 +35,7 @@ export const studentPerformance = {
     title: "No scores yet",
     student: "Your trend, rank and weak chapters appear here once a test you took has closed.",
     other: "The trend, rank and weak chapters appear here after the first test closes.",
+    action: "See my tests",
   },
   summaryRow: {
     title: "Your performance",

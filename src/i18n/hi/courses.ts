@@ -7,6 +7,11 @@ export const courses: typeof en.courses = {
   enrollIn: "{{title}} में दाखिला लें",
   dateRange: "{{start}} से {{end}}",
   status: { pending_payment: "भुगतान बाकी", active: "दाखिला है", expired: "समाप्त" },
+  noBatch: {
+    title: "पहले एक बैच बनाएँ",
+    message: "आप छात्रों को जो कुछ भेजते हैं, वह किसी चालू बैच का हिस्सा होता है।",
+    action: "बैच पर जाएँ",
+  },
   catalogue: {
     myBatches: "मेरे बैच",
     explore: "कोर्स देखें",
@@ -84,7 +89,7 @@ export const courses: typeof en.courses = {
     deleted: "बैच हटा दिया गया।",
   },
   copy: {
-    title: "दूसरे बैच में कॉपी करें",
+    title: "सामग्री कॉपी करें",
     destination: "किस बैच में",
     material: "पढ़ाई की सामग्री",
     materialHint: "हर फ़ाइल, उसके अध्याय में",

@@ -30,7 +30,6 @@ export const doubts: typeof en.doubts = {
     textPlaceholder: "आपने क्या कोशिश की और कहाँ अटके?",
     textHint: "फ़ोटो जोड़ने पर लिखना ज़रूरी नहीं।",
     send: "शिक्षक को भेजें",
-    sent: "शिक्षक को भेज दिया",
   },
   thread: {
     reply: "जवाब लिखें",

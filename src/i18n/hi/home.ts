@@ -5,6 +5,8 @@ export const home: typeof en.home = {
     emptyTitle: "अपने पहले बैच से जुड़ें",
     emptyMessage: "दाखिला लेने के बाद आपकी क्लास, टेस्ट और घोषणाएँ यहाँ दिखेंगी।",
     browse: "कोर्स देखें",
+    pendingTitle: "आपकी सीट तैयार है",
+    pendingMessage: "पहला भुगतान पक्का होते ही {{batch}} की क्लास, सामग्री और टेस्ट खुल जाएँगे।",
     noClassTitle: "कोई क्लास तय नहीं है",
     noClassMessage: "नोट्स और रिकॉर्डिंग देखने का अच्छा समय है।",
     openCourses: "मेरे कोर्स खोलें",

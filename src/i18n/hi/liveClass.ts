@@ -58,6 +58,7 @@ export const liveClass: typeof en.liveClass = {
   },
   hand: {
     next: "हाथ उठा है। अगली बारी आपकी है।",
+    raised: "हाथ उठा है। आपके शिक्षक इसे देख सकते हैं।",
     position: "हाथ उठा है। कतार में आपका नंबर {{position}} है।",
     estimate: "हाथ उठा है। कतार में आपका नंबर लगभग {{position}} है।",
     farBack: "हाथ उठा है। आपसे आगे {{count}} से ज़्यादा छात्र हैं।",
@@ -66,7 +67,6 @@ export const liveClass: typeof en.liveClass = {
   },
   panels: {
     hands: "हाथ",
-    handsWithCount: "हाथ ({{count}})",
     chat: "चैट",
     people: "छात्र",
     poll: "पोल",
@@ -96,6 +96,8 @@ export const liveClass: typeof en.liveClass = {
     empty: "अभी कोई छात्र नहीं आया।",
     joinedAt: "{{time}} पर जुड़े",
     disconnected: "कनेक्शन टूटा",
+    unsilence: "चैट खोलें",
+    silence: "चैट रोकें",
     silenced: "संदेश रुके हैं",
   },
   poll: {

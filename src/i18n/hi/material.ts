@@ -4,7 +4,6 @@ export const material: typeof en.material = {
   title: "सामग्री",
   search: "सामग्री खोजें",
   filter: { all: "सभी", new: "नई", saved: "सेव की हुई" },
-  filterCount: "{{filter}} ({{total}})",
   typePdf: "PDF",
   typeImage: "तस्वीर",
   new: "नई",
@@ -52,8 +51,6 @@ export const material: typeof en.material = {
     submitCount_other: "{{count}} फ़ाइलें अपलोड करें",
     done_one: "{{count}} फ़ाइल छात्रों को भेज दी गई",
     done_other: "{{count}} फ़ाइलें छात्रों को भेज दी गईं",
-    noBatchTitle: "पहले एक बैच बनाएँ",
-    noBatchMessage: "सामग्री किसी बैच में ही जुड़ती है। बैच टैब में एक बैच बनाकर यहाँ लौटें।",
   },
   edit: {
     action: "नाम या अध्याय बदलें",

@@ -95,8 +95,6 @@ export const sessions: typeof en.sessions = {
     scheduled_one: "क्लास तय हो गई",
     scheduled_other: "{{count}} क्लासें तय हो गईं",
     saved: "बदलाव सेव हो गए",
-    noBatchTitle: "पहले बैच बनाएँ",
-    noBatchMessage: "हर क्लास किसी बैच की होती है। बैच टैब में बैच बनाकर यहाँ लौटें।",
     overlap_one: "यह समय “{{title}}” ({{time}}) से टकरा रहा है।",
     overlap_other: "यह समय आपकी {{count}} क्लासों से टकरा रहा है, पहली “{{title}}” ({{time}})।",
   },

@@ -35,6 +35,7 @@ export const studentPerformance: typeof en.studentPerformance = {
     title: "अभी कोई स्कोर नहीं",
     student: "आपका दिया टेस्ट बंद होते ही यहाँ आपका रुझान, रैंक और कमज़ोर चैप्टर दिखेंगे।",
     other: "पहला टेस्ट बंद होने के बाद यहाँ रुझान, रैंक और कमज़ोर चैप्टर दिखेंगे।",
+    action: "मेरे टेस्ट देखें",
   },
   summaryRow: {
     title: "आपका प्रदर्शन",

@@ -46,11 +46,7 @@ export const testBuilder: typeof en.testBuilder = {
     emptyTitle: "अभी कोई टेस्ट नहीं",
     emptyMessage: "प्रश्न टाइप करें, पेपर इंपोर्ट करें या उसकी तस्वीरें लगाएँ।",
   },
-  pickBatch: {
-    title: "यह किस बैच के लिए है?",
-    emptyTitle: "कोई चालू बैच नहीं",
-    emptyMessage: "हर टेस्ट किसी बैच का होता है। पहले “बैच” में एक बैच बनाएँ।",
-  },
+  pickBatch: "यह किस बैच के लिए है?",
   saveStatus: {
     draft: "ड्राफ़्ट, अपने आप सेव होता है",
     saved: "ड्राफ़्ट सेव हो गया",
@@ -191,6 +187,7 @@ export const testBuilder: typeof en.testBuilder = {
     action: "कॉपी बनाएँ या दूसरे बैच में भेजें",
     title: "ड्राफ़्ट के रूप में यहाँ कॉपी करें",
     sameBatch: "इसी बैच में कॉपी",
+    noBatch: "कोई बैच चालू नहीं है",
     name: "{{title}} (कॉपी)",
     done: "{{batch}} के ड्राफ़्ट में कॉपी हो गया",
   },

@@ -17,19 +17,22 @@ const ACCESSIBILITY_RULES = [
   "aria-progressbar-name",
 ];
 
-/** The browser has no system text size, so each text element is scaled in place. */
+/**
+ * The browser has no system text size, so each text element is scaled in place. A toolbar is left
+ * out, because on a phone its labels shrink to fit.
+ */
 function scaleText(page: Page, scale: number): Promise<void> {
   return page.evaluate((factor) => {
     document.getElementById("text-scale")?.remove();
     if (factor === 1) return;
-    const rules = [...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea")].map(
-      (element, index) => {
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        element.dataset.textIndex = String(index);
-        if (!fontFamily.includes("Poppins")) return "";
-        return `[data-text-index="${index}"]{font-size:calc(${fontSize}*${factor})!important;line-height:calc(${lineHeight}*${factor})!important}`;
-      },
-    );
+    const rules = [
+      ...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea"),
+    ].map((element, index) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.textIndex = String(index);
+      if (!fontFamily.includes("Poppins") || element.closest("[role=toolbar]")) return "";
+      return `[data-text-index="${index}"]{font-size:calc(${fontSize}*${factor})!important;line-height:calc(${lineHeight}*${factor})!important}`;
+    });
     document.head.insertAdjacentHTML(
       "beforeend",
       `<style id="text-scale">${rules.join("")}</style>`,

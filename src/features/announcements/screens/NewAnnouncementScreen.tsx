@@ -3,7 +3,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  EmptyState,
   Footer,
   Header,
   QueryView,
@@ -19,7 +18,7 @@ import {
   type ScreenProps,
 } from "../../../lib/navigation";
 import { showToast } from "../../../lib/toast";
-import { useCurrentBatches, type BatchSummary } from "../../courses";
+import { CreateBatchPrompt, useCurrentBatches, type BatchSummary } from "../../courses";
 import { ContentFields } from "../components/ContentFields";
 import { LinkField } from "../components/LinkField";
 import { useCreatePost } from "../hooks/posts";
@@ -97,8 +96,6 @@ function Composer({ batches, initialBatchId }: ComposerProps) {
 
 export function NewAnnouncementScreen({ route }: ScreenProps<"NewAnnouncement">) {
   const { t } = useTranslation("announcements");
-  const navigation = useAppNavigation();
-  const openBatches = () => navigation.popTo("Tabs", { screen: "BatchesTab" });
   return (
     <Screen header={<Header title={t("new")} />}>
       <QueryView query={useCurrentBatches()}>
@@ -106,12 +103,7 @@ export function NewAnnouncementScreen({ route }: ScreenProps<"NewAnnouncement">)
           batches.length > 0 ? (
             <Composer batches={batches} initialBatchId={route.params.batchId} />
           ) : (
-            <EmptyState
-              illustration="orbit"
-              title={t("noBatch.title")}
-              message={t("noBatch.message")}
-              action={{ label: t("noBatch.action"), onPress: openBatches }}
-            />
+            <CreateBatchPrompt />
           )
         }
       </QueryView>

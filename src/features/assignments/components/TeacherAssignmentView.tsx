@@ -2,7 +2,7 @@ import type { Assignment, MissingStudent, Submission } from "@tarang/domain/assi
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, Card, Chip, ChipRow, ListRow, QueryList, Text } from "../../../components/ui";
-import { joinDetails } from "../../../lib/format";
+import { appendCount } from "../../../lib/format";
 import { combineQueries } from "../../../lib/query";
 import { useMissingStudents, useSubmissionCount, useSubmissionList } from "../hooks/grading";
 import { BriefCard } from "./BriefCard";
@@ -32,7 +32,7 @@ export function TeacherAssignmentView({ assignment }: { assignment: Assignment }
         {GROUPS.map((name) => (
           <Chip
             key={name}
-            label={joinDetails(t(`review.${name}`), counts[name]?.toString())}
+            label={appendCount(t(`review.${name}`), counts[name])}
             isSelected={name === group}
             onPress={() => setGroup(name)}
           />

@@ -1,8 +1,25 @@
 import { useTranslation } from "react-i18next";
 import { Header, QueryView, Screen } from "../../../components/ui";
 import type { ScreenProps } from "../../../lib/navigation";
+import { CreateBatchPrompt, getOnlyBatchId, useCurrentBatches } from "../../courses";
 import { AssignmentForm } from "../components/AssignmentForm";
 import { useAssignment } from "../hooks/assignments";
+
+function NewAssignmentForm({ batchId }: { batchId?: string }) {
+  const query = useCurrentBatches();
+  if (batchId) return <AssignmentForm existing={null} batchId={batchId} />;
+  return (
+    <QueryView query={query}>
+      {(batches) =>
+        batches.length > 0 ? (
+          <AssignmentForm existing={null} batchId={getOnlyBatchId(batches)} />
+        ) : (
+          <CreateBatchPrompt />
+        )
+      }
+    </QueryView>
+  );
+}
 
 export function AssignmentEditorScreen({ route }: ScreenProps<"AssignmentEditor">) {
   const { t } = useTranslation("assignments");
@@ -15,7 +32,7 @@ export function AssignmentEditorScreen({ route }: ScreenProps<"AssignmentEditor"
           {(assignment) => <AssignmentForm existing={assignment} batchId={assignment.batchId} />}
         </QueryView>
       ) : (
-        <AssignmentForm existing={null} batchId={batchId} />
+        <NewAssignmentForm batchId={batchId} />
       )}
     </Screen>
   );

@@ -65,7 +65,7 @@ test("the teacher sees who has not submitted", async () => {
   const listMissingStudents = () => [{ id: "student2", name: "Kabir Rao" }];
   await renderAssignment([], { user: TEACHER, callables: { listMissingStudents } });
 
-  fireEvent.press(await screen.findByRole("checkbox", { name: "Not submitted · 1" }));
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Not submitted (1)" }));
 
   expect(await screen.findByText("Kabir Rao")).toBeOnTheScreen();
 });

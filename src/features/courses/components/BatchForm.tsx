@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button, DateField, Footer, FormTextField, ScrollContent } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
-import { useAppNavigation, useUnsavedChangesGuard } from "../../../lib/navigation";
+import { useUnsavedChangesGuard } from "../../../lib/navigation";
 import { getServerNow } from "../../../lib/serverClock";
 
 function createDefaultDetails(): BatchDetails {
@@ -18,14 +18,14 @@ function createDefaultDetails(): BatchDetails {
   };
 }
 
-interface BatchFormProps {
+interface BatchFormProps<Result> {
   batch?: BatchDetails;
-  saveBatch: UseMutationResult<void, Error, BatchDetails>;
+  saveBatch: UseMutationResult<Result, Error, BatchDetails>;
+  onSaved: (result: Result) => void;
 }
 
-export function BatchForm({ batch, saveBatch }: BatchFormProps) {
+export function BatchForm<Result>({ batch, saveBatch, onSaved }: BatchFormProps<Result>) {
   const { t } = useTranslation("courses");
-  const navigation = useAppNavigation();
   const { name, startDate, endDate } = batch ?? createDefaultDetails();
   const { control, formState, handleSubmit } = useSchemaForm(batchFormSchema, {
     name,
@@ -35,9 +35,9 @@ export function BatchForm({ batch, saveBatch }: BatchFormProps) {
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
   const submit = handleSubmit((details) =>
     saveBatch.mutate(details, {
-      onSuccess() {
+      onSuccess(result) {
         allowLeaving();
-        navigation.goBack();
+        onSaved(result);
       },
     }),
   );

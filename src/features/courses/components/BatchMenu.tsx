@@ -1,32 +1,19 @@
-import { formatTargetLink } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
 import { useTranslation } from "react-i18next";
-import { ActionMenu, type SheetAction } from "../../../components/ui";
+import { ActionMenu } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
 import { useAppNavigation } from "../../../lib/navigation";
-import { showErrorToast, showToast } from "../../../lib/toast";
-import { useServices } from "../../../services";
+import { showToast } from "../../../lib/toast";
 import { useAccount } from "../../auth";
 import { useDeleteBatch } from "../hooks/batchActions";
-
-function useShareAction({ id: batchId, courseId, name, courseTitle }: Batch): SheetAction {
-  const { t } = useTranslation("courses");
-  const { sharing } = useServices();
-  const link = formatTargetLink({ name: "Course", params: { courseId, batchId } });
-  const message = t("batchMenu.shareMessage", { batch: name, course: courseTitle, link });
-  return {
-    label: t("batchMenu.share"),
-    icon: "share-social-outline",
-    onPress: () => sharing.shareText(message).catch(showErrorToast),
-  };
-}
+import { useShareBatchAction } from "../hooks/shareBatch";
 
 function TeacherBatchMenu({ batch }: { batch: Batch }) {
   const { t } = useTranslation(["courses", "common"]);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const deleteBatch = useDeleteBatch();
-  const shareAction = useShareAction(batch);
+  const shareAction = useShareBatchAction(batch);
   const params = { batchId: batch.id };
 
   async function confirmDeletion() {
@@ -99,7 +86,7 @@ function TeacherBatchMenu({ batch }: { batch: Batch }) {
 function StudentBatchMenu({ batch }: { batch: Batch }) {
   const { t } = useTranslation("courses");
   const navigation = useAppNavigation();
-  const shareAction = useShareAction(batch);
+  const shareAction = useShareBatchAction(batch);
   const params = { batchId: batch.id, studentId: useAccount().userId };
   return (
     <ActionMenu

@@ -1,32 +1,21 @@
 import type { Course } from "@tarang/domain/courses";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  Card,
-  Column,
-  Illustration,
-  Row,
-  Text,
-  Touchable,
-  type IllustrationName,
-} from "../../../components/ui";
+import { Button, Card, Column, Illustration, Row, Text, Touchable } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
 import { spacing } from "../../../theme";
+import { chooseIllustration } from "../chooseIllustration";
 import { useCourseLabels } from "../hooks/labels";
-
-const ILLUSTRATIONS: IllustrationName[] = ["prism", "pendulum", "orbit", "magnet"];
 
 export function CourseCard({ course }: { course: Course }) {
   const { t } = useTranslation("courses");
   const { formatPrice } = useCourseLabels();
   const navigation = useAppNavigation();
   const openCourse = () => navigation.navigate("Course", { courseId: course.id });
-  const illustration = ILLUSTRATIONS[course.id.charCodeAt(0) % ILLUSTRATIONS.length] ?? "prism";
   return (
     <Card>
       <Touchable label={course.title} onPress={openCourse} style={{ gap: spacing.md }}>
         <Row gap="md">
-          <Illustration name={illustration} size={56} />
+          <Illustration name={chooseIllustration(course.title)} size={56} />
           <Column isFlexible>
             <Text variant="titleSmall" numberOfLines={2}>
               {course.title}

@@ -41,15 +41,17 @@ export function CourseOffer({ course, linkedBatchId }: { course: Course; linkedB
   const batches = useOpenBatches(course.id);
   const enrollments = useEnrollments(role === "student" ? userId : null).data ?? [];
   const [chosenId, setChosenId] = useState(linkedBatchId);
-  const selectedId =
-    chosenId ?? enrollments.find(({ courseId }) => courseId === course.id)?.batchId;
+  const joinedBatchId = enrollments.find(({ courseId }) => courseId === course.id)?.batchId;
+  const selectedId = chosenId ?? joinedBatchId;
   const selected = batches.data?.find(({ id }) => id === selectedId) ?? batches.data?.[0];
   const feeMinor = useBatchFeeMinor(course, selected);
   return (
     <>
       <ScrollContent onRefresh={batches.refetch}>
         <CourseHero course={course} feeMinor={feeMinor} />
-        <Section title={t(role === "student" ? "course.chooseBatch" : "course.batches")}>
+        <Section
+          title={t(role === "student" && !joinedBatchId ? "course.chooseBatch" : "course.batches")}
+        >
           <QueryView query={batches} skeleton={<ListSkeleton isInline rowCount={1} />}>
             {(items) => (
               <Column role="radiogroup" gap="sm">

@@ -1,8 +1,9 @@
 import type { Enrollment } from "@tarang/domain/courses";
 import { useTranslation } from "react-i18next";
-import { ListRow, Pill } from "../../../components/ui";
+import { Illustration, ListRow, Pill } from "../../../components/ui";
 import { joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
+import { chooseIllustration } from "../chooseIllustration";
 
 export function EnrollmentRow({ enrollment }: { enrollment: Enrollment }) {
   const { t } = useTranslation("courses");
@@ -18,7 +19,7 @@ export function EnrollmentRow({ enrollment }: { enrollment: Enrollment }) {
 
   return (
     <ListRow
-      icon="library-outline"
+      leading={<Illustration name={chooseIllustration(enrollment.courseTitle)} size={48} />}
       title={enrollment.batchName}
       subtitle={joinDetails(enrollment.courseTitle, enrollment.teacherName)}
       trailing={

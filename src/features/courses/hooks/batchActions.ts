@@ -16,8 +16,8 @@ export function useCreateBatch({ id: courseId, title, teacherId, teacherName }: 
   const createOnce = useCreateOnce("batch");
   const id = useNewId();
   return useAction(
-    (details: BatchDetails) =>
-      createOnce(batches, id, {
+    async (details: BatchDetails) => {
+      await createOnce(batches, id, {
         ...details,
         courseId,
         courseTitle: title,
@@ -25,7 +25,9 @@ export function useCreateBatch({ id: courseId, title, teacherId, teacherName }: 
         teacherName,
         timeZone: DEFAULT_TIME_ZONE,
         createdAt: serverTimestamp(),
-      }),
+      });
+      return id;
+    },
     { invalidates: [batches] },
   );
 }

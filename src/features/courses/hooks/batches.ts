@@ -9,6 +9,11 @@ const MAX_OPEN_BATCH_COUNT = 30;
 
 export type BatchSummary = Pick<Batch, "id" | "name" | "courseTitle" | "teacherId" | "teacherName">;
 
+/** The batch that a form can choose without asking. */
+export function getOnlyBatchId(candidates: BatchSummary[]): string | undefined {
+  return candidates.length === 1 ? candidates[0]?.id : undefined;
+}
+
 export function useBatch(batchId: string | null) {
   return useDocument(batches, batchId);
 }

@@ -14,6 +14,7 @@ import {
 import { joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { combineQueries, mapQuery } from "../../../lib/query";
+import { chooseIllustration } from "../chooseIllustration";
 import { BatchRow } from "../components/BatchRow";
 import { useTeacherBatches } from "../hooks/batches";
 import { useTeacherCourses } from "../hooks/courses";
@@ -27,7 +28,7 @@ function CourseBatches({ course, batches }: { course: Course; batches: Batch[] }
   return (
     <ListCard>
       <ListRow
-        leading={<Illustration name="prism" size={42} />}
+        leading={<Illustration name={chooseIllustration(course.title)} size={42} />}
         title={course.title}
         subtitle={joinDetails(t("teacher.courseDetails"), formatPrice(course.priceMinor))}
         trailing={course.published ? undefined : <Pill tone="warning" label={t("course.draft")} />}

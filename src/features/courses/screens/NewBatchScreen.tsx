@@ -1,13 +1,19 @@
 import type { Course } from "@tarang/domain/courses";
 import { useTranslation } from "react-i18next";
 import { Header, QueryView, Screen } from "../../../components/ui";
-import type { ScreenProps } from "../../../lib/navigation";
+import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { BatchForm } from "../components/BatchForm";
 import { useCreateBatch } from "../hooks/batchActions";
 import { useCourse } from "../hooks/courses";
 
 function NewBatchForm({ course }: { course: Course }) {
-  return <BatchForm saveBatch={useCreateBatch(course)} />;
+  const navigation = useAppNavigation();
+  return (
+    <BatchForm
+      saveBatch={useCreateBatch(course)}
+      onSaved={(batchId) => navigation.replace("Batch", { batchId, tab: "students" })}
+    />
+  );
 }
 
 export function NewBatchScreen({ route }: ScreenProps<"NewBatch">) {

@@ -12,7 +12,7 @@ export function NoBatchState() {
       message={t("list.noBatchMessage")}
       action={{
         label: t("list.browseCourses"),
-        onPress: () => navigation.navigate("Tabs", { screen: "CoursesTab" }, { pop: true }),
+        onPress: () => navigation.popTo("Tabs", { screen: "CoursesTab" }),
       }}
     />
   );

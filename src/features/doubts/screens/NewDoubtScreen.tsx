@@ -27,7 +27,6 @@ import {
   useUnsavedChangesGuard,
   type ScreenProps,
 } from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
 import { BatchField, useCurrentBatches, type BatchSummary } from "../../courses";
 import { NoBatchState } from "../components/DoubtStates";
 import { QuotedQuestionCard } from "../components/QuotedQuestionCard";
@@ -58,7 +57,6 @@ function DoubtForm({ batches, params }: { batches: BatchSummary[]; params: Param
   const askDoubt = useAskDoubt(drafts.uploadAll);
 
   function openDoubt(doubtId: string) {
-    showToast(t("form.sent"));
     allowLeaving();
     navigation.replace("Doubt", { doubtId });
   }

@@ -4,12 +4,14 @@ import { sumAmounts, type Instalment } from "@tarang/domain/fees";
 import { useTranslation } from "react-i18next";
 import { ListCard, ListRow, Pill, Row, Section, Text } from "../../../components/ui";
 import { formatDate, joinDetails } from "../../../lib/format";
+import { useCourseLabels } from "../../courses";
 import { formatInstalment } from "../labels";
 import { AmountHero } from "./AmountHero";
 
 /** The batch, its total fee and each instalment, as a student sees them before the first payment. */
 export function FeeSchedule({ batch, instalments }: { batch: Batch; instalments: Instalment[] }) {
   const { t } = useTranslation("fees");
+  const { formatBatchDates } = useCourseLabels();
   const isFree = instalments.length === 0;
   return (
     <>
@@ -19,11 +21,7 @@ export function FeeSchedule({ batch, instalments }: { batch: Batch; instalments:
         detail={joinDetails(batch.courseTitle, batch.name)}
       >
         <Row isWrapping>
-          <Pill
-            tone="hero"
-            icon="calendar-outline"
-            label={`${formatDate(batch.startDate)} – ${formatDate(batch.endDate)}`}
-          />
+          <Pill tone="hero" icon="calendar-outline" label={formatBatchDates(batch)} />
           <Pill tone="hero" icon="person-outline" label={batch.teacherName} />
         </Row>
       </AmountHero>

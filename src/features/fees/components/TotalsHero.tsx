@@ -17,6 +17,7 @@ export function TotalsHero({ totals }: { totals: Totals }) {
           label={t("totals.progress")}
           fraction={collectedMinor / expectedMinor}
           color="highlight"
+          trackColor="heroOverlay"
         />
       )}
       <StatRow

@@ -17,7 +17,7 @@ import { formatDate } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { getServerNow } from "../../../lib/serverClock";
 import { SCREEN_MARGIN, spacing } from "../../../theme";
-import { useCurrentBatches, type BatchSummary } from "../../courses";
+import { useCurrentBatches, useShareBatchAction, type BatchSummary } from "../../courses";
 import { RosterMenu } from "../components/RosterMenu";
 import { useBatchInvitations, useRoster } from "../hooks/roster";
 
@@ -63,6 +63,7 @@ function RosterRow({
 
 export function RosterTab({ batch }: { batch: Batch }) {
   const { t } = useTranslation(["fees", "common"]);
+  const shareAction = useShareBatchAction(batch);
   const navigation = useAppNavigation();
   const [search, setSearch] = useState("");
   const query = useRoster(batch.id, search);
@@ -103,6 +104,7 @@ export function RosterTab({ batch }: { batch: Batch }) {
               illustration="orbit"
               title={t("roster.emptyTitle")}
               message={t("roster.emptyMessage")}
+              action={{ ...shareAction, variant: "secondary" }}
             />
           )
         }

@@ -14,6 +14,14 @@ test("a student without a batch is led to the courses", async () => {
   expect(onNavigate).toHaveBeenCalledWith({ name: "Tabs", params: { screen: "CoursesTab" } });
 });
 
+test("a student who has yet to pay is told what the payment opens", async () => {
+  const enrollment = { ...buildEnrollment(), status: "pending_payment" };
+
+  await renderScreen(StudentHomeScreen, { callables, documents: [[enrollments, enrollment]] });
+
+  expect(await screen.findByText("Your seat is waiting")).toBeOnTheScreen();
+});
+
 test("an enrolled student with nothing pending is told so", async () => {
   await renderScreen(StudentHomeScreen, {
     callables,

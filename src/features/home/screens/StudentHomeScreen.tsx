@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import {
-  EmptyState,
   ListCard,
   ListSkeleton,
   QueryView,
@@ -19,6 +18,7 @@ import { usePendingTests } from "../../online-tests";
 import { NextSessionCard, useUpcomingSessions } from "../../sessions";
 import { PerformanceSummaryRow } from "../../student-performance";
 import { AnnouncementsSection } from "../components/AnnouncementsSection";
+import { NoBatchState } from "../components/NoBatchState";
 import { NoClassCard } from "../components/NoClassCard";
 import { ToDoSection } from "../components/ToDoSection";
 import { listReminderEvents } from "../reminderEvents";
@@ -40,16 +40,7 @@ export function StudentHomeScreen() {
           batchCount === 0 ? (
             <ScrollContent>
               <DueBanner studentId={userId} />
-              <EmptyState
-                illustration="orbit"
-                title={t("student.emptyTitle")}
-                message={t("student.emptyMessage")}
-                action={{
-                  label: t("student.browse"),
-                  icon: "library-outline",
-                  onPress: openCourses,
-                }}
-              />
+              <NoBatchState onBrowse={openCourses} />
             </ScrollContent>
           ) : (
             <ScrollContent onRefresh={agenda.refetch}>

@@ -65,7 +65,11 @@ export function ControlButton(props: ControlButtonProps) {
 /** The white pill that holds a class's controls. */
 export function ControlBar({ children }: { children: ReactNode }) {
   const colors = useColors();
-  return <Row style={[styles.bar, { backgroundColor: colors.paper }]}>{children}</Row>;
+  return (
+    <Row role="toolbar" style={[styles.bar, { backgroundColor: colors.paper }]}>
+      {children}
+    </Row>
+  );
 }
 
 export function LoudspeakerButton({ audio }: { audio: ReturnType<typeof useCallAudio> }) {

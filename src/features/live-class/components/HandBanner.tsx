@@ -31,8 +31,8 @@ export function HandBanner({ hand, handRaisedTimes, microphone }: HandBannerProp
     if (position > MAX_QUEUE_LENGTH) return t("hand.farBack", { count: MAX_QUEUE_LENGTH });
     // Until the room holds this hand, others may have been raised before it unseen.
     const isExact = handRaisedTimes.some((time) => time >= hand.raisedAt);
-    if (!isExact) return t("hand.estimate", { position });
-    return position === 1 ? t("hand.next") : t("hand.position", { position });
+    if (position === 1) return t(isExact ? "hand.next" : "hand.raised");
+    return t(isExact ? "hand.position" : "hand.estimate", { position });
   }
   return <Banner tone="warning" icon="hand-left" message={describePosition()} />;
 }

@@ -1,6 +1,6 @@
 import { isConnectedAt, type Presence } from "@tarang/domain/sessions";
 import { useTranslation } from "react-i18next";
-import { Avatar, IconButton, ListRow, QueryList } from "../../../components/ui";
+import { Avatar, Button, ListRow, QueryList } from "../../../components/ui";
 import { formatTime, joinDetails } from "../../../lib/format";
 import { useServerNow } from "../../../lib/serverClock";
 import { useSilencing } from "../hooks/chat";
@@ -25,10 +25,11 @@ export function PeoplePanel({ sessionId }: { sessionId: string }) {
         title={name}
         subtitle={joinDetails(connection, isSilenced && t("people.silenced"))}
         action={
-          <IconButton
-            icon={isSilenced ? "ban" : "chatbubble-outline"}
-            color={isSilenced ? "danger" : "heading"}
-            label={t(isSilenced ? "chat.unsilence" : "chat.silence", { name })}
+          <Button
+            size="small"
+            variant="secondary"
+            label={t(isSilenced ? "people.unsilence" : "people.silence")}
+            spokenLabel={t(isSilenced ? "chat.unsilence" : "chat.silence", { name })}
             onPress={() => silencing.toggleSilence(studentId)}
           />
         }

@@ -1,6 +1,6 @@
 import { sum } from "es-toolkit/math/sum";
 import { useTranslation } from "react-i18next";
-import { Column, ProgressBar, Row, Text } from "../../../components/ui";
+import { Column, PercentBar, Text } from "../../../components/ui";
 import { joinDetails } from "../../../lib/format";
 
 interface PollResultsProps {
@@ -14,20 +14,14 @@ export function PollResults({ options, voteCounts, chosenIndex }: PollResultsPro
   const totalCount = sum(voteCounts);
   return (
     <Column gap="sm">
-      {options.map((option, index) => {
-        const fraction = (voteCounts[index] ?? 0) / Math.max(1, totalCount);
-        return (
-          <Column key={index} gap="xs">
-            <Row>
-              <Text isFlexible>
-                {joinDetails(option, index === chosenIndex && t("poll.yourAnswer"))}
-              </Text>
-              <Text variant="label" color="heading">{`${Math.round(fraction * 100)}%`}</Text>
-            </Row>
-            <ProgressBar label={option} fraction={fraction} color="primary" />
-          </Column>
-        );
-      })}
+      {options.map((option, index) => (
+        <PercentBar
+          key={index}
+          label={joinDetails(option, index === chosenIndex && t("poll.yourAnswer"))}
+          percent={(100 * (voteCounts[index] ?? 0)) / Math.max(1, totalCount)}
+          color="primary"
+        />
+      ))}
       <Text variant="caption" color="muted">
         {t("poll.votes", { count: totalCount })}
       </Text>

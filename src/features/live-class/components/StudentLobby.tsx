@@ -14,7 +14,7 @@ import {
   ScrollContent,
   Text,
 } from "../../../components/ui";
-import { formatClock } from "../../../lib/format";
+import { formatClock, joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { useServerNow } from "../../../lib/serverClock";
 import { spacing } from "../../../theme";
@@ -58,7 +58,7 @@ export function StudentLobby({ session, phase }: StudentLobbyProps) {
           <ListRow
             leading={<Avatar name={session.teacherName} />}
             title={session.title}
-            subtitle={`${session.teacherName} · ${formatTimeRange(session)}`}
+            subtitle={joinDetails(session.teacherName, formatTimeRange(session))}
           />
         </ListCard>
         <Column align="center" justify="center" gap="lg" style={{ flexGrow: 1 }}>

@@ -2,6 +2,7 @@ import type { Session } from "@tarang/domain/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "../../../components/ui";
+import { appendCount } from "../../../lib/format";
 import { useLeaveConfirmation } from "../../../lib/leaveConfirmation";
 import type { CallService } from "../../../services/live-class/CallService";
 import { useClassRoom, useEndSession } from "../../sessions";
@@ -27,8 +28,7 @@ function TeacherPanels({ session }: { session: Session }) {
   const count = queue.data?.filter((hand) => hand.state === "raised").length ?? 0;
   const options = PANELS.map((value) => ({
     value,
-    label:
-      value === "hands" && count > 0 ? t("panels.handsWithCount", { count }) : t(`panels.${value}`),
+    label: appendCount(t(`panels.${value}`), value === "hands" ? count : 0),
   }));
   return (
     <>

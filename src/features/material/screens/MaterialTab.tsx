@@ -19,6 +19,7 @@ import {
   SearchField,
   type ButtonProps,
 } from "../../../components/ui";
+import { appendCount } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { mapQuery } from "../../../lib/query";
 import { SCREEN_MARGIN, spacing } from "../../../theme";
@@ -66,8 +67,7 @@ export function MaterialTab({ batch }: { batch: Batch }) {
 
   function formatFilter(name: Filter): string {
     const total = name === "all" ? 0 : allItems.filter(predicates[name]).length;
-    const label = t(`filter.${name}`);
-    return total > 0 ? t("filterCount", { filter: label, total }) : label;
+    return appendCount(t(`filter.${name}`), total);
   }
 
   function showAll() {

@@ -1,14 +1,13 @@
 import { hasBatchEnded, type Batch } from "@tarang/domain/courses";
 import { useTranslation } from "react-i18next";
-import { EmptyState, Header, QueryView, Screen } from "../../../components/ui";
-import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
+import { Header, QueryView, Screen } from "../../../components/ui";
+import type { ScreenProps } from "../../../lib/navigation";
 import { getServerNow } from "../../../lib/serverClock";
-import { useTeacherBatches } from "../../courses";
+import { CreateBatchPrompt, useTeacherBatches } from "../../courses";
 import { UploadForm } from "../components/UploadForm";
 
 export function UploadMaterialScreen({ route }: ScreenProps<"UploadMaterial">) {
-  const { t } = useTranslation(["material", "common"]);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation("material");
   const query = useTeacherBatches();
   const { batchId } = route.params;
 
@@ -16,16 +15,7 @@ export function UploadMaterialScreen({ route }: ScreenProps<"UploadMaterial">) {
     const batches = allBatches.filter(
       (batch) => batch.id === batchId || !hasBatchEnded(batch, getServerNow()),
     );
-    if (batches.length === 0) {
-      return (
-        <EmptyState
-          illustration="pendulum"
-          title={t("upload.noBatchTitle")}
-          message={t("upload.noBatchMessage")}
-          action={{ label: t("common:state.goBack"), onPress: () => navigation.goBack() }}
-        />
-      );
-    }
+    if (batches.length === 0) return <CreateBatchPrompt />;
     const preselected = batches.filter(({ id }) => id === batchId || batches.length === 1);
     return <UploadForm batches={batches} initialBatchIds={preselected.map(({ id }) => id)} />;
   }

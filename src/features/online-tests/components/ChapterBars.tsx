@@ -1,12 +1,12 @@
-import { Card, Column, ProgressBar, Row, Text } from "../../../components/ui";
+import { Card, PercentBar } from "../../../components/ui";
 import type { ColorName } from "../../../theme";
 
-const STRONG_FRACTION = 0.75;
-const WEAK_FRACTION = 0.5;
+const STRONG_PERCENT = 75;
+const WEAK_PERCENT = 50;
 
-function getBarColor(fraction: number): ColorName {
-  if (fraction >= STRONG_FRACTION) return "success";
-  return fraction >= WEAK_FRACTION ? "highlight" : "danger";
+function getBarColor(percent: number): ColorName {
+  if (percent >= STRONG_PERCENT) return "success";
+  return percent >= WEAK_PERCENT ? "highlight" : "danger";
 }
 
 interface ChapterBarsProps {
@@ -18,17 +18,14 @@ export function ChapterBars({ chapters }: ChapterBarsProps) {
   return (
     <Card>
       {chapters.map(({ chapter, correctCount, questionCount }) => {
-        const fraction = correctCount / questionCount;
+        const percent = (100 * correctCount) / questionCount;
         return (
-          <Column key={chapter} gap="xs">
-            <Row>
-              <Text isFlexible>{chapter}</Text>
-              <Text variant="label" color="heading">
-                {`${Math.round(fraction * 100)}%`}
-              </Text>
-            </Row>
-            <ProgressBar label={chapter} fraction={fraction} color={getBarColor(fraction)} />
-          </Column>
+          <PercentBar
+            key={chapter}
+            label={chapter}
+            percent={percent}
+            color={getBarColor(percent)}
+          />
         );
       })}
     </Card>

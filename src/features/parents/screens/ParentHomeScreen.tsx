@@ -6,7 +6,7 @@ import { useAppNavigation } from "../../../lib/navigation";
 import { useSelectedWard, useWardLinks, WardSwitcher } from "../../auth";
 import { useEnrollments } from "../../courses";
 import { HomeHeader, NotificationPermissionBanner } from "../../notifications";
-import { WardProgress } from "../../student-performance";
+import { WardProgress, WeakChapters } from "../../student-performance";
 import { WardRecords } from "../components/WardRecords";
 import { WardTasks } from "../components/WardTasks";
 
@@ -24,7 +24,10 @@ function WardOverview({ link }: { link: ParentLink }) {
             <WardTasks link={link} enrollments={enrollments} />
             <NotificationPermissionBanner />
             {started.length > 0 ? (
-              <WardRecords studentId={studentId} enrollments={started} />
+              <>
+                <WardRecords studentId={studentId} enrollments={started} />
+                <WeakChapters studentId={studentId} />
+              </>
             ) : (
               <EmptyState
                 illustration="prism"

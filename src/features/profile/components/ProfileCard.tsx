@@ -39,7 +39,7 @@ export function ProfileCard({ user }: { user: User }) {
     <HeroCard>
       <Row gap="lg">
         <Avatar name={user.name} size={60} />
-        <Column isFlexible gap="xs" align="flex-start">
+        <Column isFlexible>
           <Text
             variant={user.name.length > MAX_LARGE_NAME_LENGTH ? "subtitle" : "title"}
             color="onHero"
@@ -47,15 +47,17 @@ export function ProfileCard({ user }: { user: User }) {
           >
             {user.name}
           </Text>
-          <Pill tone="hero" label={t(`common:role.${user.role}`)} />
+          <Row justify="space-between">
+            <Pill tone="hero" label={t(`common:role.${user.role}`)} />
+            <IconButton
+              variant="plain"
+              color="onHero"
+              icon="create-outline"
+              label={t("editName")}
+              onPress={startEditing}
+            />
+          </Row>
         </Column>
-        <IconButton
-          variant="plain"
-          color="onHero"
-          icon="create-outline"
-          label={t("editName")}
-          onPress={startEditing}
-        />
       </Row>
       <Sheet
         isOpen={isEditing}

@@ -1,13 +1,13 @@
 import { View } from "react-native";
 import { Text } from "../../../components/ui";
-import { formatDatePattern } from "../../../lib/format";
+import { formatDate, formatDatePattern } from "../../../lib/format";
 import { createStyles, radii } from "../../../theme";
 
-/** A calendar leaf that leads a row. The row's own text says the date to a screen reader. */
+/** A calendar leaf that leads a row. */
 export function DateTile({ date }: { date: Date }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.tile}>
+    <View accessible role="img" aria-label={formatDate(date)} style={styles.tile}>
       <Text variant="tab" color="primary" allowFontScaling={false} numberOfLines={1}>
         {formatDatePattern(date, "ccc")}
       </Text>

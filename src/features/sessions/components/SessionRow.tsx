@@ -2,7 +2,7 @@ import { getSessionPhase, isJoinable, type Session } from "@tarang/domain/sessio
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, IconTile, ListRow, Pill, ProgressBar } from "../../../components/ui";
-import { formatDate, formatDay, joinDetails } from "../../../lib/format";
+import { formatDate, formatDay, formatRelativeDay, joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { useServerNow } from "../../../lib/serverClock";
 import { spacing } from "../../../theme";
@@ -21,10 +21,10 @@ export function UpcomingSessionRow({ session }: { session: Session }) {
   return (
     <ListRow
       title={session.title}
-      subtitle={joinDetails(formatDay(session.startsAt), formatTimeRange(session))}
+      subtitle={joinDetails(formatRelativeDay(session.startsAt), formatTimeRange(session))}
       leading={<DateTile date={session.startsAt} />}
       trailing={status && <Pill tone={isLive ? "alert" : "success"} label={status} />}
-      spokenStatus={status}
+      spokenStatus={joinDetails(formatDate(session.startsAt), status)}
       onPress={() => navigation.navigate(routeName, { sessionId: session.id })}
     />
   );
@@ -40,11 +40,9 @@ export function PastSessionRow({ session }: { session: Session }) {
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(
-        formatDate(session.startsAt),
-        isUnconfirmed ? t("attendance.confirm") : formatTimeRange(session),
-      )}
+      subtitle={isUnconfirmed ? t("attendance.confirm") : formatTimeRange(session)}
       leading={<DateTile date={session.startsAt} />}
+      spokenStatus={formatDate(session.startsAt)}
       onPress={() => navigation.navigate("Session", { sessionId })}
       action={
         (isRecorded || isTeacher) && (

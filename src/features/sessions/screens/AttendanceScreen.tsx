@@ -54,9 +54,12 @@ function HistoryRow({ record }: { record: AttendanceRecord }) {
     <ListRow
       leading={<DateTile date={record.startsAt} />}
       title={record.sessionTitle}
-      subtitle={joinDetails(formatDate(record.startsAt), formatAttendedTime(record))}
+      subtitle={formatAttendedTime(record)}
       trailing={<AttendancePill isPresent={record.isPresent} />}
-      spokenStatus={t(record.isPresent ? "attendance.present" : "attendance.absent")}
+      spokenStatus={joinDetails(
+        formatDate(record.startsAt),
+        t(record.isPresent ? "attendance.present" : "attendance.absent"),
+      )}
       onPress={isParent ? undefined : openSession}
     />
   );

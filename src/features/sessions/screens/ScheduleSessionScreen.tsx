@@ -8,7 +8,7 @@ import {
 import { DateTime } from "luxon";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { EmptyState, Header, QueryView, Screen, ScrollContent } from "../../../components/ui";
+import { Header, QueryView, Screen, ScrollContent } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
 import {
@@ -20,7 +20,13 @@ import { combineQueries } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
 import { showToast } from "../../../lib/toast";
 import { useCapabilities } from "../../auth";
-import { BatchField, useBatch, useCurrentBatches } from "../../courses";
+import {
+  BatchField,
+  CreateBatchPrompt,
+  getOnlyBatchId,
+  useBatch,
+  useCurrentBatches,
+} from "../../courses";
 import { RepeatField } from "../components/RepeatField";
 import { ScheduleFooter } from "../components/ScheduleFooter";
 import { MeetingLinkField, SessionFields } from "../components/SessionFields";
@@ -90,25 +96,19 @@ function ScheduleForm({ batchId, hasCalls }: { batchId: string; hasCalls: boolea
 }
 
 export function ScheduleSessionScreen({ route }: ScreenProps<"ScheduleSession">) {
-  const { t } = useTranslation(["sessions", "common"]);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation("sessions");
   const query = combineQueries({ batches: useCurrentBatches(), capabilities: useCapabilities() });
   return (
     <Screen header={<Header title={t("form.scheduleTitle")} />}>
       <QueryView query={query}>
-        {({ batches: [firstBatch, ...otherBatches], capabilities }) =>
-          firstBatch ? (
+        {({ batches, capabilities }) =>
+          batches.length > 0 ? (
             <ScheduleForm
-              batchId={route.params.batchId ?? (otherBatches.length === 0 ? firstBatch.id : "")}
+              batchId={route.params.batchId ?? getOnlyBatchId(batches) ?? ""}
               hasCalls={capabilities.hasCalls}
             />
           ) : (
-            <EmptyState
-              illustration="pendulum"
-              title={t("form.noBatchTitle")}
-              message={t("form.noBatchMessage")}
-              action={{ label: t("common:state.goBack"), onPress: () => navigation.goBack() }}
-            />
+            <CreateBatchPrompt />
           )
         }
       </QueryView>

@@ -4,11 +4,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Avatar, getInitials, Text, Touchable } from "../../../components/ui";
-import { joinDetails } from "../../../lib/format";
+import { joinDetails, NO_FIGURE } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { createStyles, radii, spacing } from "../../../theme";
 import { useAccount } from "../../auth";
-import { NO_FIGURE } from "../format";
 import { describeRankChange, RankChangePill } from "./RankChangePill";
 
 interface EntryContainerProps {

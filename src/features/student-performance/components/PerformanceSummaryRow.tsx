@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../components/ui";
-import { joinDetails } from "../../../lib/format";
+import { formatPercent, joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
-import { formatPercent } from "../format";
 import { useSummaries } from "../hooks/summaries";
 import { describeRankChange, RankChangePill } from "./RankChangePill";
 

@@ -1,9 +1,8 @@
 import type { TakenTest } from "@tarang/domain/student-performance";
 import { useTranslation } from "react-i18next";
 import Svg, { Line } from "react-native-svg";
-import { Card, Row, Text, Touchable } from "../../../components/ui";
+import { Card, PercentBar, Row, Text, Touchable } from "../../../components/ui";
 import { useColors } from "../../../theme";
-import { PercentBar } from "./PercentBar";
 import type * as ChartModule from "./ScoreTrendChart";
 
 export function toTrendPoints(tests: TakenTest[]): ChartModule.TrendPoint[] {

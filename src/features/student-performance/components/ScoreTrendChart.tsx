@@ -3,9 +3,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { Text } from "../../../components/ui";
-import { formatDate, formatDatePattern, joinDetails } from "../../../lib/format";
+import { formatDate, formatDatePattern, formatPercent, joinDetails } from "../../../lib/format";
 import { spacing, typography, useColors } from "../../../theme";
-import { formatPercent } from "../format";
 
 const CHART_HEIGHT = 130;
 const AXIS_WIDTH = 28;

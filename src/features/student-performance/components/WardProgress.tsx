@@ -1,30 +1,27 @@
 import {
   getScoreTrend,
-  isWeakChapter,
   listTakenTests,
   type PerformanceSummary,
 } from "@tarang/domain/student-performance";
 import { useTranslation } from "react-i18next";
 import { Column, HeroCard, QueryView, Skeleton, StatRow, Text } from "../../../components/ui";
+import { formatPercent, NO_FIGURE } from "../../../lib/format";
 import { getFirstName } from "../../../lib/names";
 import { useAppNavigation } from "../../../lib/navigation";
 import { radii } from "../../../theme";
 import { useAssignmentProgress } from "../../assignments";
 import { useAttendanceSummary } from "../../sessions";
-import { formatPercent, NO_FIGURE } from "../format";
 import { useSummaries } from "../hooks/summaries";
-import { ChapterSection } from "./ChapterSection";
 import { ScoreTrendCard, toTrendPoints } from "./ScoreTrendCard";
 
 const RECENT_TEST_COUNT = 6;
-const WEAK_CHAPTER_COUNT = 3;
 
 interface WardProgressProps {
   studentId: string;
   studentName: string;
 }
 
-/** A parent's view of one ward: the headline figures, recent scores and weak chapters. */
+/** A parent's view of one ward: the headline figures and recent scores. */
 export function WardProgress({ studentId, studentName }: WardProgressProps) {
   const { t } = useTranslation("studentPerformance");
   const navigation = useAppNavigation();
@@ -36,19 +33,12 @@ export function WardProgress({ studentId, studentName }: WardProgressProps) {
         <>
           <WardHeadline studentId={studentId} name={name} summary={summary} />
           {summary?.standing && (
-            <>
-              <ScoreTrendCard
-                title={t("ward.recentScores")}
-                seriesName={name}
-                points={toTrendPoints(listTakenTests(summary.results).slice(-RECENT_TEST_COUNT))}
-                onSeeAll={() => navigation.navigate("Performance", { studentId })}
-              />
-              <ChapterSection
-                title={t("needsWork")}
-                chapters={summary.chapters.filter(isWeakChapter)}
-                collapsedCount={WEAK_CHAPTER_COUNT}
-              />
-            </>
+            <ScoreTrendCard
+              title={t("ward.recentScores")}
+              seriesName={name}
+              points={toTrendPoints(listTakenTests(summary.results).slice(-RECENT_TEST_COUNT))}
+              onSeeAll={() => navigation.navigate("Performance", { studentId })}
+            />
           )}
         </>
       )}

@@ -14,13 +14,13 @@ import {
   Section,
   StatRow,
 } from "../../../components/ui";
+import { formatPercent } from "../../../lib/format";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { combineQueries } from "../../../lib/query";
 import { useBatch } from "../../courses";
 import { AttentionRow } from "../components/AttentionRow";
 import { ChapterSection } from "../components/ChapterSection";
 import { ScoreTrendCard } from "../components/ScoreTrendCard";
-import { formatPercent } from "../format";
 import { useAttentionFlags } from "../hooks/attention";
 import { useBatchInsight } from "../hooks/summaries";
 

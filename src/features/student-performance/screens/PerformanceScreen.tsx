@@ -13,11 +13,10 @@ import {
   ScrollContent,
   StatRow,
 } from "../../../components/ui";
-import { joinDetails } from "../../../lib/format";
+import { formatPercent, joinDetails } from "../../../lib/format";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
 import { ScoreDetails } from "../components/ScoreDetails";
-import { formatPercent } from "../format";
 import { useSummaries } from "../hooks/summaries";
 
 export function PerformanceScreen({ route }: ScreenProps<"Performance">) {
@@ -85,17 +84,22 @@ export function PerformanceScreen({ route }: ScreenProps<"Performance">) {
 function NoScores({ summary, isOwn }: { summary?: PerformanceSummary; isOwn: boolean }) {
   const { t } = useTranslation("studentPerformance");
   const navigation = useAppNavigation();
-  const hasMissedTests = isOwn && summary !== undefined && summary.results.length > 0;
+  const hasMissedTests = summary !== undefined && summary.results.length > 0;
   const practiseAction = {
     label: t("practice.start"),
     onPress: () => navigation.navigate("MistakePractice", {}),
   };
+  const testsAction = {
+    label: t("empty.action"),
+    onPress: () => navigation.popTo("Tabs", { screen: "TestsTab" }),
+  };
+  const ownAction = hasMissedTests ? practiseAction : testsAction;
   return (
     <EmptyState
       illustration="pendulum"
       title={t("empty.title")}
       message={t(isOwn ? "empty.student" : "empty.other")}
-      action={hasMissedTests ? practiseAction : undefined}
+      action={isOwn ? ownAction : undefined}
     />
   );
 }

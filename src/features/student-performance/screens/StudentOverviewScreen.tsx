@@ -16,6 +16,7 @@ import {
   StatRow,
   Text,
 } from "../../../components/ui";
+import { formatPercent, NO_FIGURE } from "../../../lib/format";
 import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
 import { combineQueries, mapQuery } from "../../../lib/query";
 import { createStyles, radii, spacing } from "../../../theme";
@@ -24,7 +25,6 @@ import { useAttendanceSummary } from "../../sessions";
 import { AttentionReasons } from "../components/AttentionRow";
 import { RecentWork } from "../components/RecentWork";
 import { ScoreDetails } from "../components/ScoreDetails";
-import { formatPercent, NO_FIGURE } from "../format";
 import { useAttentionReasons } from "../hooks/attention";
 import { useOpenAmountMinor, useRecentWork } from "../hooks/studentRecords";
 import { useSummaries } from "../hooks/summaries";

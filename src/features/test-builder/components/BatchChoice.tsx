@@ -1,17 +1,22 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState, Header, ListRow, QueryList, Screen, Section } from "../../../components/ui";
-import { useAppNavigation } from "../../../lib/navigation";
-import { useCurrentBatches } from "../../courses";
+import { Header, ListRow, QueryList, Screen, Section } from "../../../components/ui";
+import { CreateBatchPrompt, getOnlyBatchId, useCurrentBatches } from "../../courses";
 
-/** The first step of a test that is started outside a batch. */
+/** The first step of a test that is started outside a batch. A single batch is chosen at once. */
 export function BatchChoice({ onChoose }: { onChoose: (batchId: string) => void }) {
-  const { t } = useTranslation(["testBuilder", "common"]);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation("testBuilder");
+  const query = useCurrentBatches();
+  const onlyBatchId = getOnlyBatchId(query.data ?? []);
+  useEffect(() => {
+    if (onlyBatchId) onChoose(onlyBatchId);
+  }, [onlyBatchId, onChoose]);
+  if (onlyBatchId) return null;
   return (
     <Screen header={<Header title={t("newTest")} />}>
       <QueryList
-        query={useCurrentBatches()}
-        header={<Section title={t("pickBatch.title")} />}
+        query={query}
+        header={<Section title={t("pickBatch")} />}
         renderItem={({ id, name, courseTitle }) => (
           <ListRow
             icon="people-outline"
@@ -20,14 +25,7 @@ export function BatchChoice({ onChoose }: { onChoose: (batchId: string) => void 
             onPress={() => onChoose(id)}
           />
         )}
-        empty={
-          <EmptyState
-            illustration="orbit"
-            title={t("pickBatch.emptyTitle")}
-            message={t("pickBatch.emptyMessage")}
-            action={{ label: t("common:state.goBack"), onPress: () => navigation.goBack() }}
-          />
-        }
+        empty={<CreateBatchPrompt />}
       />
     </Screen>
   );

@@ -30,7 +30,7 @@ export function CopyTestSheet({ content, ...sheet }: CopyTestSheetProps) {
   return (
     <ActionSheet
       {...sheet}
-      title={t(batches.length > 0 ? "copy.title" : "pickBatch.emptyTitle")}
+      title={t(batches.length > 0 ? "copy.title" : "copy.noBatch")}
       actions={batches.map((batch) => ({
         label: joinDetails(batch.name, batch.courseTitle),
         description: batch.id === content.batchId ? t("copy.sameBatch") : undefined,

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "../../../components/ui";
+import { useAccount } from "../../auth";
+import { useEnrollments } from "../../courses";
+
+/** What Home shows to a student without an active batch. */
+export function NoBatchState({ onBrowse }: { onBrowse: () => void }) {
+  const { t } = useTranslation("home");
+  const enrollments = useEnrollments(useAccount().userId).data;
+  const unpaid = enrollments?.find(({ status }) => status === "pending_payment");
+  if (unpaid) {
+    return (
+      <EmptyState
+        illustration="pendulum"
+        title={t("student.pendingTitle")}
+        message={t("student.pendingMessage", { batch: unpaid.batchName })}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="orbit"
+      title={t("student.emptyTitle")}
+      message={t("student.emptyMessage")}
+      action={{ label: t("student.browse"), icon: "library-outline", onPress: onBrowse }}
+    />
+  );
+}
