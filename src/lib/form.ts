@@ -1,4 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { isEqual } from "es-toolkit";
+import { useEffect, useRef } from "react";
 import { useForm, type DefaultValues, type FieldValues } from "react-hook-form";
 import type { z } from "zod";
 import { i18n } from "../i18n";
@@ -17,13 +19,25 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
   return i18n.t(issue.input ? "field.invalid" : "field.required");
 }
 
-/** A form that validates with a domain schema. A schema's own messages are error codes. */
+/**
+ * A form that validates with a domain schema. A schema's own messages are error codes. Until it is
+ * edited it follows `defaultValues`, which may come from the saved cache at first. They must be
+ * equal from one render to the next, so round a time that derives from the clock.
+ */
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ) {
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: describeIssue }),
     defaultValues,
   });
+  const { isDirty } = form.formState;
+  const appliedDefaults = useRef(defaultValues);
+  useEffect(() => {
+    if (isDirty || isEqual(appliedDefaults.current, defaultValues)) return;
+    appliedDefaults.current = defaultValues;
+    form.reset(defaultValues);
+  }, [form, isDirty, defaultValues]);
+  return form;
 }

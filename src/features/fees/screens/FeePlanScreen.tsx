@@ -33,7 +33,8 @@ function getPlanKind(plan: FeePlan | null): PlanKind {
 function FeePlanForm({ batch, plan, priceMinor, today }: BatchPricing) {
   const { t } = useTranslation("fees");
   const navigation = useAppNavigation();
-  const [kind, setKind] = useState(getPlanKind(plan));
+  const [chosenKind, setChosenKind] = useState<PlanKind>();
+  const kind = chosenKind ?? getPlanKind(plan);
   const suggestion = {
     amountMinor: priceMinor,
     dueDate: batch.startDate > today ? batch.startDate : today,
@@ -83,7 +84,7 @@ function FeePlanForm({ batch, plan, priceMinor, today }: BatchPricing) {
               key={value}
               {...choice}
               isSelected={kind === value}
-              onPress={() => setKind(value)}
+              onPress={() => setChosenKind(value)}
             />
           ))}
         </Column>
