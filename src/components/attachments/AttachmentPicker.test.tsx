@@ -1,10 +1,10 @@
 import { AppError } from "@tarang/domain/common";
 import { BYTES_PER_MB, PDF_MIME } from "@tarang/domain/files";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../tests/support/app/actions";
 import { renderScreen } from "../../../tests/support/app/renderScreen";
 import { AttachmentPicker, useAttachmentDrafts } from ".";
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const buildImages = (...names) => names.map((name) => ({ uri: `file:///${name}`, name }));
 
 async function renderPicker(options = {}) {

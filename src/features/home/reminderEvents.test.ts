@@ -1,20 +1,26 @@
 import { listReminderEvents } from "./reminderEvents";
 
-const at = (time) => new Date(`2027-01-15T${time}:00+05:30`);
+const getInstant = (time) => new Date(`2027-01-15T${time}:00+05:30`);
 
 test("a live class needs no reminder", () => {
-  const sessions = [{ id: "s1", title: "Torque", status: "live", startsAt: at("18:00") }];
+  const sessions = [{ id: "s1", title: "Torque", status: "live", startsAt: getInstant("18:00") }];
 
   expect(listReminderEvents({ sessions })).toEqual([]);
 });
 
 test("a test with a long window is announced at its opening and before its close", () => {
   const tests = [
-    { id: "t1", title: "Optics", opensAt: at("09:00"), closesAt: at("21:00"), durationMin: 60 },
+    {
+      id: "t1",
+      title: "Optics",
+      opensAt: getInstant("09:00"),
+      closesAt: getInstant("21:00"),
+      durationMin: 60,
+    },
   ];
 
   expect(listReminderEvents({ sessions: [], tests })).toMatchObject([
-    { kind: "testOpen", occursAt: at("09:00") },
-    { kind: "testClose", occursAt: at("21:00") },
+    { kind: "testOpen", occursAt: getInstant("09:00") },
+    { kind: "testClose", occursAt: getInstant("21:00") },
   ]);
 });

@@ -2,6 +2,7 @@ import { announcements } from "@tarang/domain/announcements";
 import { AppError } from "@tarang/domain/common";
 import { batches } from "@tarang/domain/courses";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, buildBatch, TEACHER } from "../../../../tests/support/factories";
 import { NewAnnouncementScreen } from "./NewAnnouncementScreen";
@@ -17,19 +18,15 @@ function renderComposer(teacherBatches = [BATCH, buildBatch({ id: "batch2" }), E
 }
 
 async function fillContent() {
-  fireEvent.changeText(await screen.findByLabelText("Title"), "Holiday");
+  await fillField("Title", "Holiday");
   fireEvent.changeText(screen.getByLabelText("Message"), "No class on Monday.");
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("a post to all batches reaches each running batch", async () => {
   const { database } = await renderComposer();
   await fillContent();
   await pressButton(/Send to/);
-  fireEvent.press(await screen.findByRole("radio", { name: "All my batches" }));
+  await pressRole("radio", "All my batches");
 
   await pressButton("Post announcement");
 

@@ -1,6 +1,7 @@
 import { assignments } from "@tarang/domain/assignments";
 import { addDuration } from "@tarang/domain/common";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fillField } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildAssignment } from "../../../../tests/support/assignments/factories";
 import { BATCH, TEACHER } from "../../../../tests/support/factories";
@@ -22,7 +23,7 @@ test("a past assignment can be renamed without a new reminder", async () => {
     params: { assignmentId: assignment.id },
     documents: [[assignments, assignment]],
   });
-  fireEvent.changeText(await screen.findByLabelText("Title"), "Torque, revised");
+  await fillField("Title", "Torque, revised");
 
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
 

@@ -1,10 +1,11 @@
 import { AppError } from "@tarang/domain/common";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fillField } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { SignInScreen } from "./SignInScreen";
 
 async function submitPhone(text) {
-  fireEvent.changeText(await screen.findByLabelText("Mobile number"), text);
+  await fillField("Mobile number", text);
   fireEvent.press(screen.getByRole("button", { name: "Get code" }));
 }
 

@@ -1,5 +1,6 @@
 import { batches, courses, enrollments } from "@tarang/domain/courses";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, buildBatch, buildEnrollment, COURSE } from "../../../../tests/support/factories";
 import { CourseScreen } from "./CourseScreen";
@@ -16,7 +17,7 @@ function renderCourse(...documents) {
 test("Enroll opens the chosen batch", async () => {
   const { onNavigate } = await renderCourse([batches, BATCH, MORNING_BATCH]);
 
-  fireEvent.press(await screen.findByRole("radio", { name: /Morning/ }));
+  await pressRole("radio", /Morning/);
   fireEvent.press(screen.getByRole("button", { name: "Enroll" }));
 
   expect(onNavigate).toHaveBeenCalledWith({

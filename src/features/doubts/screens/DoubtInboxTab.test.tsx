@@ -1,6 +1,7 @@
 import { addDuration } from "@tarang/domain/common";
 import { doubts } from "@tarang/domain/doubts";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildDoubt } from "../../../../tests/support/doubts/factories";
 import { TEACHER } from "../../../../tests/support/factories";
@@ -34,8 +35,8 @@ test("follow-ups lead, then the oldest unanswered doubts, then the answered ones
 test("the chapter filter leaves only that chapter's doubts", async () => {
   await renderInbox();
 
-  fireEvent.press(await screen.findByRole("button", { name: "All chapters" }));
-  fireEvent.press(await screen.findByRole("radio", { name: "Waves" }));
+  await pressButton("All chapters");
+  await pressRole("radio", "Waves");
 
   await waitFor(() => expect(listShownIds()).toEqual(["newer"]));
 });

@@ -2,6 +2,7 @@ import { AppError } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
 import { doubtReplies, doubts } from "@tarang/domain/doubts";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildDoubt } from "../../../../tests/support/doubts/factories";
 import { buildEnrollment, STUDENT } from "../../../../tests/support/factories";
@@ -29,7 +30,7 @@ function renderThread({ doubt = buildDoubt(), enrollment = buildEnrollment(), ca
 }
 
 async function sendReply(text) {
-  fireEvent.changeText(await screen.findByLabelText("Reply"), text);
+  await fillField("Reply", text);
   fireEvent.press(screen.getByRole("button", { name: "Send" }));
 }
 
@@ -40,7 +41,7 @@ test("a refused reply stays in the thread, and Retry sends it", async () => {
   jest.spyOn(database, "commit").mockRejectedValueOnce(new AppError("forbidden"));
   await sendReply("And if it slips?");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   await waitFor(() => expect(listReplies(database)).toMatchObject([{ text: "And if it slips?" }]));
 });
@@ -50,7 +51,7 @@ test("a refused reply can be deleted", async () => {
   jest.spyOn(database, "commit").mockRejectedValueOnce(new AppError("forbidden"));
   await sendReply("And if it slips?");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Delete" }));
+  await pressButton("Delete");
 
   await waitFor(() => expect(screen.queryByText("And if it slips?")).toBeNull());
 });

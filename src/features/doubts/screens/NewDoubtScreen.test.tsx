@@ -1,7 +1,8 @@
 import { AppError } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
 import { doubts } from "@tarang/domain/doubts";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildEnrollment } from "../../../../tests/support/factories";
 import { NewDoubtScreen } from "./NewDoubtScreen";
@@ -13,15 +14,11 @@ function renderForm(params = {}) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 const listDoubts = (database) => database.readList({ collection: doubts });
 
 test("a short text without a photo is refused at the field", async () => {
   await renderForm();
-  fireEvent.changeText(await screen.findByLabelText("Your question"), "Why?");
+  await fillField("Your question", "Why?");
 
   await pressButton("Send to teacher");
 

@@ -1,7 +1,8 @@
 import { parentLinks } from "@tarang/domain/auth";
 import { batches, courses, enrollments } from "@tarang/domain/courses";
 import { feeDues, feePlans, receipts, upiAccounts } from "@tarang/domain/fees";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import {
   BATCH,
@@ -23,8 +24,6 @@ import { FeesScreen } from "./FeesScreen";
 import { PayByUpiScreen } from "./PayByUpiScreen";
 import { PayDueScreen } from "./PayDueScreen";
 import { ReceiptScreen } from "./ReceiptScreen";
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("Enroll", () => {
   const renderEnroll = (documents, callables = {}) =>

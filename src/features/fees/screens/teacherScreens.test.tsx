@@ -1,6 +1,7 @@
 import { batches, courses, enrollments } from "@tarang/domain/courses";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import {
   BATCH,
@@ -17,8 +18,6 @@ import { AddStudentsScreen } from "./AddStudentsScreen";
 import { FeePlanScreen } from "./FeePlanScreen";
 import { RosterTab } from "./RosterTab";
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-
 function renderAsTeacher(Component, { documents = [], callables = {} }) {
   return renderScreen(Component, {
     user: TEACHER,
@@ -31,7 +30,7 @@ function renderAsTeacher(Component, { documents = [], callables = {} }) {
 test("a fee split in two is saved as two instalments in paise", async () => {
   const saveFeePlan = jest.fn();
   await renderAsTeacher(FeePlanScreen, { callables: { saveFeePlan } });
-  fireEvent.press(await screen.findByRole("radio", { name: /^Own fee or instalments/ }));
+  await pressRole("radio", /^Own fee or instalments/);
 
   await pressButton("2 parts");
   await pressButton("Save fee plan");
@@ -46,7 +45,7 @@ test("a fee split in two is saved as two instalments in paise", async () => {
 test("a discount of the whole fee shows its error beside the field", async () => {
   await renderAsTeacher(() => <DiscountSheet isOpen due={buildDue()} onClose={jest.fn()} />, {});
 
-  fireEvent.changeText(await screen.findByLabelText("Discount"), "2000");
+  await fillField("Discount", "2000");
   await pressButton("Save");
 
   expect(await screen.findByText(/waive the fee instead/)).toBeOnTheScreen();
@@ -61,7 +60,7 @@ test("the roster's search finds a surname beyond the first page", async () => {
     documents: [[enrollments, ...roster]],
   });
 
-  fireEvent.changeText(await screen.findByLabelText("Search students"), "siddi");
+  await fillField("Search students", "siddi");
 
   expect(await screen.findByText("Zoya Siddiqui")).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { AppError } from "@tarang/domain/common";
 import { materials, materialViews } from "@tarang/domain/material";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import { buildMaterial } from "../../../../tests/support/material/factories";
@@ -11,7 +12,6 @@ const FRICTION = buildMaterial({ fileKey: "file2", title: "Friction", chapter: "
 const VIEWS = { id: `${BATCH.id}_${STUDENT.id}`, fileKeys: [FRICTION.fileKey] };
 
 const findButton = (name) => screen.findByRole("button", { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 
 function renderTab(user = STUDENT) {
   const documents = [
@@ -31,7 +31,7 @@ test("only material that the student has not opened is new", async () => {
 test("a search by chapter hides the other chapters", async () => {
   await renderTab();
 
-  fireEvent.changeText(await screen.findByLabelText("Search material"), "laws");
+  await fillField("Search material", "laws");
 
   await waitFor(() => expect(screen.queryByText("Rolling notes")).toBeNull());
   expect(screen.getByText("Friction")).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { materials, materialViews } from "@tarang/domain/material";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import { buildMaterial } from "../../../../tests/support/material/factories";
@@ -9,8 +10,6 @@ import { ReplaceMaterialScreen } from "./ReplaceMaterialScreen";
 
 const MATERIAL = buildMaterial();
 const OPTIONS = { params: { materialId: MATERIAL.id }, documents: [[materials, MATERIAL]] };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 test("opening material records the view", async () => {
   const { database } = await renderScreen(MaterialScreen, OPTIONS);
@@ -31,7 +30,7 @@ test("removed material shows as unavailable", async () => {
 test("renaming changes only the title", async () => {
   const { database } = await renderScreen(EditMaterialScreen, { ...OPTIONS, user: TEACHER });
 
-  fireEvent.changeText(await screen.findByLabelText("Title"), "Rolling, part 1");
+  await fillField("Title", "Rolling, part 1");
   await pressButton("Save");
 
   await screen.findByText("Changes saved");

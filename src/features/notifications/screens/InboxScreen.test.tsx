@@ -1,5 +1,6 @@
 import { inboxItems } from "@tarang/domain/notifications";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { createMockPushServices } from "../../../../tests/support/app/services/mockPushServices";
 import { buildInboxItem } from "../../../../tests/support/notifications/factories";
@@ -20,7 +21,7 @@ test("tapping an unread item opens its target and marks it as read", async () =>
     callables: { markInboxItemsRead },
   });
 
-  fireEvent.press(await screen.findByRole("button", { name: /Weekly test 7.*Unread/ }));
+  await pressButton(/Weekly test 7.*Unread/);
 
   expect(onNavigate).toHaveBeenCalledWith(ITEM.target);
   expect(markInboxItemsRead).toHaveBeenCalledWith({ itemIds: [ITEM.id] });
@@ -46,7 +47,7 @@ test("the permission is requested only when the user taps the banner", async () 
 test("a denied permission shows a banner that opens the phone's settings", async () => {
   const { services } = await renderWithPermission("denied");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Settings" }));
+  await pressButton("Settings");
 
   expect(services.links.openSettings).toHaveBeenCalled();
 });

@@ -10,6 +10,7 @@ import {
   toQuestionPrompt,
 } from "@tarang/domain/online-tests";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildEnrollment, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import {
@@ -39,9 +40,6 @@ function TestScreenWithSync(props) {
     </>
   );
 }
-
-const press = (name: string | RegExp, role = "button") =>
-  fireEvent.press(screen.getByRole(role, { name }));
 
 async function renderAttempt({
   questions = [FORCE_QUESTION, SPEED_QUESTION],
@@ -112,7 +110,7 @@ describe("before an attempt", () => {
       callables: { startAttempt },
     });
 
-    fireEvent.press(await screen.findByRole("button", { name: "Start test" }));
+    await pressButton("Start test");
 
     expect(await screen.findByText("This test has closed.")).toBeOnTheScreen();
   });
@@ -128,7 +126,7 @@ describe("during an attempt", () => {
   test("a chosen option is saved to the sheet", async () => {
     const { readAnswers } = await renderFirstQuestion();
 
-    press(/^Option B/, "radio");
+    await pressRole("radio", /^Option B/);
 
     await waitFor(() => expect(readAnswers()).toEqual(["B"]));
   });
@@ -143,9 +141,9 @@ describe("during an attempt", () => {
 
   test("Clear removes the answer", async () => {
     const { readAnswers } = await renderFirstQuestion();
-    press(/^Option B/, "radio");
+    await pressRole("radio", /^Option B/);
 
-    press("Clear");
+    await pressButton("Clear");
 
     await waitFor(() => expect(readAnswers()).toEqual([""]));
   });
@@ -153,7 +151,7 @@ describe("during an attempt", () => {
   test("the keypad enters a negative fraction, and shows how it was read", async () => {
     await renderFirstQuestion({ questions: [SPEED_QUESTION] });
 
-    for (const key of ["Minus", "1", "Divided by", "2"]) press(key);
+    for (const key of ["Minus", "1", "Divided by", "2"]) await pressButton(key);
 
     expect(await screen.findByText("Read as −0.5")).toBeOnTheScreen();
   });
@@ -162,16 +160,16 @@ describe("during an attempt", () => {
     await renderFirstQuestion({ questions: [SPEED_QUESTION] });
     fireEvent.changeText(screen.getByLabelText("Your answer"), "1,5");
 
-    press("Finish");
+    await pressButton("Finish");
 
     expect(await screen.findByText(/question 1 isn't a number/)).toBeOnTheScreen();
   });
 
   test("the palette tells a flagged question from one that was not visited", async () => {
     await renderFirstQuestion();
-    press("Mark for review");
+    await pressButton("Mark for review");
 
-    press("All questions");
+    await pressButton("All questions");
 
     expect(await screen.findByRole("button", { name: "Question 1, for review" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Question 2, not visited" })).toBeOnTheScreen();
@@ -211,7 +209,7 @@ describe("after an attempt", () => {
       [enrollments, buildEnrollment()],
     ]);
 
-    fireEvent.press(await screen.findByRole("button", { name: /^Leaderboard/ }));
+    await pressButton(/^Leaderboard/);
 
     expect(onNavigate).toHaveBeenCalledWith({
       name: "Leaderboard",

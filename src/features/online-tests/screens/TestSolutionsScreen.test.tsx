@@ -1,6 +1,7 @@
 import { enrollments } from "@tarang/domain/courses";
 import { attempts } from "@tarang/domain/online-tests";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, buildEnrollment } from "../../../../tests/support/factories";
 import {
@@ -38,7 +39,7 @@ test("a numeric key shows its tolerance", async () => {
 test("a doubt carries the question and its options along", async () => {
   const { onNavigate } = await renderSolution(FORCE_QUESTION, "A");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Ask a doubt" }));
+  await pressButton("Ask a doubt");
 
   const text = `${FORCE_QUESTION.text}\n(A) Joule\n(B) Newton\n(C) Watt\n(D) Pascal`;
   expect(onNavigate).toHaveBeenCalledWith({

@@ -2,7 +2,8 @@ import { addDuration } from "@tarang/domain/common";
 import { batches, enrollments } from "@tarang/domain/courses";
 import { classRooms } from "@tarang/domain/live-class";
 import { sessions } from "@tarang/domain/sessions";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, buildEnrollment, TEACHER } from "../../../../tests/support/factories";
 import { buildRoom } from "../../../../tests/support/live-class/factories";
@@ -47,7 +48,7 @@ test("the teacher sees how many students are waiting", async () => {
 test("the teacher starts the class in one tap", async () => {
   const { onNavigate } = await renderCard(buildSessionIn({ minutes: 5 }), { user: TEACHER });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Start class" }));
+  await pressButton("Start class");
 
   expect(onNavigate).toHaveBeenCalledWith({
     name: "LiveClass",
@@ -61,7 +62,7 @@ test("Join opens the meeting link that the server returns", async () => {
     callables: { joinSession: () => ({ meetingUrl }) },
   });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Join class" }));
+  await pressButton("Join class");
 
   await waitFor(() => expect(services.links.openUrl).toHaveBeenCalledWith(meetingUrl));
 });

@@ -2,6 +2,7 @@ import { AppError } from "@tarang/domain/common";
 import { batches } from "@tarang/domain/courses";
 import { sessions } from "@tarang/domain/sessions";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { fillField } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, TEACHER } from "../../../../tests/support/factories";
 import { buildSession } from "../../../../tests/support/sessions/factories";
@@ -12,7 +13,7 @@ function renderForm({ callables = {}, documents = [[batches, BATCH]] } = {}) {
 }
 
 async function submitTopic() {
-  fireEvent.changeText(await screen.findByLabelText("Topic"), "Torque");
+  await fillField("Topic", "Torque");
   fireEvent.press(screen.getByRole("button", { name: "Schedule class" }));
 }
 

@@ -27,6 +27,7 @@ test("a single test is compared with the batch, without a trend", async () => {
 
 test("earlier ranks appear on request", async () => {
   await renderPerformance([buildSummary({ results: buildTestResults([40, 50, 60, 70]) })]);
+  await screen.findByText("Weekly test 4");
   expect(screen.queryByText("Weekly test 1")).toBeNull();
 
   await userEvent.press(await screen.findByRole("button", { name: "See all: Rank history" }));
