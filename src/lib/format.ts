@@ -1,5 +1,5 @@
 import { LOCALES } from "@tarang/domain/common";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import { DateTime, Duration } from "luxon";
 import { getLanguage, i18n } from "../i18n";
 import { getServerNow } from "./serverClock";
