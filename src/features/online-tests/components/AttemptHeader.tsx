@@ -1,6 +1,6 @@
 import { addDuration } from "@tarang/domain/common";
 import type { Attempt } from "@tarang/domain/online-tests";
-import { memo, useEffect } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { Banner, Column, Icon, IconButton, Row, Text, type IconName } from "../../../components/ui";
@@ -97,9 +97,8 @@ interface AttemptHeaderProps {
   onOpenPalette: () => void;
 }
 
-export const AttemptHeader = memo(function AttemptHeader(props: AttemptHeaderProps) {
+export function AttemptHeader({ attempt, onOpenPalette }: AttemptHeaderProps) {
   const { t } = useTranslation("onlineTests");
-  const { attempt, onOpenPalette } = props;
   return (
     <Row style={styles.header}>
       <Column isFlexible>
@@ -112,7 +111,7 @@ export const AttemptHeader = memo(function AttemptHeader(props: AttemptHeaderPro
       <IconButton icon="grid-outline" label={t("palette.title")} onPress={onOpenPalette} />
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.md },

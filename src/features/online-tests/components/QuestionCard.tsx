@@ -1,4 +1,5 @@
 import { formatMarks, getPenalty, type QuestionPrompt } from "@tarang/domain/online-tests";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { RemoteImage } from "../../../components/attachments";
 import { FormulaText } from "../../../components/formula";
@@ -17,16 +18,10 @@ export function QuestionCard({ question }: { question: QuestionPrompt }) {
   );
 }
 
-interface MarksPillsProps {
-  question: Pick<QuestionPrompt, "marks" | "penaltyMarks" | "partialMarks">;
-  negativeMark: number;
-}
-
-/** What a correct and a wrong answer are worth. */
-export function MarksPills({ question, negativeMark }: MarksPillsProps) {
+const MarkValues = memo(function MarkValues(props: { marks: number; penalty: number }) {
   const { t } = useTranslation("onlineTests");
-  const marks = formatMarks(question.marks);
-  const penalty = getPenalty(question, negativeMark);
+  const { penalty } = props;
+  const marks = formatMarks(props.marks);
   return (
     <Row
       gap="xs"
@@ -38,4 +33,14 @@ export function MarksPills({ question, negativeMark }: MarksPillsProps) {
       {penalty > 0 && <Pill tone="danger" label={formatMarks(-penalty)} />}
     </Row>
   );
+});
+
+interface MarksPillsProps {
+  question: Pick<QuestionPrompt, "marks" | "penaltyMarks" | "partialMarks">;
+  negativeMark: number;
+}
+
+/** What a correct and a wrong answer are worth. Most questions of a paper share these values. */
+export function MarksPills({ question, negativeMark }: MarksPillsProps) {
+  return <MarkValues marks={question.marks} penalty={getPenalty(question, negativeMark)} />;
 }

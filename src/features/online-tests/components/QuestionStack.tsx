@@ -14,10 +14,10 @@ interface QuestionWithInputProps {
 
 const QuestionWithInput = memo(function QuestionWithInput(props: QuestionWithInputProps) {
   return (
-    <>
+    <View style={styles.content}>
       <QuestionCard question={props.question} />
       <AnswerInput {...props} />
-    </>
+    </View>
   );
 });
 
@@ -45,9 +45,7 @@ export function QuestionStack({ questions, entries, currentIndex, onChange }: Qu
     const value = entries.find(({ questionId }) => questionId === question.id)?.value ?? "";
     return (
       <View key={question.id} aria-hidden={!isCurrent} style={!isCurrent && styles.hidden}>
-        <View style={styles.content}>
-          <QuestionWithInput question={question} value={value} onChange={changeValue} />
-        </View>
+        <QuestionWithInput question={question} value={value} onChange={changeValue} />
       </View>
     );
   });

@@ -23,7 +23,7 @@ import { useAppNavigation } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
 import { useActiveEnrollments } from "../../courses";
 import { QuestionCard } from "./QuestionCard";
-import { QuestionPage } from "./QuestionPage";
+import { QuestionPage, QuestionScrollView } from "./QuestionPage";
 import { QuestionPalette } from "./QuestionPalette";
 import { SolutionView } from "./SolutionView";
 import { OUTCOME_STYLES } from "./tileStyles";
@@ -98,14 +98,16 @@ export function SolutionPages({ title, batchId, questions, attempt }: SolutionPa
         />
       }
     >
-      <QuestionPage
-        questionIndex={index}
-        questionCount={questions.length}
-        marks={attempt && <OutcomePill result={result} />}
-      >
-        <QuestionCard question={question} />
-        <SolutionView question={question} value={answer?.value ?? ""} />
-      </QuestionPage>
+      <QuestionScrollView>
+        <QuestionPage
+          questionIndex={index}
+          questionCount={questions.length}
+          marks={attempt && <OutcomePill result={result} />}
+        >
+          <QuestionCard question={question} />
+          <SolutionView question={question} value={answer?.value ?? ""} />
+        </QuestionPage>
+      </QuestionScrollView>
       <Footer>
         <Row>
           <IconButton

@@ -6,11 +6,12 @@ import {
   type StartedAttempt,
 } from "@tarang/domain/online-tests";
 import { clamp } from "es-toolkit/math/clamp";
-import { useEffect, useMemo, useState } from "react";
+import { createContext, use, useEffect, useMemo, useState } from "react";
 import { useAccountStorage } from "../../../lib/accountStorage";
 import type { QueryState } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { getServerNow } from "../../../lib/serverClock";
+import { useStableCallback } from "../../../lib/stableCallback";
 import { useAnswerOutbox } from "./answerOutbox";
 
 /** Where this phone is in a running attempt. */
@@ -91,5 +92,25 @@ export function useAnswerSheet(paper: StartedAttempt, saved: AttemptProgress, de
     setTimeout(() => storeProgress(next));
   }
 
-  return { question, questionIndex, entry, entries, changeEntry, openQuestion };
+  return {
+    question,
+    questionIndex,
+    questionCount: paper.questions.length,
+    entry,
+    entries,
+    changeEntry: useStableCallback(changeEntry),
+    openQuestion: useStableCallback(openQuestion),
+    move: useStableCallback((offset: number) => openQuestion(questionIndex + offset)),
+  };
+}
+
+export type AnswerSheetState = ReturnType<typeof useAnswerSheet>;
+
+/** Only its readers render on a move or an answer; the screen's frame around them does not. */
+export const AnswerSheetContext = createContext<AnswerSheetState | null>(null);
+
+export function useCurrentSheet(): AnswerSheetState {
+  const sheet = use(AnswerSheetContext);
+  if (!sheet) throw new Error("useCurrentSheet needs an AnswerSheetContext above it");
+  return sheet;
 }

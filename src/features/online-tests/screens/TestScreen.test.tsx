@@ -20,6 +20,7 @@ import {
   FORCE_QUESTION,
   SPEED_QUESTION,
 } from "../../../../tests/support/online-tests/factories";
+import { AttemptFooter } from "../components/AttemptFooter";
 import { QuestionCard } from "../components/QuestionCard";
 import { AnswerSync } from "../hooks/answerOutbox";
 import { TestScreen } from "./TestScreen";
@@ -27,6 +28,11 @@ import { TestScreen } from "./TestScreen";
 jest.mock("../components/QuestionCard", () => {
   const actual = jest.requireActual("../components/QuestionCard");
   return { ...actual, QuestionCard: jest.fn(actual.QuestionCard) };
+});
+
+jest.mock("../components/AttemptFooter", () => {
+  const actual = jest.requireActual("../components/AttemptFooter");
+  return { AttemptFooter: jest.fn(actual.AttemptFooter) };
 });
 
 const TEST = buildTest();
@@ -183,6 +189,26 @@ describe("during an attempt", () => {
     await waitFor(() => expect(screen.queryByLabelText(time)).toBeNull(), { timeout: 5000 });
 
     expect(QuestionCard).toHaveBeenCalledTimes(renderCount);
+  });
+
+  test("Previous returns to the question before, with its answer", async () => {
+    await renderFirstQuestion();
+    await pressRole("radio", /^Option B/);
+    await pressButton("Next");
+
+    await pressButton(/^Previous/);
+
+    expect(screen.getByRole("radio", { name: /^Option B/ })).toBeChecked();
+  });
+
+  test("a move does not render the screen's frame again", async () => {
+    await renderFirstQuestion();
+    const renderCount = jest.mocked(AttemptFooter).mock.calls.length;
+
+    await pressButton("Next");
+    await screen.findByText(/^Question 2 of/);
+
+    expect(AttemptFooter).toHaveBeenCalledTimes(renderCount);
   });
 
   test("at the deadline the attempt is submitted as timed out", async () => {
