@@ -9,6 +9,7 @@ const row = {
   create: (actor) =>
     buildAnnouncement({ postId: "post2", teacherId: actor.id, createdAt: serverTimestamp() }),
   update: { title: "Mock test on Monday" },
+  editableFields: ["kind", "title", "body"],
   counts: { create: (id) => ["announcement", id], update: () => ["announcement", "post1"] },
 };
 const allowed = {

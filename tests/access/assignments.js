@@ -54,6 +54,15 @@ export const access = {
       }),
       counts: { create: (id) => ["assignment", id], update: (id) => ["assignment", id] },
       update: { title: "Torque, revised" },
+      editableFields: [
+        "title",
+        "brief",
+        "attachments",
+        "fileKeys",
+        "dueAt",
+        "maxMarks",
+        "remindAt",
+      ],
       allowed: {
         get: BATCH_MEMBERS,
         list: BATCH_MEMBERS,

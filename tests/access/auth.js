@@ -18,6 +18,7 @@ import { ACTOR_NAMES, SIGNED_IN } from "../support/actors";
 import { buildFirstCount } from "../support/backend/countedWrites";
 import { buildParentLink, buildWriteCounter, STUDENT } from "../support/factories";
 
+const USER_FIELDS = ["name", "language", "pushTokens", "mutedCategories"];
 const contactRecord = {
   id: getContactId(STUDENT.email),
   contact: STUDENT.email,
@@ -41,6 +42,7 @@ export const access = {
       document: STUDENT,
       title: "settings",
       update: { language: "hi" },
+      editableFields: USER_FIELDS,
       allowed: { get: ["student"], update: ["student"] },
     },
     {
@@ -48,6 +50,7 @@ export const access = {
       document: STUDENT,
       title: "name",
       update: { name: "Ananya S" },
+      editableFields: USER_FIELDS,
       counts: { update: (id) => ["rename", id] },
       allowed: { get: ["student"], update: ["student"] },
     },
@@ -70,8 +73,9 @@ export const access = {
       collection: writeCounters,
       document: buildWriteCounter(STUDENT, "doubt"),
       listBy: ["userId"],
-      create: (actor) => buildFirstCount(actor, "rename", actor.id),
+      create: (actor) => buildFirstCount(actor, "rename", "subject1"),
       update: { count: increment(1), countedAt: serverTimestamp() },
+      editableFields: ["count", "countedAt", "subjectId"],
       allowed: { get: ["student"], create: SIGNED_IN, update: ["student"] },
     },
     defineServerOnlyRow("signInCodes"),

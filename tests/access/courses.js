@@ -27,6 +27,8 @@ export function buildOwnBatch(teacher) {
   });
 }
 
+const COURSE_FIELDS = ["title", "description", "priceMinor", "published"];
+const BATCH_FIELDS = ["name", "startDate", "endDate"];
 const unpublishedCourse = buildCourse({ published: false });
 const courseCounts = { create: (id) => ["course", id], update: (id) => ["course", id] };
 const batchCounts = { create: (id) => ["batch", id], update: (id) => ["batch", id] };
@@ -52,6 +54,7 @@ export const access = {
       listBy: ["published"],
       create: buildOwnCourse,
       update: { priceMinor: 0 },
+      editableFields: COURSE_FIELDS,
       counts: courseCounts,
       allowed: {
         get: SIGNED_IN,
@@ -66,6 +69,7 @@ export const access = {
       document: unpublishedCourse,
       listBy: ["teacherId"],
       update: { published: true },
+      editableFields: COURSE_FIELDS,
       counts: courseCounts,
       allowed: { get: ["teacher"], list: ["teacher"], update: ["teacher"] },
     },
@@ -76,6 +80,7 @@ export const access = {
       listBy: ["courseId"],
       create: buildOwnBatch,
       update: { endDate: "2099-03-31" },
+      editableFields: BATCH_FIELDS,
       counts: batchCounts,
       allowed: { get: SIGNED_IN, list: SIGNED_IN, create: ["teacher"], update: ["teacher"] },
     },
@@ -86,6 +91,7 @@ export const access = {
       arrange: (driver) => driver.save(courses, unpublishedCourse),
       listBy: ["teacherId"],
       update: { name: "Morning" },
+      editableFields: BATCH_FIELDS,
       counts: batchCounts,
       allowed: {
         get: ["student", "classmate", "unpaid", "expired", "teacher"],

@@ -36,11 +36,12 @@ const materialRow = {
 /** @type {import("../support/FeatureAccess").FeatureAccess} */
 export const access = {
   collections: [
-    { ...materialRow, title: "details", update: { title: "Rolling" } },
+    { ...materialRow, title: "details", update: { title: "Rolling", chapter: "Friction" } },
     {
       ...materialRow,
       title: "file",
       update: { fileKey: "file2", updatedAt: serverTimestamp() },
+      editableFields: ["chapter", "title", "fileKey", "mime", "sizeBytes", "uploadId", "updatedAt"],
       counts: { update: (id) => ["materialFile", id] },
     },
     {

@@ -30,6 +30,7 @@ export const access = {
           updatedAt: serverTimestamp(),
         }),
       update: { positionSec: 1200, updatedAt: serverTimestamp() },
+      editableFields: ["positionSec", "durationSec", "updatedAt"],
       allowed: {
         get: ["student"],
         list: ["student"],

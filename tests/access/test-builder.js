@@ -8,6 +8,7 @@ import {
   testDraftPapers,
   testDrafts,
 } from "@tarang/domain/test-builder";
+import { difference } from "es-toolkit";
 import { serverTimestamp } from "firebase/firestore";
 import { BATCH, buildBatch } from "../support/factories";
 import { buildTestContent, saveTest } from "../support/online-tests/factories";
@@ -30,6 +31,7 @@ export const access = {
         updatedAt: serverTimestamp(),
       }),
       update: { title: "Weekly test 8", updatedAt: serverTimestamp() },
+      editableFields: difference(Object.keys(draft), ["id", "batchId", "teacherId"]),
       allowed: { get: OWNER, list: OWNER, create: OWNER, update: OWNER, delete: OWNER },
     },
     {

@@ -12,6 +12,7 @@ test.each([
   ["creation time", { createdAt: new Date() }],
   ["name to an empty one", { name: "" }],
   ["name to 61 characters", { name: "a".repeat(61) }],
+  ["push tokens to 21 of them", { pushTokens: Array(21).fill("token") }],
   ["language to an unknown one", { language: "fr" }],
 ])("a user cannot change their %s", async (_description, patch) => {
   const change = { id: STUDENT.id, ...patch };

@@ -20,7 +20,7 @@ import {
 import { access } from "../access/live-class";
 import { ACTORS } from "../support/actors";
 import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
-import { CLASSMATE, STUDENT } from "../support/factories";
+import { CLASSMATE, STUDENT, TEACHER } from "../support/factories";
 import {
   buildChatState,
   buildClassMessage,
@@ -81,11 +81,42 @@ describe("in a live class", () => {
       expect(await raiseHand(fields)).toBe(false);
     });
 
+    test("cannot be raised again without a count", async () => {
+      const hand = await backend.save(
+        handRaises,
+        buildHand(session, STUDENT, { state: "lowered" }),
+      );
+      const raised = { ...hand, state: "raised", raisedAt: serverTimestamp() };
+
+      expect(await commitAs(STUDENT, [handRaises, raised])).toBe(false);
+    });
+
+    test("cannot admit itself while it waits", async () => {
+      const hand = await backend.save(handRaises, buildHand(session, STUDENT));
+
+      expect(await commitAs(STUDENT, [handRaises, { ...hand, state: "admitted" }])).toBe(false);
+    });
+
     test("cannot be raised once the class has ended", async () => {
       await backend.save(sessions, { ...session, status: "ended" });
 
       expect(await raiseHand()).toBe(false);
     });
+  });
+
+  test("the teacher's message is refused once the class has ended", async () => {
+    await backend.save(sessions, { ...session, status: "ended" });
+    const message = buildClassMessage(session, TEACHER, { createdAt: serverTimestamp() });
+
+    expect(
+      await rules.tryCountedWrite(
+        TEACHER,
+        "set",
+        classMessages.name,
+        message,
+        "teacherClassMessage",
+      ),
+    ).toBe(false);
   });
 
   describe("a student's message", () => {

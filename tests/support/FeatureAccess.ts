@@ -20,6 +20,8 @@ interface CollectionRow {
   create?: (actor: User) => Entity & Record<string, unknown>;
   /** A valid change to `document`. */
   update?: Record<string, unknown>;
+  /** The fields that an update may change, if they are more than those of `update`. */
+  editableFields?: string[];
   /** The operations that the rules accept only together with a write counter. */
   counts?: Partial<Record<"create" | "update", DescribeCount>>;
   /** An operation that is left out is denied to everyone. */

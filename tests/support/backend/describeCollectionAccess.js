@@ -12,6 +12,7 @@ import {
 import { ACTOR_NAMES, ACTORS } from "../actors";
 import { createCountedBatch } from "./countedWrites";
 import { isAllowed } from "./setUpRules";
+import { listCreateTamperings, listUpdateTamperings } from "./tampering";
 
 function createBatch(firestore, actor, count) {
   return count ? createCountedBatch(firestore, actor, ...count) : writeBatch(firestore);
@@ -26,19 +27,25 @@ const OPERATIONS = {
         ...(row.listBy ?? []).map((field) => where(field, "==", row.document[field])),
       ),
     ),
-  create(firestore, row, actor) {
-    const { id, ...fields } = row.create?.(actor) ?? { ...row.document, id: "created" };
+  create(firestore, row, actor, patch) {
+    const created = row.create?.(actor) ?? { ...row.document, id: "created" };
+    const { id, ...fields } = { ...created, ...patch };
     return createBatch(firestore, actor, row.counts?.create?.(id, actor))
       .set(doc(firestore, row.collection.name, id), fields)
       .commit();
   },
-  update(firestore, row, actor) {
+  update(firestore, row, actor, patch) {
     const { id, ...fields } = row.document;
     return createBatch(firestore, actor, row.counts?.update?.(id, actor))
-      .update(doc(firestore, row.collection.name, id), row.update ?? fields)
+      .update(doc(firestore, row.collection.name, id), { ...(row.update ?? fields), ...patch })
       .commit();
   },
   delete: (firestore, row) => deleteDoc(doc(firestore, row.collection.name, row.document.id)),
+};
+
+const TAMPERINGS = {
+  create: (row, actor) => listCreateTamperings(row.create(actor), actor),
+  update: listUpdateTamperings,
 };
 
 /** Tries every operation as every actor, and compares who succeeds with each row's `allowed`. */
@@ -52,9 +59,9 @@ export function describeCollectionAccess({ backend, connectAs }, { collections }
     }
   }
 
-  function tryOperation(row, operation, actorName) {
+  function tryOperation(row, operation, actorName, patch = {}) {
     const actor = ACTORS[actorName];
-    return isAllowed(OPERATIONS[operation](connectAs(actor), row, actor ?? ACTORS.student));
+    return isAllowed(OPERATIONS[operation](connectAs(actor), row, actor ?? ACTORS.student, patch));
   }
 
   async function listAllowedActors(row, operation) {
@@ -68,6 +75,19 @@ export function describeCollectionAccess({ backend, connectAs }, { collections }
       await arrangeRow(row, operation);
     }
     return allowedActors;
+  }
+
+  async function listAcceptedTamperings(row, operation, actorName) {
+    const accepted = [];
+    await arrangeRow(row, operation);
+    const patches = TAMPERINGS[operation](row, ACTORS[actorName]);
+    for (const [description, patch] of Object.entries(patches)) {
+      if (!(await tryOperation(row, operation, actorName, patch))) continue;
+      accepted.push(description);
+      await backend.reset();
+      await arrangeRow(row, operation);
+    }
+    return accepted;
   }
 
   for (const row of collections) {
@@ -92,6 +112,11 @@ export function describeCollectionAccess({ backend, connectAs }, { collections }
           );
 
           expect(results).not.toContain(true);
+        });
+
+        if (!(operation in TAMPERINGS)) continue;
+        test(`${operation} is denied with any one field tampered with`, async () => {
+          expect(await listAcceptedTamperings(row, operation, expected[0])).toEqual([]);
         });
 
         const describeCount = row.counts?.[operation];
