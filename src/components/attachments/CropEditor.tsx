@@ -3,13 +3,14 @@ import { useState, type Dispatch, type SetStateAction } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useLayoutSize } from "../../lib/layoutSize";
 import type { CropArea } from "../../services/files/FileServices";
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from "../../theme";
 import { Button, Text } from "../ui";
 import { CORNERS, FULL_AREA, moveArea, moveCorner } from "./cropArea";
 import { FileGate } from "./FileGate";
 import { FullScreenModal } from "./FullScreenModal";
-import { useFittedImage, useLayoutSize } from "./useFittedImage";
+import { useFittedImage } from "./useFittedImage";
 
 /** Leaves room for the handles, which reach beyond the image. */
 const STAGE_MARGIN = spacing.xxl;

@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
 import { View } from "react-native";
 import { Gallery } from "react-native-zoom-toolkit";
+import { useLayoutSize } from "../../lib/layoutSize";
 import { useColors } from "../../theme";
 import { FileGate } from "./FileGate";
-import { useFittedImage, useLayoutSize } from "./useFittedImage";
+import { useFittedImage } from "./useFittedImage";
 
 export interface GalleryImage {
   fileKey: string;

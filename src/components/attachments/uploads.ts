@@ -31,17 +31,17 @@ export function useUploadImage(): (uri: string, kind: FileKind) => Promise<Attac
   };
 }
 
-/** For an outbox entry that holds the result of a draft's `keepAll`. Both may be repeated. */
-export function useKeptFiles() {
+/** For an outbox entry that holds the result of a draft's `pinAll`. Both may be repeated. */
+export function usePinnedFiles() {
   const { mediaStore, fileCache } = useServices();
   return {
-    uploadKeptFiles: async (attachments: Attachment[], kind: FileKind): Promise<void> => {
+    uploadPinnedFiles: async (attachments: Attachment[], kind: FileKind): Promise<void> => {
       for (const attachment of attachments) {
         await mediaStore.upload(attachment, kind);
         await fileCache.setPinned(attachment.fileKey, false);
       }
     },
-    discardKeptFiles: async (attachments: Attachment[]): Promise<void> => {
+    discardPinnedFiles: async (attachments: Attachment[]): Promise<void> => {
       await Promise.all(attachments.map(({ fileKey }) => fileCache.remove(fileKey)));
     },
   };

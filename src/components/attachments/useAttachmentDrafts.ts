@@ -160,11 +160,11 @@ export function useAttachmentDrafts(options: DraftOptions) {
       store.set(store.get().filter((draft) => draft.attachment.fileKey !== fileKey)),
     reset: () => store.set([]),
     uploadAll,
-    /** Pins the files on the phone for an outbox entry, whose sender calls `uploadKeptFiles`. */
-    keepAll: async (): Promise<Attachment[]> => {
-      const kept = listAttachments();
-      await Promise.all(kept.map(({ fileKey }) => fileCache.setPinned(fileKey, true)));
-      return kept;
+    /** Pins the files on the phone for an outbox entry, whose sender calls `uploadPinnedFiles`. */
+    pinAll: async (): Promise<Attachment[]> => {
+      const pinned = listAttachments();
+      await Promise.all(pinned.map(({ fileKey }) => fileCache.setPinned(fileKey, true)));
+      return pinned;
     },
   };
 }

@@ -44,7 +44,7 @@ export function MessageComposer({ drafts, label, onSend }: MessageComposerProps)
   const hasContent = text.trim() !== "" || drafts.attachments.length > 0;
   useUnsavedChangesGuard(hasContent);
   const send = useAction(async () => {
-    await onSend({ text: text.trim() || null, attachments: await drafts.keepAll() });
+    await onSend({ text: text.trim() || null, attachments: await drafts.pinAll() });
     // Text that was typed while the message was being stored stays in the field.
     setText((current) => (current.startsWith(text) ? current.slice(text.length) : current));
     drafts.reset();

@@ -6,7 +6,7 @@ import { useCreateOnce } from "../../lib/createOnce";
 import { useOutbox, useOutboxEntries, useOutboxSender } from "../../lib/outbox";
 import { useAction } from "../../lib/query";
 import { useServices, type Fields } from "../../services";
-import { useKeptFiles } from "../attachments/uploads";
+import { usePinnedFiles } from "../attachments/uploads";
 import type { ListedMessage } from "./Message";
 
 export interface MessageContent {
@@ -38,11 +38,11 @@ export function useMessageSender<T extends Entity>(
   outboxKind: string,
   { fileKind, writeKind, collection, buildFields }: SenderOptions<T>,
 ): void {
-  const { uploadKeptFiles } = useKeptFiles();
+  const { uploadPinnedFiles } = usePinnedFiles();
   const createOnce = useCreateOnce(writeKind);
   useOutboxSender<MessagePayload>(outboxKind, async ({ id, payload }) => {
     const { threadId, text, attachments } = payload;
-    await uploadKeptFiles(attachments, fileKind);
+    await uploadPinnedFiles(attachments, fileKind);
     const imageKeys = attachments.map(({ fileKey }) => fileKey);
     const fields = await buildFields({ threadId, text, imageKeys, createdAt: serverTimestamp() });
     await createOnce(collection, id, fields);
@@ -53,14 +53,14 @@ export function useMessageSender<T extends Entity>(
 export function useUnsentMessages(outboxKind: string, threadId: string, userId: string) {
   const { database } = useServices();
   const outbox = useOutbox();
-  const { discardKeptFiles } = useKeptFiles();
+  const { discardPinnedFiles } = usePinnedFiles();
   const entries = useOutboxEntries<MessagePayload>(outboxKind).filter(
     ({ payload }) => payload.threadId === threadId,
   );
   const retryAction = useAction((id: string) => outbox.retry(id));
   const discardAction = useAction(async (id: string) => {
     await outbox.remove(id);
-    await discardKeptFiles(entries.find((entry) => entry.id === id)?.payload.attachments ?? []);
+    await discardPinnedFiles(entries.find((entry) => entry.id === id)?.payload.attachments ?? []);
   });
   const messages = entries.map(({ id, payload, createdAt, errorCode }): ListedMessage => ({
     id,

@@ -5,9 +5,9 @@ import {
 } from "@tarang/domain/announcements";
 import { joinIds } from "@tarang/domain/common";
 import { serverTimestamp } from "firebase/firestore";
-import { useState } from "react";
 import { useCountedCommit } from "../../../lib/countedCommit";
 import { useCreateOnce } from "../../../lib/createOnce";
+import { useNewId } from "../../../lib/newId";
 import { useAction } from "../../../lib/query";
 import { deleteDocument, updateDocument, useServices, type Database } from "../../../services";
 import { useAccount } from "../../auth";
@@ -18,10 +18,9 @@ interface NewPost extends AnnouncementContent, Pick<Announcement, "isForAllBatch
 
 /** The post's id stays the same across retries, so that no batch gets it twice. */
 export function useCreatePost() {
-  const { database } = useServices();
   const { userId } = useAccount();
   const createOnce = useCreateOnce("announcement");
-  const [postId] = useState(() => database.createId());
+  const postId = useNewId();
   return useAction(({ batchIds, ...post }: NewPost) =>
     Promise.all(
       batchIds.map((batchId) =>

@@ -1,6 +1,7 @@
 import { assignments, submissions } from "@tarang/domain/assignments";
 import { AppError } from "@tarang/domain/common";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildAssignment, buildSubmission } from "../../../../tests/support/assignments/factories";
 import { STUDENT, TEACHER } from "../../../../tests/support/factories";
@@ -17,10 +18,6 @@ function renderAssignment(storedSubmissions, options = {}) {
     ],
     ...options,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("submitting without a file says what is missing", async () => {
@@ -65,7 +62,7 @@ test("the teacher sees who has not submitted", async () => {
   const listMissingStudents = () => [{ id: "student2", name: "Kabir Rao" }];
   await renderAssignment([], { user: TEACHER, callables: { listMissingStudents } });
 
-  fireEvent.press(await screen.findByRole("checkbox", { name: "Not submitted (1)" }));
+  await pressRole("checkbox", "Not submitted (1)");
 
   expect(await screen.findByText("Kabir Rao")).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { MAX_WRITES_PER_WINDOW, writeCounters } from "@tarang/domain/auth";
 import { chatMessages, chatReadMarkers, chatThreads } from "@tarang/domain/chat";
 import { AppError } from "@tarang/domain/common";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildChatMessage, buildThread, THREAD_ID } from "../../../../tests/support/chat/factories";
 import { buildWriteCounter, TEACHER } from "../../../../tests/support/factories";
@@ -54,10 +55,10 @@ test("messages stay unread while the app is in the background", async () => {
 test("a refused message can be retried", async () => {
   const { database } = await renderRoom();
   jest.spyOn(database, "commit").mockRejectedValueOnce(new AppError("forbidden"));
-  fireEvent.changeText(await screen.findByLabelText("Message"), "Very well.");
+  await fillField("Message", "Very well.");
   fireEvent.press(screen.getByRole("button", { name: "Send" }));
 
-  fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   await waitFor(() => expect(database.readList({ collection: chatMessages })).toHaveLength(2));
 });
@@ -66,7 +67,7 @@ test("a message past the hourly limit stays, with the reason", async () => {
   const { database } = await renderRoom();
   const count = MAX_WRITES_PER_WINDOW.chatMessage;
   act(() => database.save(writeCounters, buildWriteCounter(TEACHER, "chatMessage", { count })));
-  fireEvent.changeText(await screen.findByLabelText("Message"), "Very well.");
+  await fillField("Message", "Very well.");
 
   fireEvent.press(screen.getByRole("button", { name: "Send" }));
 

@@ -6,8 +6,8 @@ import {
 } from "@tarang/domain/doubts";
 import type { Attachment } from "@tarang/domain/files";
 import { serverTimestamp } from "firebase/firestore";
-import { useState } from "react";
 import { useCreateOnce } from "../../../lib/createOnce";
+import { useNewId } from "../../../lib/newId";
 import {
   useAction,
   useCallableAction,
@@ -47,11 +47,10 @@ interface NewDoubt {
 
 /** Resolves to the doubt's id, which is the same on a retry. */
 export function useAskDoubt(uploadImages: () => Promise<Attachment[]>) {
-  const { database } = useServices();
   const { userId } = useAccount();
   const getAuthorName = useAuthorName();
   const createOnce = useCreateOnce("doubt");
-  const [doubtId] = useState(() => database.createId());
+  const doubtId = useNewId();
   return useAction(
     async ({ batch, chapter, text, question }: NewDoubt) => {
       const images = await uploadImages();

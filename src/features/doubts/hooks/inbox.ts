@@ -1,12 +1,12 @@
 import { doubts, type Doubt, type DoubtStatus } from "@tarang/domain/doubts";
 import { uniqBy } from "es-toolkit/array/uniqBy";
-import { useEffect, useEffectEvent } from "react";
 import {
   combineQueries,
   mapQuery,
   useCount,
   useLiveList,
   useLivePagedList,
+  useRefetchOnChange,
 } from "../../../lib/query";
 import type { ListQuery } from "../../../services";
 import { useAccount } from "../../auth";
@@ -78,9 +78,7 @@ export function useUnansweredDoubtSummary() {
 
   // A count cannot be listened to, so it is read again whenever a doubt changes.
   const lastChangeMs = lastChanged.data?.[0]?.updatedAt.getTime();
-  const oldestId = oldest.data?.[0]?.id;
-  const refetchCount = useEffectEvent(() => void count.refetch());
-  useEffect(() => refetchCount(), [lastChangeMs, oldestId]);
+  useRefetchOnChange(count, [lastChangeMs, oldest.data?.[0]?.id].join());
 
   return mapQuery(combineQueries({ count, oldest }), (data) => ({
     count: data.count,

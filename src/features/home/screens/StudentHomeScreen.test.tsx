@@ -1,5 +1,6 @@
 import { enrollments } from "@tarang/domain/courses";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildEnrollment } from "../../../../tests/support/factories";
 import { StudentHomeScreen } from "./StudentHomeScreen";
@@ -9,7 +10,7 @@ const callables = { listStudentAssignments: () => [] };
 test("a student without a batch is led to the courses", async () => {
   const { onNavigate } = await renderScreen(StudentHomeScreen, { callables });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Browse courses" }));
+  await pressButton("Browse courses");
 
   expect(onNavigate).toHaveBeenCalledWith({ name: "Tabs", params: { screen: "CoursesTab" } });
 });

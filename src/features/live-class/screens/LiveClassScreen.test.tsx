@@ -3,6 +3,7 @@ import { enrollments } from "@tarang/domain/courses";
 import { classChatStates, classRooms, handRaises } from "@tarang/domain/live-class";
 import { sessions } from "@tarang/domain/sessions";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildEnrollment, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import {
@@ -30,7 +31,6 @@ function renderClass({ session = live, documents = [], callables = {}, ...option
   });
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function renderConnected(options = {}) {
@@ -74,7 +74,7 @@ describe("a student", () => {
     const room = buildRoom(live, { handRaisedTimes: [live.startsAt] });
     await renderConnected({ documents: [[classRooms, room]] });
 
-    await press("Raise hand");
+    await pressButton("Raise hand");
 
     await expectText("Hand raised. You're about number 2 in line.");
   });
@@ -83,7 +83,7 @@ describe("a student", () => {
     await renderAdmitted();
     await expectText("Your mic is on. Everyone can hear you.");
 
-    await press("Mute");
+    await pressButton("Mute");
 
     await expectText("It's your turn, but your mic is off.");
   });
@@ -91,7 +91,7 @@ describe("a student", () => {
   test("is offered the settings when admitted without microphone access", async () => {
     const { services } = await renderAdmitted({ services: DENIED });
 
-    await press("Open settings");
+    await pressButton("Open settings");
 
     expect(services.links.openSettings).toHaveBeenCalled();
   });
@@ -115,7 +115,7 @@ describe("a student", () => {
   test("stops downloading video with the audio-only switch", async () => {
     const { callService } = await renderConnected();
 
-    await press("Switch to audio only");
+    await pressButton("Switch to audio only");
 
     expect(callService.call.setAudioOnly).toHaveBeenLastCalledWith(true);
   });
@@ -123,7 +123,7 @@ describe("a student", () => {
   test("gets landscape in full screen", async () => {
     const { services } = await renderConnected();
 
-    await press("Full screen");
+    await pressButton("Full screen");
 
     expect(services.lockOrientation).toHaveBeenCalledWith("landscape");
   });
@@ -144,7 +144,7 @@ describe("a student", () => {
     database.commit = () => Promise.reject(new AppError("offline"));
 
     fireEvent.changeText(screen.getByLabelText("Message the class"), "Why static?");
-    await press("Send");
+    await pressButton("Send");
 
     await expectText(/You're offline/);
     expect(screen.getByLabelText("Message the class")).toHaveDisplayValue("Why static?");
@@ -181,7 +181,7 @@ describe("the teacher", () => {
   test("switches to the rear camera", async () => {
     const { callService } = await renderConnected({ user: TEACHER });
 
-    await press("Use rear camera");
+    await pressButton("Use rear camera");
 
     expect(callService.call.publish).toHaveBeenLastCalledWith({
       isMicrophoneOn: true,

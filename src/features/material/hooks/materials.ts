@@ -10,9 +10,9 @@ import {
 import { difference } from "es-toolkit/array/difference";
 import { uniq } from "es-toolkit/array/uniq";
 import { serverTimestamp } from "firebase/firestore";
-import { useState } from "react";
 import type { AttachmentDrafts } from "../../../components/attachments";
 import { useCountedCommit } from "../../../lib/countedCommit";
+import { useNewId } from "../../../lib/newId";
 import { useAction, useLiveDocument, useLiveList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { deleteDocument, updateDocument, useServices, type ListQuery } from "../../../services";
@@ -38,7 +38,7 @@ export function useOwnChapters(batchId: string | null): string[] {
 /** `titles` follow the order of the drafts. A retry adds no file twice. */
 export function useUploadMaterials(drafts: AttachmentDrafts) {
   const { database, callFunction } = useServices();
-  const [uploadId] = useState(() => database.createId());
+  const uploadId = useNewId();
 
   return useAction(async (upload: MaterialDestination & { titles: string[] }) => {
     const { batchIds, chapter, titles } = upload;

@@ -6,13 +6,14 @@ import {
   type InboxItem,
 } from "@tarang/domain/notifications";
 import { isEqual } from "es-toolkit/predicate/isEqual";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent } from "react";
 import {
   useCallableAction,
   useCount,
   useInvalidate,
   useLiveList,
   useLivePagedList,
+  useRefetchOnChange,
 } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { useServices, type ListQuery } from "../../../services";
@@ -47,12 +48,7 @@ function useUnreadQuery(limit: number): ListQuery<InboxItem> {
 export function useUnreadCount(): number {
   const newestId = useLiveList(useUnreadQuery(1)).data?.[0]?.id;
   const count = useCount(useUnreadQuery(MAX_COUNTED_ITEMS));
-  const countedId = useRef(newestId);
-  const refetchCount = useEffectEvent(() => void count.refetch());
-  useEffect(() => {
-    if (countedId.current !== newestId) refetchCount();
-    countedId.current = newestId;
-  }, [newestId]);
+  useRefetchOnChange(count, newestId);
   return newestId === undefined ? 0 : Math.max(1, count.data ?? 1);
 }
 
