@@ -73,10 +73,10 @@ test("a student who submits leaves the teacher's count of missing work", async (
     user: TEACHER,
     callables: { listMissingStudents },
   });
-  await screen.findByText("Not submitted · 1");
+  await screen.findByText("Not submitted (1)");
   listMissingStudents.mockReturnValue([]);
 
   act(() => database.save(submissions, buildSubmission()));
 
-  expect(await screen.findByText("Not submitted · 0")).toBeOnTheScreen();
+  expect(await screen.findByText("Not submitted (0)")).toBeOnTheScreen();
 });
