@@ -5,12 +5,12 @@ import {
   type Assignment,
 } from "@tarang/domain/assignments";
 import type { User } from "@tarang/domain/auth";
-import { addDuration, DEFAULT_TIME_ZONE, joinIds } from "@tarang/domain/common";
+import { addDuration, joinIds } from "@tarang/domain/common";
 import type { Attachment } from "@tarang/domain/files";
-import { DateTime } from "luxon";
 import type { BackendDriver } from "../BackendDriver";
 import type { DemoClass, SeedStep } from "./demoClass";
 import { createNotebookPhoto, createPdf, uploadSeedFile } from "./files";
+import { getLocalTime } from "./localTime";
 
 interface DemoAssignment {
   title: string;
@@ -89,8 +89,7 @@ async function saveAssignment(
   { batch, teacher }: DemoClass,
   { title, brief, dueInDays }: DemoAssignment,
 ): Promise<Assignment> {
-  const dueDay = DateTime.now().setZone(DEFAULT_TIME_ZONE).plus({ days: dueInDays });
-  const dueAt = dueDay.set({ hour: 21 }).startOf("hour").toJSDate();
+  const dueAt = getLocalTime(dueInDays, 21);
   const attachments: Attachment[] = [];
   if (dueInDays > 0) {
     const sheet = await createPdf(`${title}.pdf`, [

@@ -80,12 +80,14 @@ export const seedFeePayments: SeedStep = async (driver, demo) => {
     await payOnline(driver, classmate, await getDueId(driver, classmate, 2));
   await payInCash(driver, demo, classmates.slice(6), 2);
 
-  const [topper, upiPayer, , , , scholar] = classmates;
-  if (!topper || !upiPayer || !scholar)
+  const [discountedStudent, upiPayer, , , , waivedStudent] = classmates;
+  if (!discountedStudent || !upiPayer || !waivedStudent)
     throw new Error("The demo class needs at least 6 classmates");
-  await driver.call(waiveDueContract, teacher, { feeDueId: await getDueId(driver, scholar, 2) });
+  await driver.call(waiveDueContract, teacher, {
+    feeDueId: await getDueId(driver, waivedStudent, 2),
+  });
   await driver.call(setDiscountContract, teacher, {
-    feeDueId: await getDueId(driver, topper, 3),
+    feeDueId: await getDueId(driver, discountedStudent, 3),
     discountMinor: 50000,
   });
   driver.now = null;

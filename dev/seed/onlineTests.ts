@@ -1,4 +1,4 @@
-import { addDuration, DEFAULT_TIME_ZONE } from "@tarang/domain/common";
+import { addDuration } from "@tarang/domain/common";
 import {
   attempts,
   createAttempt,
@@ -7,7 +7,6 @@ import {
   type Question,
   type TestContent,
 } from "@tarang/domain/online-tests";
-import { DateTime } from "luxon";
 import { hashText } from "../../functions/src/core";
 import { publishTest } from "../../functions/src/online-tests";
 import { scoreTest } from "../../functions/src/online-tests/scoring";
@@ -15,6 +14,7 @@ import { createPaper, createTest } from "../../functions/src/online-tests/testDo
 import type { BackendDriver } from "../BackendDriver";
 import type { DemoClass, SeedStep } from "./demoClass";
 import { createImageFromSvg, uploadSeedFile } from "./files";
+import { getLocalTime } from "./localTime";
 import { PAST_CHAPTERS } from "./online-tests/pastQuestions";
 import { createRotationQuestions, INCLINE_FIGURE } from "./online-tests/rotationQuestions";
 
@@ -40,11 +40,6 @@ function chooseAnswer(question: Question, accuracy: number, fraction: number): s
   return letters[Math.floor(fraction * 1000) % letters.length] ?? "";
 }
 
-function getClassTime(dayOffset: number, hour: number): Date {
-  const today = DateTime.now().setZone(DEFAULT_TIME_ZONE).startOf("day");
-  return today.plus({ days: dayOffset, hours: hour }).toJSDate();
-}
-
 function createContent(fields: Pick<TestContent, "title" | "opensAt" | "closesAt" | "questions">) {
   return {
     ...fields,
@@ -55,7 +50,12 @@ function createContent(fields: Pick<TestContent, "title" | "opensAt" | "closesAt
   } satisfies TestContent;
 }
 
-function publish(driver: BackendDriver, demo: DemoClass, testId: string, content: TestContent) {
+function publishAsTeacher(
+  driver: BackendDriver,
+  demo: DemoClass,
+  testId: string,
+  content: TestContent,
+) {
   const context = { ...driver.context, caller: demo.teacher };
   return publishTest(context, { testId, batchId: demo.batch.id, content });
 }
@@ -68,11 +68,11 @@ async function seedPastTest(driver: BackendDriver, demo: DemoClass, index: numbe
   );
   const content = createContent({
     title: `Class test ${index + 1}`,
-    opensAt: getClassTime(dayOffset, 9),
-    closesAt: getClassTime(dayOffset, 21),
+    opensAt: getLocalTime(dayOffset, 9),
+    closesAt: getLocalTime(dayOffset, 21),
     questions: [...(PAST_CHAPTERS[index] ?? []), ...revision],
   });
-  driver.now = getClassTime(dayOffset - 2, 20);
+  driver.now = getLocalTime(dayOffset - 2, 20);
   const test = createTest(driver.createId(), demo.batch, content, driver.now);
   const paper = createPaper(test, content.questions);
   const classmates =
@@ -91,7 +91,7 @@ async function seedPastTest(driver: BackendDriver, demo: DemoClass, index: numbe
     return getSubmittedAttempt(attempt, { test, paper }, entries, submittedAt);
   });
   await driver.saveAll(attempts, submittedAttempts);
-  await publish(driver, demo, test.id, content);
+  await publishAsTeacher(driver, demo, test.id, content);
   driver.now = addDuration(test.closesAt, { minutes: 1 });
   await scoreTest(driver.context, test.id);
 }
@@ -105,16 +105,16 @@ export const seedTests: SeedStep = async (driver, demo) => {
   const rotationQuestions = createRotationQuestions(fileKey);
   const openTest = createContent({
     title: "Class test 7",
-    opensAt: getClassTime(-1, 18),
-    closesAt: getClassTime(3, 21),
+    opensAt: getLocalTime(-1, 18),
+    closesAt: getLocalTime(3, 21),
     questions: rotationQuestions,
   });
   const upcomingTest = createContent({
     title: "Mechanics revision test",
-    opensAt: getClassTime(6, 10),
-    closesAt: getClassTime(6, 14),
+    opensAt: getLocalTime(6, 10),
+    closesAt: getLocalTime(6, 14),
     questions: PAST_CHAPTERS.flatMap((chapter) => chapter.slice(1)),
   });
-  await publish(driver, demo, driver.createId(), openTest);
-  await publish(driver, demo, driver.createId(), upcomingTest);
+  await publishAsTeacher(driver, demo, driver.createId(), openTest);
+  await publishAsTeacher(driver, demo, driver.createId(), upcomingTest);
 };

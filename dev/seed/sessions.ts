@@ -12,7 +12,9 @@ import { DateTime } from "luxon";
 import { settleAttendance } from "../../functions/src/sessions/attendance";
 import type { BackendDriver } from "../BackendDriver";
 import type { DemoClass, SeedStep } from "./demoClass";
+import { getLocalTime } from "./localTime";
 
+const START_HOUR = 18;
 const DURATION_MIN = 90;
 const WEEKDAYS = [1, 3, 5];
 
@@ -38,12 +40,6 @@ const PAST_TOPICS = [
   "Angular momentum",
   "Rotational kinetic energy",
 ];
-
-/** 6 pm, `dayOffset` days from today. */
-function getEvening({ batch }: DemoClass, dayOffset: number): Date {
-  const today = DateTime.now().setZone(batch.timeZone).startOf("day");
-  return today.plus({ days: dayOffset }).set({ hour: 18 }).toJSDate();
-}
 
 /** The demo student misses one class and drops out of another. One classmate stays away lately. */
 function getAttendedMinutes(studentIndex: number, sessionIndex: number): number {
@@ -74,8 +70,11 @@ function buildPresences(demo: DemoClass, session: Session, sessionIndex: number)
 /** Saved as already ended, because the running jobs would close a past class half way through. */
 function buildPastSessions(driver: BackendDriver, demo: DemoClass): Session[] {
   const { batch } = demo;
-  const untilDate = toCalendarDate(getEvening(demo, -1), batch.timeZone);
-  const plan = { startsAt: getEvening(demo, -63), repeat: { weekdays: WEEKDAYS, untilDate } };
+  const untilDate = toCalendarDate(getLocalTime(-1, START_HOUR), batch.timeZone);
+  const plan = {
+    startsAt: getLocalTime(-63, START_HOUR),
+    repeat: { weekdays: WEEKDAYS, untilDate },
+  };
   const starts = listPlannedStarts(plan, batch.timeZone).slice(-PAST_TOPICS.length);
   return starts.map((startsAt, index) => ({
     id: driver.createId(),
@@ -109,7 +108,7 @@ async function seedPastClasses(driver: BackendDriver, demo: DemoClass): Promise<
 }
 
 async function seedUpcomingClasses(driver: BackendDriver, demo: DemoClass): Promise<void> {
-  const untilDate = toCalendarDate(getEvening(demo, 21), demo.batch.timeZone);
+  const untilDate = toCalendarDate(getLocalTime(21, START_HOUR), demo.batch.timeZone);
   const plans: (Partial<SessionPlan> & Pick<SessionPlan, "title" | "startsAt">)[] = [
     {
       title: "Rolling without slipping",
@@ -117,13 +116,13 @@ async function seedUpcomingClasses(driver: BackendDriver, demo: DemoClass): Prom
     },
     {
       title: "Doubt clinic: rotational motion",
-      startsAt: getEvening(demo, 1),
+      startsAt: getLocalTime(1, START_HOUR),
       durationMin: 45,
       meetingUrl: "https://meet.example.com/meera-physics",
     },
     {
       title: "JEE problem practice",
-      startsAt: getEvening(demo, 2),
+      startsAt: getLocalTime(2, START_HOUR),
       repeat: { weekdays: WEEKDAYS, untilDate },
     },
   ];

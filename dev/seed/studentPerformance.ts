@@ -7,7 +7,7 @@ import type { SeedStep } from "./demoClass";
 const POLL_INTERVAL_MS = 200;
 
 /** Refreshes the batch's figures now, or waits for the running job if that holds the batch. */
-async function buildFigures(driver: BackendDriver, batchId: string): Promise<void> {
+async function refreshFigures(driver: BackendDriver, batchId: string): Promise<void> {
   const requestedAt = driver.context.getNow();
   await requestRefresh(driver.context, batchId);
   for (;;) {
@@ -20,10 +20,10 @@ async function buildFigures(driver: BackendDriver, batchId: string): Promise<voi
 
 export const seedPeerGroups: SeedStep = async (driver, { batch, teacher }) => {
   // The split balances the groups by rank.
-  await buildFigures(driver, batch.id);
+  await refreshFigures(driver, batch.id);
   await driver.call(splitBatchContract, teacher, {
     batchId: batch.id,
     names: ["Team Raman", "Team Bose"],
   });
-  await buildFigures(driver, batch.id);
+  await refreshFigures(driver, batch.id);
 };

@@ -37,24 +37,20 @@ async function runDev(): Promise<never> {
   await functionsBuild.watch();
 
   const hostFlag = isLan ? "--lan" : "--localhost";
-  group.start("phone", [
-    "expo",
-    "start",
-    "dev/phone",
-    "--dev-client",
-    hostFlag,
-    "--port",
-    `${PORTS.phone}`,
-  ]);
-  group.start("preview", [
-    "expo",
-    "start",
-    "dev/preview",
-    "--web",
-    hostFlag,
-    "--port",
-    `${PORTS.preview}`,
-  ]);
+  for (const [name, targetFlag] of [
+    ["phone", "--dev-client"],
+    ["preview", "--web"],
+  ] as const) {
+    group.start(name, [
+      "expo",
+      "start",
+      `dev/${name}`,
+      targetFlag,
+      hostFlag,
+      "--port",
+      `${PORTS[name]}`,
+    ]);
+  }
   await startBackend(group, { functionsSource: "dev/functions", bindHost, isPersistent: true });
   if (!hasSavedData(group)) {
     console.log("Seeding the demo class…");

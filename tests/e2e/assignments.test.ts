@@ -15,7 +15,7 @@ import {
   test,
 } from "../support/e2e";
 import { pickFiles } from "../support/files/pickers";
-import { tapPush, waitForPushToken } from "../support/notifications";
+import { tapPush, waitForPushToken } from "../support/notifications/pushes";
 
 test("acceptance 9: late work is marked late, and marks above the maximum are refused", async ({
   backend,

@@ -20,7 +20,7 @@ import {
   test,
 } from "../support/e2e";
 import { pickFiles } from "../support/files/pickers";
-import { tapPush, waitForPush, waitForPushToken } from "../support/notifications";
+import { tapPush, waitForPush, waitForPushToken } from "../support/notifications/pushes";
 
 async function createClass(backend: BackendDriver) {
   const { teacher, batch } = await createBatch(backend);

@@ -12,7 +12,7 @@ import {
   tapTab,
   test,
 } from "../support/e2e";
-import { tapPush, waitForPushToken } from "../support/notifications";
+import { tapPush, waitForPushToken } from "../support/notifications/pushes";
 
 test("a tapped push opens its target and clears the unread badge", async ({ backend, openApp }) => {
   const { batch } = await createBatch(backend);

@@ -19,7 +19,7 @@ import {
 } from "../support/e2e";
 import { openCheckout } from "../support/fees/checkout";
 import { pickFiles } from "../support/files/pickers";
-import { waitForPushToken } from "../support/notifications";
+import { waitForPushToken } from "../support/notifications/pushes";
 import { scheduleClass } from "../support/sessions/classes";
 
 // A broken fake is broken for everyone, so these flows run apart from the others, one at a time.

@@ -2,7 +2,7 @@ import { addDuration } from "@tarang/domain/common";
 import { inboxItems, type InboxItem } from "@tarang/domain/notifications";
 import { signUp } from "../../dev/seed/accounts";
 import { captureScreen, expectText, tapButton, test } from "../support/e2e";
-import { setNotificationPermission } from "../support/notifications";
+import { setNotificationPermission } from "../support/notifications/pushes";
 import { buildInboxItem } from "../support/notifications/factories";
 
 const NOTICES: [InboxItem["category"], title: string, body: string, ageHours: number][] = [

@@ -7,6 +7,7 @@ import { createFakeServices } from "../../../dev/fakeServices";
 import { EMULATOR_ENVIRONMENT } from "../../../dev/settings";
 import { saveActors } from "../actors";
 import { assertQueriesAreIndexed } from "../indexUsage";
+import { createProjectId, FAKE_URLS } from "../testProject";
 
 /** Also fails a test whose handler throws a code that its contract does not list. */
 class TestDriver extends BackendDriver {
@@ -41,15 +42,14 @@ class TestDriver extends BackendDriver {
  */
 export function setUpBackend({ areIndexesChecked = true } = {}) {
   const dataDirectory = mkdtempSync(join(tmpdir(), "tarang-test-"));
-  const driver = new TestDriver(`demo-test-${crypto.randomUUID().slice(0, 8)}`, {});
+  const driver = new TestDriver(createProjectId(), {});
 
   beforeEach(async () => {
     Object.assign(
       driver.services,
       createFakeServices({
         dataDirectory: mkdtempSync(join(dataDirectory, "fakes-")),
-        providersUrl: "https://providers.test",
-        functionsUrl: "https://functions.test",
+        ...FAKE_URLS,
       }),
     );
     driver.now = new Date();

@@ -1,8 +1,6 @@
-import { readFileSync } from "node:fs";
-import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { memoize } from "es-toolkit";
 import { doc, setLogLevel } from "firebase/firestore";
-import { LOOPBACK_HOST, PORTS } from "../../../dev/settings";
+import { loadRules } from "../testProject";
 import { createCountedBatch } from "./countedWrites";
 import { setUpBackend } from "./setUpBackend";
 
@@ -13,14 +11,7 @@ export function setUpRules() {
 
   beforeAll(async () => {
     setLogLevel("silent");
-    environment = await initializeTestEnvironment({
-      projectId: backend.projectId,
-      firestore: {
-        host: LOOPBACK_HOST,
-        port: PORTS.firestore,
-        rules: readFileSync("firestore.rules", "utf8"),
-      },
-    });
+    environment = await loadRules(backend.projectId);
   });
   afterAll(() => environment.cleanup());
 

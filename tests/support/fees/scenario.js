@@ -10,11 +10,11 @@ import {
   saveFeePlanContract,
   verifyPaymentContract,
 } from "@tarang/domain/fees";
-import { inboxItems } from "@tarang/domain/notifications";
 import { sortBy } from "es-toolkit";
 import { endpoints } from "../../../functions/src/features";
 import { ACTORS } from "../actors";
 import { BATCH, buildParentLink, PARENT, TEACHER } from "../factories";
+import { listInboxTitles } from "../notifications/inbox";
 import { getDateInDays } from "./factories";
 
 /** Not enrolled until a test enrolls them. */
@@ -43,8 +43,7 @@ export function createFeeScenario(backend) {
     listDues: async () =>
       sortBy(await backend.list(feeDues, { studentId: APPLICANT.id }), ["instalmentNumber"]),
     getFirstDueStatus: async () => (await scenario.listDues())[0].status,
-    listNoticeTitles: async (user) =>
-      (await backend.list(inboxItems, { userId: user.id })).map(({ text }) => text.en.title),
+    listNoticeTitles: (user) => listInboxTitles(backend, user),
     deliverWebhook: (webhook) =>
       endpoints.paymentWebhook.handle(backend.context, { method: "POST", query: {}, ...webhook }),
 

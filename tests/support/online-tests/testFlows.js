@@ -1,5 +1,4 @@
 import { addDuration } from "@tarang/domain/common";
-import { inboxItems } from "@tarang/domain/notifications";
 import {
   answerSheets,
   attempts,
@@ -9,6 +8,7 @@ import {
   submitAttemptContract,
 } from "@tarang/domain/online-tests";
 import { STUDENT } from "../factories";
+import { listInboxTitles } from "../notifications/inbox";
 import { buildEntries } from "./factories";
 
 /** The steps of the test that `saveTest` stores, through the real handlers. */
@@ -39,10 +39,7 @@ export function createTestFlows(backend, testId = "test1") {
       backend.now = addDuration((await flows.getTest()).closesAt, { seconds: 6 });
       await backend.runJob("scoreDueTests");
     },
-    async listNoticeTitles(user) {
-      const items = await backend.list(inboxItems, { userId: user.id });
-      return items.map(({ text }) => text.en.title).sort();
-    },
+    listNoticeTitles: (user) => listInboxTitles(backend, user),
   };
   return flows;
 }
