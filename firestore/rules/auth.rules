@@ -11,6 +11,10 @@ match /users/{userId} {
     && isIdList(request.resource.data.mutedCategories, 20);
 }
 
+match /invitations/{invitationId} {
+  allow read: if isUser(resource.data.inviterId);
+}
+
 match /parentLinks/{linkId} {
   allow read: if isUser(resource.data.parentId) || isUser(resource.data.studentId);
 }

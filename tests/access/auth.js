@@ -4,11 +4,13 @@ import {
   getCapabilitiesContract,
   getServerTimeContract,
   getSignUpStatusContract,
+  invitations,
   inviteTeacherContract,
   parentLinks,
   requestCodeContract,
   users,
   verifyCodeContract,
+  cancelInvitationContract,
   writeCounters,
 } from "@tarang/domain/auth";
 import { defineCollection } from "@tarang/domain/common";
@@ -16,13 +18,19 @@ import { increment, serverTimestamp } from "firebase/firestore";
 import { contactRecords, getContactId } from "../../functions/src/auth/contacts";
 import { ACTOR_NAMES, SIGNED_IN } from "../support/actors";
 import { buildFirstCount } from "../support/backend/countedWrites";
-import { buildParentLink, buildWriteCounter, STUDENT } from "../support/factories";
+import { buildParentLink, buildWriteCounter, STUDENT, TEACHER } from "../support/factories";
 
 const USER_FIELDS = ["name", "language", "pushTokens", "mutedCategories"];
 const contactRecord = {
   id: getContactId(STUDENT.email),
   contact: STUDENT.email,
   userId: STUDENT.id,
+};
+const invitation = {
+  id: "sent",
+  inviterId: TEACHER.id,
+  contact: "colleague@example.com",
+  expiresAt: new Date(),
 };
 const codeInput = { contact: "new@example.com", code: "123456" };
 
@@ -79,7 +87,14 @@ export const access = {
       allowed: { get: ["student"], create: SIGNED_IN, update: ["student"] },
     },
     defineServerOnlyRow("signInCodes"),
-    defineServerOnlyRow("invitations"),
+    { ...defineServerOnlyRow("invitations"), title: "from the operator" },
+    {
+      collection: invitations,
+      title: "from a teacher",
+      document: invitation,
+      listBy: ["inviterId"],
+      allowed: { get: ["teacher"], list: ["teacher"] },
+    },
     defineServerOnlyRow("rateLimitCounters"),
   ],
   callables: [
@@ -106,6 +121,13 @@ export const access = {
       contract: inviteTeacherContract,
       arrange: () => codeInput,
       allowed: ["teacher", "otherTeacher"],
+    },
+    {
+      contract: cancelInvitationContract,
+      arrange: async (driver) => ({
+        invitationId: (await driver.save(invitations, invitation)).id,
+      }),
+      allowed: ["teacher"],
     },
   ],
 };

@@ -1,9 +1,10 @@
-import { signUp } from "../../dev/seed/accounts";
+import { createRandomPhone, signUp } from "../../dev/seed/accounts";
 import { seedDemoClass } from "../../dev/seed/demoClass";
 import { ALL_SEED_STEPS } from "../../dev/seed/steps";
 import {
   captureScreen,
   expectText,
+  findField,
   setOffline,
   tapButton,
   tapRow,
@@ -80,6 +81,9 @@ test("a new teacher's first screens", async ({ backend, openApp }) => {
   await captureScreen(page, "profile/teacher");
 
   await tapRow(page, "Invite a teacher");
+  await findField(page, "Mobile number or e-mail address").fill(createRandomPhone());
+  await tapButton(page, "Send invitation");
+  await expectText(page, "Yet to sign in");
   await captureScreen(page, "profile/invite-teacher");
 });
 

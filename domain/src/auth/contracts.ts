@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineContract, LANGUAGES, ROLES } from "../common";
+import { defineContract, idSchema, LANGUAGES, ROLES } from "../common";
 import { contactSchema } from "./contact";
 import { codeSchema } from "./signInCode";
 import { nameSchema } from "./user";
@@ -76,4 +76,12 @@ export const inviteTeacherContract = defineContract({
   input: z.object({ contact: contactSchema }),
   output: z.void(),
   errors: ["contactInUse", "smsUnavailable"],
+});
+
+export const cancelInvitationContract = defineContract({
+  name: "cancelInvitation",
+  access: ["teacher"],
+  input: z.object({ invitationId: idSchema }),
+  output: z.void(),
+  errors: [],
 });

@@ -1,5 +1,6 @@
 export * from "./contact";
 export * from "./contracts";
+export * from "./invitation";
 export * from "./parentLink";
 export * from "./signInCode";
 export * from "./user";

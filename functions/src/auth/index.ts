@@ -4,15 +4,17 @@ import {
   getCapabilitiesContract,
   getServerTimeContract,
   getSignUpStatusContract,
+  invitations,
   inviteTeacherContract,
   requestCodeContract,
   verifyCodeContract,
+  cancelInvitationContract,
   writeCounters,
 } from "@tarang/domain/auth";
 import { defineCallable, definePublicCallable, defineUserData, type Feature } from "../core";
 import { getCapabilities } from "./capabilities";
 import { changeContact, contactRecords } from "./contacts";
-import { inviteTeacher } from "./invitations";
+import { inviteTeacher, cancelInvitation } from "./invitations";
 import { completeSignUp, getSignUpStatus, verifyCode } from "./signIn";
 import { requestCode } from "./signInCodes";
 
@@ -31,8 +33,15 @@ export const authFeature: Feature = {
     definePublicCallable(completeSignUpContract, completeSignUp),
     defineCallable(changeContactContract, changeContact),
     defineCallable(inviteTeacherContract, inviteTeacher),
+    defineCallable(cancelInvitationContract, cancelInvitation),
   ],
   userData: [
+    defineUserData({
+      collection: invitations,
+      idField: "inviterId",
+      isExported: false,
+      onPurge: "delete",
+    }),
     defineUserData({
       collection: contactRecords,
       idField: "userId",

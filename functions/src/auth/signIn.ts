@@ -1,4 +1,4 @@
-import { getContactKind, users } from "@tarang/domain/auth";
+import { getContactKind, invitations, users } from "@tarang/domain/auth";
 import { AppError, type Language, type Role } from "@tarang/domain/common";
 import {
   getCollection,
@@ -8,7 +8,7 @@ import {
   type PublicContext,
 } from "../core";
 import { contactRecords, reserveUserId } from "./contacts";
-import { invitations, isInvited } from "./invitations";
+import { isInvited } from "./invitations";
 import { consumeCode } from "./signInCodes";
 
 export async function verifyCode(

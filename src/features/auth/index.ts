@@ -1,5 +1,6 @@
 export { CodeEntry } from "./components/CodeEntry";
 export { ContactField, useContactForm } from "./components/ContactField";
+export { InvitedContactRow } from "./components/InvitedContactRow";
 export { WardSwitcher } from "./components/WardSwitcher";
 export { AccountContext, useAccount, useUpdateUser, useUser, type Account } from "./hooks/account";
 export { useAccountSync } from "./hooks/accountSync";

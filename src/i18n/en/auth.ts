@@ -12,6 +12,7 @@ export const auth = {
     phone: { tab: "Phone", label: "Mobile number", hint: "We'll text you a six-digit code." },
     email: { tab: "E-mail", label: "E-mail address", hint: "We'll e-mail you a six-digit code." },
   },
+  removeContact: "Remove {{contact}}",
   code: {
     title: "Enter your code",
     label: "Six-digit code",

@@ -158,6 +158,5 @@ export const feeManagement = {
     waitingCount_one: "{{count}} student is yet to sign in",
     waitingCount_other: "{{count}} students are yet to sign in",
     paysLater: "Pays after joining",
-    cancel: "Remove {{contact}}",
   },
 };

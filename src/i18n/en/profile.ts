@@ -37,6 +37,8 @@ export const profile = {
     emailLabel: "E-mail address",
     submit: "Send invitation",
     sent: "{{contact}} is invited.",
+    pending: "Yet to sign in",
+    expires: "Valid until {{date}}",
   },
   signOut: {
     label: "Sign out",

@@ -12,6 +12,7 @@ export const auth: typeof en.auth = {
     phone: { tab: "फ़ोन", label: "मोबाइल नंबर", hint: "हम SMS से छह अंकों का कोड भेजेंगे।" },
     email: { tab: "ई-मेल", label: "ई-मेल पता", hint: "हम ई-मेल से छह अंकों का कोड भेजेंगे।" },
   },
+  removeContact: "{{contact}} हटाएँ",
   code: {
     title: "अपना कोड डालें",
     label: "छह अंकों का कोड",

@@ -150,6 +150,5 @@ export const feeManagement: typeof en.feeManagement = {
     waitingCount_one: "{{count}} विद्यार्थी का साइन इन बाकी है",
     waitingCount_other: "{{count}} विद्यार्थियों का साइन इन बाकी है",
     paysLater: "जुड़ने के बाद फ़ीस देंगे",
-    cancel: "{{contact}} हटाएँ",
   },
 };

@@ -37,6 +37,8 @@ export const profile: typeof en.profile = {
     emailLabel: "ई-मेल पता",
     submit: "आमंत्रण भेजें",
     sent: "{{contact}} को आमंत्रित किया गया।",
+    pending: "अभी साइन इन नहीं किया",
+    expires: "{{date}} तक मान्य",
   },
   signOut: {
     label: "साइन आउट",

@@ -1,9 +1,11 @@
 import {
   changeContactContract,
   completeSignUpContract,
+  invitations,
   inviteTeacherContract,
   requestCodeContract,
   users,
+  cancelInvitationContract,
 } from "@tarang/domain/auth";
 import { signUp } from "../../../dev/seed/accounts";
 import {
@@ -69,6 +71,16 @@ test("an invited contact signs up as a teacher", async () => {
   await completeSignUp(caller, "teacher");
 
   expect(await getRoleClaim(caller)).toBe("teacher");
+});
+
+test("a cancelled invitation no longer grants the teacher role", async () => {
+  await backend.call(inviteTeacherContract, TEACHER, { contact: EMAIL });
+  const [{ id }] = await backend.list(invitations, { inviterId: TEACHER.id });
+
+  await backend.call(cancelInvitationContract, TEACHER, { invitationId: id });
+
+  const signUpAttempt = completeSignUp(await verifyContact(EMAIL), "teacher");
+  expect(await getRejectionCode(signUpAttempt)).toBe("notInvited");
 });
 
 test("inviting an existing student is refused", async () => {

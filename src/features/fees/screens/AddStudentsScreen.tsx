@@ -1,4 +1,3 @@
-import { formatContact, getContactKind } from "@tarang/domain/auth";
 import {
   cancelBatchInvitationContract,
   inviteStudentsContract,
@@ -14,9 +13,7 @@ import {
   Button,
   Footer,
   Header,
-  IconButton,
   ListCard,
-  ListRow,
   Screen,
   ScrollContent,
   Section,
@@ -29,7 +26,7 @@ import {
   type ScreenProps,
 } from "../../../lib/navigation";
 import { useCallableAction } from "../../../lib/query";
-import { useCapabilities } from "../../auth";
+import { InvitedContactRow, useCapabilities } from "../../auth";
 import { useBatch } from "../../courses";
 import { useBatchInvitations } from "../hooks/roster";
 import { useFeeAction } from "../hooks/totals";
@@ -40,22 +37,12 @@ const QUOTED_LINE_LENGTH = 30;
 function InvitationRow({ invitation }: { invitation: BatchInvitation }) {
   const { t } = useTranslation("fees");
   const cancel = useCallableAction(cancelBatchInvitationContract);
-  const contact = formatContact(invitation.contact);
   return (
-    <ListRow
-      icon={getContactKind(invitation.contact) === "email" ? "mail-outline" : "call-outline"}
-      title={contact}
+    <InvitedContactRow
+      contact={invitation.contact}
       subtitle={t(invitation.isPaid ? "method.prepaid" : "invite.paysLater")}
-      action={
-        <IconButton
-          variant="plain"
-          icon="close"
-          color="muted"
-          label={t("invite.cancel", { contact })}
-          isDisabled={cancel.isPending}
-          onPress={() => cancel.mutate({ invitationId: invitation.id })}
-        />
-      }
+      isCancelling={cancel.isPending}
+      onCancel={() => cancel.mutate({ invitationId: invitation.id })}
     />
   );
 }

@@ -1,8 +1,4 @@
-import {
-  changeContactContract,
-  inviteTeacherContract,
-  type ContactKind,
-} from "@tarang/domain/auth";
+import { changeContactContract, type ContactKind } from "@tarang/domain/auth";
 import { exportMyDataContract, requestDeletionContract } from "@tarang/domain/profile";
 import { useTranslation } from "react-i18next";
 import { useAction, useCallableAction } from "../../../lib/query";
@@ -11,10 +7,6 @@ import { useServices } from "../../../services";
 
 export function useChangeContact() {
   return useCallableAction(changeContactContract, { isErrorShownInline: true });
-}
-
-export function useInviteTeacher() {
-  return useCallableAction(inviteTeacherContract, { isErrorShownInline: true });
 }
 
 export function useExportData() {

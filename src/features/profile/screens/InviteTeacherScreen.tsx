@@ -13,14 +13,13 @@ import {
 } from "../../../components/ui";
 import { describeError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
-import { useAppNavigation } from "../../../lib/navigation";
 import { showToast } from "../../../lib/toast";
 import { useCapabilities } from "../../auth";
-import { useInviteTeacher } from "../hooks/accountActions";
+import { PendingInvitations } from "../components/PendingInvitations";
+import { useInviteTeacher } from "../hooks/invitations";
 
 export function InviteTeacherScreen() {
   const { t } = useTranslation("profile");
-  const navigation = useAppNavigation();
   const hasSms = useCapabilities().data?.hasSms === true;
   const form = useSchemaForm(inviteTeacherContract.input, { contact: "" });
   const inviteTeacher = useInviteTeacher();
@@ -28,7 +27,7 @@ export function InviteTeacherScreen() {
     inviteTeacher.mutate(input, {
       onSuccess() {
         showToast(t("invite.sent", { contact: formatContact(input.contact) }));
-        navigation.goBack();
+        form.reset();
       },
     }),
   );
@@ -51,6 +50,7 @@ export function InviteTeacherScreen() {
           autoCorrect={false}
           onSubmitEditing={submit}
         />
+        <PendingInvitations />
       </ScrollContent>
       <Footer>
         <Button label={t("invite.submit")} isLoading={inviteTeacher.isPending} onPress={submit} />
