@@ -107,6 +107,10 @@ service cloud.firestore {
         && isIdList(request.resource.data.mutedCategories, 20);
     }
 
+    match /invitations/{invitationId} {
+      allow read: if isUser(resource.data.inviterId);
+    }
+
     match /parentLinks/{linkId} {
       allow read: if isUser(resource.data.parentId) || isUser(resource.data.studentId);
     }
@@ -150,6 +154,7 @@ service cloud.firestore {
         && request.resource.data.authorId == request.auth.uid
         && request.resource.data.createdAt == request.time
         && isValidChatContent(request.resource.data);
+      allow update: if isMessageDeletion();
     }
 
     match /chatReadMarkers/{markerId} {
@@ -232,6 +237,14 @@ service cloud.firestore {
         && !('' in value)
         && value.join('').matches('[A-Za-z0-9_-]*')
         && value.join('').size() <= value.size() * 200;
+    }
+
+    // The author empties a message, which stays in its thread as a sign that it was deleted.
+    function isMessageDeletion() {
+      return isUser(resource.data.authorId)
+        && changesOnly(['text', 'imageKeys'])
+        && request.resource.data.text == null
+        && request.resource.data.imageKeys == [];
     }
 
     // courses.rules
@@ -360,6 +373,7 @@ service cloud.firestore {
         && hasValidDoubtMessage(request.resource.data)
         && (request.resource.data.text != null || request.resource.data.imageKeys.size() > 0)
         && request.resource.data.createdAt == request.time;
+      allow update: if isMessageDeletion();
     }
 
     // fees.rules

@@ -35,6 +35,7 @@ match /chatMessages/{messageId} {
     && request.resource.data.authorId == request.auth.uid
     && request.resource.data.createdAt == request.time
     && isValidChatContent(request.resource.data);
+  allow update: if isMessageDeletion();
 }
 
 match /chatReadMarkers/{markerId} {

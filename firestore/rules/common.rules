@@ -68,3 +68,11 @@ function isIdList(value, maxCount) {
     && value.join('').matches('[A-Za-z0-9_-]*')
     && value.join('').size() <= value.size() * 200;
 }
+
+// The author empties a message, which stays in its thread as a sign that it was deleted.
+function isMessageDeletion() {
+  return isUser(resource.data.authorId)
+    && changesOnly(['text', 'imageKeys'])
+    && request.resource.data.text == null
+    && request.resource.data.imageKeys == [];
+}

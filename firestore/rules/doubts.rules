@@ -56,4 +56,5 @@ match /doubtReplies/{replyId} {
     && hasValidDoubtMessage(request.resource.data)
     && (request.resource.data.text != null || request.resource.data.imageKeys.size() > 0)
     && request.resource.data.createdAt == request.time;
+  allow update: if isMessageDeletion();
 }

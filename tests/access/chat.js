@@ -5,6 +5,7 @@ import {
   listChatContactsContract,
   openChatThreadContract,
 } from "@tarang/domain/chat";
+import { DELETED_BODY } from "@tarang/domain/common";
 import { serverTimestamp } from "firebase/firestore";
 import { buildChatMessage, buildReadMarker, buildThread } from "../support/chat/factories";
 import { PARENT, STUDENT, TEACHER } from "../support/factories";
@@ -43,9 +44,9 @@ export const access = {
       listBy: ["threadId"],
       create: (actor) =>
         buildChatMessage({ id: "message2", authorId: actor.id, createdAt: serverTimestamp() }),
-      update: { text: "Edited" },
+      update: DELETED_BODY,
       counts: { create: (id) => ["chatMessage", id] },
-      allowed: { get: MEMBERS, list: MEMBERS, create: MEMBERS },
+      allowed: { get: MEMBERS, list: MEMBERS, create: MEMBERS, update: ["parent"] },
     },
     {
       collection: chatReadMarkers,

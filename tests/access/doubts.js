@@ -1,3 +1,4 @@
+import { DELETED_BODY } from "@tarang/domain/common";
 import { doubtReplies, doubts, setDoubtResolvedContract } from "@tarang/domain/doubts";
 import { serverTimestamp } from "firebase/firestore";
 import { buildDoubt, buildDoubtReply } from "../support/doubts/factories";
@@ -33,9 +34,9 @@ export const access = {
       arrange: (driver) => driver.save(doubts, doubt),
       listBy: ["doubtId"],
       create: (actor) => buildDoubtReply({ id: "created", createdAt: serverTimestamp() }, actor),
-      update: { text: "Edited" },
+      update: DELETED_BODY,
       counts: { create: (id) => ["doubtReply", id] },
-      allowed: { get: PARTICIPANTS, list: PARTICIPANTS, create: PARTICIPANTS },
+      allowed: { get: PARTICIPANTS, list: PARTICIPANTS, create: PARTICIPANTS, update: ["teacher"] },
     },
   ],
   callables: [

@@ -1,6 +1,7 @@
 import { chatMessages, chatThreads } from "@tarang/domain/chat";
+import { DELETED_BODY } from "@tarang/domain/common";
 import { unlinkParentContract } from "@tarang/domain/parents";
-import { doc, getDocFromServer, serverTimestamp } from "firebase/firestore";
+import { doc, getDocFromServer, serverTimestamp, updateDoc } from "firebase/firestore";
 import { access } from "../access/chat";
 import { ACTORS } from "../support/actors";
 import { describeCollectionAccess, isAllowed, setUpRules } from "../support/backend";
@@ -39,6 +40,18 @@ test.each([
   ["an extra field", { authorName: TEACHER.name }],
 ])("a message with %s is denied", async (_description, fields) => {
   expect(await sendMessage(fields)).toBe(false);
+});
+
+test.each([
+  ["replace its text", { ...DELETED_BODY, text: "Edited" }],
+  ["replace its images", { ...DELETED_BODY, imageKeys: ["file2"] }],
+  ["move it in time", { ...DELETED_BODY, createdAt: serverTimestamp() }],
+])("the author of a message cannot %s", async (_description, changes) => {
+  const { id } = await rules.backend.save(chatMessages, buildChatMessage());
+
+  const update = updateDoc(doc(rules.connectAs(PARENT), "chatMessages", id), changes);
+
+  expect(await isAllowed(update)).toBe(false);
 });
 
 test("sending ends when the ward is unlinked", async () => {

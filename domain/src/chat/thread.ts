@@ -16,7 +16,7 @@ export interface ChatThread extends ChatMembers {
   /** A linked ward whom the teacher teaches. Without one the thread is read-only. */
   studentId: string | null;
   studentName: string | null;
-  /** `text` is null for a message of images only. */
+  /** `text` is null for a message of images only, and empty for a deleted one. */
   lastMessage: { authorRole: ChatRole; text: string | null } | null;
   lastMessageAt: Date | null;
   parentUnreadCount: number;

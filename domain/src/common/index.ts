@@ -4,6 +4,7 @@ export * from "./csv";
 export * from "./dates";
 export * from "./errors";
 export * from "./language";
+export * from "./message";
 export * from "./money";
 export * from "./role";
 export * from "./schemas";

@@ -8,11 +8,20 @@ import {
   type ChatRole,
   type ChatThread,
 } from "@tarang/domain/chat";
-import { addDuration, joinIds } from "@tarang/domain/common";
+import { addDuration, isMessageDeleted, joinIds } from "@tarang/domain/common";
+import { inboxItems } from "@tarang/domain/notifications";
 import type { Transaction } from "firebase-admin/firestore";
-import { getCollection, getDocument, runTransaction, type Change, type Context } from "../core";
+import {
+  getCollection,
+  getDocument,
+  listDocuments,
+  runTransaction,
+  writeInBatches,
+  type Change,
+  type Context,
+} from "../core";
 import { notifyUsers, type Notice } from "../notifications";
-import { describeNewMessage } from "./notices";
+import { describeDeletedMessage, describeNewMessage } from "./notices";
 
 const MAX_PREVIEW_LENGTH = 140;
 const NOTICE_INTERVAL_MS = 15 * 60_000;
@@ -23,7 +32,9 @@ function getAuthorRole({ authorId, parentId }: ChatMessage): ChatRole {
   return authorId === parentId ? "parent" : "teacher";
 }
 
-function getPreview({ text }: ChatMessage): string | null {
+function getPreview(message: ChatMessage): string | null {
+  if (isMessageDeleted(message)) return "";
+  const { text } = message;
   const characters = Array.from(text ?? "");
   if (characters.length <= MAX_PREVIEW_LENGTH) return text;
   return `${characters.slice(0, MAX_PREVIEW_LENGTH).join("")}…`;
@@ -90,10 +101,34 @@ async function notifyRecipient(context: Context, thread: ChatThread, message: Ch
   await notifyUsers(context, notice, () => [thread[`${recipientRole}Id`]]);
 }
 
-export async function handleMessageWrite(context: Context, { after }: Change<ChatMessage>) {
-  if (after === null) return;
-  const thread = await summarizeThread(context, after.threadId);
-  if (thread) await notifyRecipient(context, thread, after);
+/** Takes a deleted message's text out of the recipient's inbox. */
+async function redactNotices(context: Context, thread: ChatThread, original: ChatMessage) {
+  const authorRole = getAuthorRole(original);
+  const authorName = thread[`${authorRole}Name`];
+  const query = getCollection(context, inboxItems)
+    .where("userId", "==", thread[`${getOtherChatRole(authorRole)}Id`])
+    .where("createdAt", ">=", original.createdAt)
+    .where("createdAt", "<=", addDuration(original.createdAt, MAX_NOTICE_DELAY))
+    .orderBy("createdAt", "desc");
+  const { body } = describeNewMessage(authorName, getPreview(original)).en;
+  const quotingItems = (await listDocuments(query)).filter(
+    ({ category, subjectUserId, text }) =>
+      category === "chat" && subjectUserId === original.authorId && text.en.body === body,
+  );
+  await writeInBatches(context, quotingItems, (batch, { id }) =>
+    batch.update(getCollection(context, inboxItems).doc(id), {
+      text: describeDeletedMessage(authorName),
+    }),
+  );
+}
+
+export async function handleMessageWrite(context: Context, change: Change<ChatMessage>) {
+  // The event may be older than the message's deletion.
+  const message = await getDocument(context, chatMessages, change.id);
+  const thread = message && (await summarizeThread(context, message.threadId));
+  if (!thread) return;
+  if (!isMessageDeleted(message)) await notifyRecipient(context, thread, message);
+  else if (change.before) await redactNotices(context, thread, change.before);
 }
 
 export async function handleReadMarkerWrite(context: Context, { after }: Change<ChatReadMarker>) {

@@ -1,17 +1,21 @@
+import { isMessageDeleted, type Collection } from "@tarang/domain/common";
 import { uniqBy } from "es-toolkit/array/uniqBy";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, View, type FlatList } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type { PagedQueryState } from "../../lib/query";
 import { createStyles, SCREEN_MARGIN, spacing } from "../../theme";
 import type { AttachmentDrafts } from "../attachments";
-import { QueryView, Text, useScreenLayout } from "../ui";
+import { ActionSheet, QueryView, Text, useScreenLayout } from "../ui";
 import type { GetImageAction, ListedMessage, Message } from "./Message";
+import { useMessageActions } from "./messageActions";
 import { MessageComposer } from "./MessageComposer";
 import { MessageList, MessageSkeleton } from "./MessageList";
 import { useUnsentMessages, type MessageContent } from "./messageOutbox";
 
 interface ConversationProps {
+  collection: Collection<Message>;
   /** The stored messages, newest first. */
   history: PagedQueryState<Message>;
   /** The kind that the feature's `useMessageSender` sends. */
@@ -35,10 +39,14 @@ interface ConversationProps {
 /** A thread's messages above its composer. Make it a direct child of `Screen`. */
 export function Conversation(props: ConversationProps) {
   const { history, userId, firstMessage, closedReason, accessory } = props;
+  const { t } = useTranslation("messages");
   const styles = useStyles();
   const { bottomInset } = useScreenLayout();
   const listRef = useRef<FlatList<ListedMessage>>(null);
   const unsent = useUnsentMessages(props.outboxKind, props.threadId, userId);
+  // The message outlasts `isOpen`, so that the sheet keeps its rows while it closes.
+  const [menu, setMenu] = useState<{ message: Message; isOpen: boolean } | null>(null);
+  const menuActions = useMessageActions(props.collection, menu?.message ?? null);
   const leadingMessages = firstMessage && !history.hasMore ? [firstMessage] : [];
   // Messages written offline stay visible even if the history was never loaded.
   const data = history.data ?? (unsent.messages.length > 0 ? [] : undefined);
@@ -46,6 +54,12 @@ export function Conversation(props: ConversationProps) {
   async function sendMessage(content: MessageContent) {
     await unsent.enqueue(content);
     listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function getMenuOpener(message: ListedMessage) {
+    const isStored = !message.unsent && message.id !== firstMessage?.id;
+    const isDeletable = isStored && message.authorId === userId && !isMessageDeleted(message);
+    return isDeletable ? () => setMenu({ message, isOpen: true }) : undefined;
   }
 
   function renderMessages(stored: Message[]) {
@@ -61,6 +75,7 @@ export function Conversation(props: ConversationProps) {
         userId={userId}
         hasMore={history.hasMore}
         onLoadMore={history.loadMore}
+        getMenuOpener={getMenuOpener}
         header={props.header}
         getImageAction={props.getImageAction}
         onRetry={unsent.retry}
@@ -96,6 +111,12 @@ export function Conversation(props: ConversationProps) {
           <MessageComposer drafts={props.drafts} label={props.composerLabel} onSend={sendMessage} />
         )}
       </View>
+      <ActionSheet
+        title={t("actions.title")}
+        actions={menuActions}
+        isOpen={menu?.isOpen ?? false}
+        onClose={() => setMenu(menu && { ...menu, isOpen: false })}
+      />
     </KeyboardAvoidingView>
   );
 }

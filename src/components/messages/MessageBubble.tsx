@@ -1,16 +1,17 @@
-import { AppError } from "@tarang/domain/common";
+import { AppError, isMessageDeleted } from "@tarang/domain/common";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../i18n";
 import { formatTime } from "../../lib/format";
 import { useIsOnline } from "../../lib/network";
-import { createStyles, radii, spacing } from "../../theme";
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from "../../theme";
 import { RemoteImage } from "../attachments";
 import { FormulaText } from "../formula";
-import { Button, Column, Icon, Row, Text } from "../ui";
+import { Button, Column, Icon, Row, Text, Touchable } from "../ui";
 import type { GetImageAction, ListedMessage } from "./Message";
 
 const MAX_IMAGE_HEIGHT = 260;
+const MENU_ICON_SIZE = 18;
 
 interface MessageBubbleProps {
   message: ListedMessage;
@@ -19,6 +20,8 @@ interface MessageBubbleProps {
   getImageAction?: GetImageAction;
   onRetry: (messageId: string) => void;
   onDiscard: (messageId: string) => void;
+  /** Present for a message that the user can delete. */
+  onOpenMenu?: () => void;
 }
 
 function DeliveryStatus({ message, isOwn }: Pick<MessageBubbleProps, "message" | "isOwn">) {
@@ -33,7 +36,7 @@ function DeliveryStatus({ message, isOwn }: Pick<MessageBubbleProps, "message" |
       role="group"
       aria-label={isOwn && !message.unsent ? t("sentAt", { time }) : text}
       gap="xs"
-      justify="flex-end"
+      style={{ flexShrink: 1 }}
     >
       <Text variant="caption" color="muted">
         {text}
@@ -46,7 +49,7 @@ function DeliveryStatus({ message, isOwn }: Pick<MessageBubbleProps, "message" |
 }
 
 export function MessageBubble(props: MessageBubbleProps) {
-  const { message, isOwn, hasAuthorName, getImageAction, onRetry, onDiscard } = props;
+  const { message, isOwn, hasAuthorName, getImageAction, onRetry, onDiscard, onOpenMenu } = props;
   const { t } = useTranslation(["messages", "common"]);
   const styles = useStyles();
   const { id, imageKeys, text } = message;
@@ -77,7 +80,24 @@ export function MessageBubble(props: MessageBubbleProps) {
           );
         })}
         {text ? <FormulaText text={text} /> : null}
-        <DeliveryStatus message={message} isOwn={isOwn} />
+        {isMessageDeleted(message) && (
+          <Row gap="xs">
+            <Icon name="ban-outline" size={16} color="muted" />
+            <Text color="muted">{t("deleted")}</Text>
+          </Row>
+        )}
+        <Row gap="xs" justify="flex-end">
+          <DeliveryStatus message={message} isOwn={isOwn} />
+          {onOpenMenu && (
+            <Touchable
+              label={t("actions.open", { time: formatTime(message.createdAt) })}
+              hitSlop={(MIN_TOUCH_SIZE - MENU_ICON_SIZE) / 2}
+              onPress={onOpenMenu}
+            >
+              <Icon name="chevron-down" size={MENU_ICON_SIZE} color="muted" />
+            </Touchable>
+          )}
+        </Row>
       </View>
       {errorCode && (
         <>

@@ -20,6 +20,7 @@ interface MessageListProps extends BubbleActions {
   userId: string;
   hasMore: boolean;
   onLoadMore: () => void;
+  getMenuOpener: (message: ListedMessage) => (() => void) | undefined;
   /** Shown above the oldest message. */
   header?: ReactElement;
 }
@@ -51,7 +52,7 @@ function isSameDay(first: Date, second: Date): boolean {
  * keyboard opens, an image loads or an older page arrives.
  */
 export function MessageList(props: MessageListProps) {
-  const { ref, messages, userId, hasMore, onLoadMore, header, ...actions } = props;
+  const { ref, messages, userId, hasMore, onLoadMore, getMenuOpener, header, ...actions } = props;
 
   function renderMessage({ item: message, index }: { item: ListedMessage; index: number }) {
     const previous = messages[index + 1];
@@ -69,6 +70,7 @@ export function MessageList(props: MessageListProps) {
           {...actions}
           message={message}
           isOwn={isOwn}
+          onOpenMenu={getMenuOpener(message)}
           hasAuthorName={startsGroup && !isOwn && Boolean(message.authorName)}
         />
       </Column>

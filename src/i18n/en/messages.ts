@@ -5,6 +5,14 @@ export const messages = {
   sentAt: "Sent at {{time}}",
   notSent: "Not sent. {{reason}}",
   photo: "Photo {{number}}",
+  deleted: "This message was deleted",
+  actions: {
+    title: "Your message",
+    open: "Options for your message of {{time}}",
+    copy: "Copy text",
+    copied: "Text copied",
+    delete: "Delete for everyone",
+  },
   drawing: {
     title: "Draw on photo",
     canvas: "Photo to draw on",

@@ -7,6 +7,14 @@ export const messages: typeof en.messages = {
   sentAt: "{{time}} पर भेजा गया",
   notSent: "नहीं भेजा जा सका। {{reason}}",
   photo: "फ़ोटो {{number}}",
+  deleted: "यह संदेश मिटा दिया गया",
+  actions: {
+    title: "आपका संदेश",
+    open: "{{time}} के आपके संदेश के विकल्प",
+    copy: "टेक्स्ट कॉपी करें",
+    copied: "टेक्स्ट कॉपी हो गया",
+    delete: "सबके लिए मिटाएँ",
+  },
   drawing: {
     title: "फ़ोटो पर लिखें",
     canvas: "लिखने के लिए फ़ोटो",

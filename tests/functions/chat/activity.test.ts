@@ -1,5 +1,5 @@
 import { chatMessages, chatReadMarkers, chatThreads } from "@tarang/domain/chat";
-import { addDuration } from "@tarang/domain/common";
+import { addDuration, DELETED_BODY } from "@tarang/domain/common";
 import { inboxItems } from "@tarang/domain/notifications";
 import { setUpBackend } from "../../support/backend";
 import {
@@ -112,4 +112,44 @@ test("a message that is already read gives no notice", async () => {
   await runMessageTrigger(message);
 
   expect(await backend.list(inboxItems)).toEqual([]);
+});
+
+describe("a deleted message", () => {
+  const listNoticeBodies = async () =>
+    (await backend.list(inboxItems, { userId: TEACHER.id })).map(({ text }) => text.en.body);
+
+  async function sendAndDelete() {
+    const message = await saveMessage(0, { text: "Meant for someone else" });
+    await runMessageTrigger(message);
+    await backend.runTriggers(chatMessages, message, await saveMessage(0, DELETED_BODY));
+  }
+
+  test("leaves the thread's preview", async () => {
+    await sendAndDelete();
+
+    expect((await getThread()).lastMessage.text).toBe("");
+  });
+
+  test("leaves the recipient's inbox", async () => {
+    await sendAndDelete();
+
+    expect(await listNoticeBodies()).toEqual(["This message was deleted"]);
+  });
+
+  test("does not change the notice of another message", async () => {
+    await sendMessage(-30, { text: "Good evening" });
+
+    await sendAndDelete();
+
+    expect(await listNoticeBodies()).toContain("Good evening");
+  });
+
+  test("gives no notice when the trigger of its creation runs late", async () => {
+    const message = await saveMessage(0);
+    await saveMessage(0, DELETED_BODY);
+
+    await runMessageTrigger(message);
+
+    expect(await listNoticeBodies()).toEqual([]);
+  });
 });

@@ -12,7 +12,7 @@ import { useChatRole, useDescribeContact } from "../hooks/threads";
 
 /** The last message, unless one of the user's own is still unsent. */
 function usePreview({ id, lastMessage }: ChatThread) {
-  const { t } = useTranslation("chat");
+  const { t } = useTranslation(["chat", "messages"]);
   const role = useChatRole();
   const unsentEntries = useOutboxEntries<{ threadId: string }>(CHAT_OUTBOX_KIND).filter(
     ({ payload }) => payload.threadId === id,
@@ -20,6 +20,7 @@ function usePreview({ id, lastMessage }: ChatThread) {
   const hasFailed = unsentEntries.some(({ errorCode }) => errorCode !== null);
   if (hasFailed) return { text: t("preview.failed"), hasFailed };
   if (unsentEntries.length > 0) return { text: t("preview.waiting"), hasFailed };
+  if (lastMessage?.text === "") return { text: t("messages:deleted"), hasFailed };
   const text = lastMessage?.text ?? t("preview.photo");
   return { text: lastMessage?.authorRole === role ? t("preview.own", { text }) : text, hasFailed };
 }

@@ -99,3 +99,26 @@ test("a thread without a linked ward says why it is read-only", async () => {
   expect(await screen.findByText(/no longer linked to one of your students/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("Message")).toBeNull();
 });
+
+describe("deleting", () => {
+  const MENU_NAME = /^Options for your message/;
+
+  test("the user's own message leaves a sign in its place", async () => {
+    const { database } = await renderRoom();
+    const own = buildChatMessage({ id: "own", authorId: TEACHER.id, text: "Wrong chat" });
+    await act(() => database.save(chatMessages, own));
+
+    await pressButton(MENU_NAME);
+    await pressButton("Delete for everyone");
+
+    expect(await screen.findByText("This message was deleted")).toBeOnTheScreen();
+    expect(screen.queryByText("Wrong chat")).toBeNull();
+  });
+
+  test("is not offered for the other member's message", async () => {
+    await renderRoom();
+    await screen.findByText(buildChatMessage().text);
+
+    expect(screen.queryByRole("button", { name: MENU_NAME })).toBeNull();
+  });
+});

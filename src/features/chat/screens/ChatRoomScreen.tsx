@@ -1,4 +1,4 @@
-import type { ChatThread } from "@tarang/domain/chat";
+import { chatMessages, type ChatThread } from "@tarang/domain/chat";
 import { useTranslation } from "react-i18next";
 import { Conversation, useMessageDrafts } from "../../../components/messages";
 import { EmptyState, Header, QueryView, Screen } from "../../../components/ui";
@@ -19,6 +19,7 @@ function ThreadConversation({ thread }: { thread: ChatThread }) {
   useMarkTargetRead({ name: "ChatRoom", params: { threadId: thread.id } });
   return (
     <Conversation
+      collection={chatMessages}
       history={history}
       outboxKind={CHAT_OUTBOX_KIND}
       threadId={thread.id}

@@ -1,4 +1,4 @@
-import type { Doubt } from "@tarang/domain/doubts";
+import { doubtReplies, type Doubt } from "@tarang/domain/doubts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DrawingEditor } from "../../../components/drawing";
@@ -59,6 +59,7 @@ export function DoubtThread({ doubt }: { doubt: Doubt }) {
   return (
     <>
       <Conversation
+        collection={doubtReplies}
         history={replies}
         outboxKind={REPLY_OUTBOX_KIND}
         threadId={doubt.id}

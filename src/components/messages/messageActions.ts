@@ -1,0 +1,35 @@
+import { DELETED_BODY, type Collection } from "@tarang/domain/common";
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../lib/query";
+import { showErrorToast, showToast } from "../../lib/toast";
+import { updateDocument, useServices } from "../../services";
+import type { SheetAction } from "../ui";
+import type { Message } from "./Message";
+
+/** What the author can do with a message that is stored in `collection`. */
+export function useMessageActions(collection: Collection<Message>, message: Message | null) {
+  const { t } = useTranslation("messages");
+  const { database } = useServices();
+  const deleteMessage = useAction((id: string) =>
+    database.commit(updateDocument(collection, id, DELETED_BODY)),
+  );
+  if (!message) return [];
+  const { id, text } = message;
+  const copyAction: SheetAction | null =
+    text === null
+      ? null
+      : {
+          label: t("actions.copy"),
+          icon: "copy-outline",
+          onPress: () =>
+            setStringAsync(text).then(() => showToast(t("actions.copied")), showErrorToast),
+        };
+  const deleteAction: SheetAction = {
+    label: t("actions.delete"),
+    icon: "trash-outline",
+    isDestructive: true,
+    onPress: () => deleteMessage.mutate(id),
+  };
+  return [copyAction, deleteAction];
+}
