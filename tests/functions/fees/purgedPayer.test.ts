@@ -109,8 +109,8 @@ describe("a UPI reference", () => {
 describe("an online payment of a purged student", () => {
   const ERASED = { amountMinor: 200000, providerOrderId: null, providerPaymentId: null };
 
-  async function payAtGateway() {
-    const { webhook } = await (await openCheckout(await enroll())).complete("paid");
+  async function payAtGateway(status = "paid") {
+    const { webhook } = await (await openCheckout(await enroll())).complete(status);
     return () => runWithTriggers(backend, () => deliverWebhook(webhook));
   }
 
@@ -144,6 +144,17 @@ describe("an online payment of a purged student", () => {
       refundStatus: "needed",
       providerPaymentId: expect.stringMatching(/^pay_/),
     });
+  });
+
+  test("that is reported as pending after the purge is given up by the job", async () => {
+    const sendWebhook = await payAtGateway("pending");
+    await purgeUser(APPLICANT);
+    await sendWebhook();
+    backend.now = addDuration(backend.now, { minutes: 5 });
+
+    await runWithTriggers(backend, () => backend.runJob("reconcilePayments"));
+
+    expect(await getPayment()).toMatchObject({ status: "failed", reconcileAt: null });
   });
 
   test("loses the gateway's ids when it is refunded", async () => {
