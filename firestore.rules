@@ -645,9 +645,9 @@ service cloud.firestore {
     // student-performance.rules
 
     match /performanceSummaries/{summaryId} {
-      allow read: if isUser(resource.data.teacherId)
-        || (resource.data.isActive == true
-          && (isUser(resource.data.studentId) || isParentOf(resource.data.studentId)));
+      allow read: if isUser(resource.data.studentId)
+        || isUser(resource.data.teacherId)
+        || isParentOf(resource.data.studentId);
     }
 
     match /leaderboardEntries/{entryId} {

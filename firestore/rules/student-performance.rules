@@ -1,7 +1,7 @@
 match /performanceSummaries/{summaryId} {
-  allow read: if isUser(resource.data.teacherId)
-    || (resource.data.isActive == true
-      && (isUser(resource.data.studentId) || isParentOf(resource.data.studentId)));
+  allow read: if isUser(resource.data.studentId)
+    || isUser(resource.data.teacherId)
+    || isParentOf(resource.data.studentId);
 }
 
 match /leaderboardEntries/{entryId} {

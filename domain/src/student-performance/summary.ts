@@ -55,7 +55,7 @@ export interface PerformanceSummary {
   teacherId: string;
   studentId: string;
   studentName: string;
-  /** False once the batch has ended. Only the teacher reads it from then on. */
+  /** False once the batch has ended. */
   isActive: boolean;
   activatedAt: Date;
   /** Every ranked test of the batch, oldest first. */

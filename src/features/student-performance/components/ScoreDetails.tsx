@@ -56,7 +56,7 @@ export function ScoreDetails({ summary }: { summary: PerformanceSummary }) {
             onPress={() => navigation.navigate("MistakePractice", {})}
           />
         )}
-        {isOwn && (
+        {isOwn && summary.isActive && (
           <ListRow
             icon="podium-outline"
             title={t("leaderboard.title")}

@@ -14,24 +14,25 @@ function getLastScoreTimeMs({ results }: PerformanceSummary): number {
 }
 
 /**
- * One summary per batch, the one with the latest score first. It serves the student, a linked
- * parent and the teacher. A null `studentId` reads nothing.
+ * One summary per batch, the running ones and then the latest score first. It serves the student,
+ * a linked parent and the teacher. A null `studentId` reads nothing.
  */
 export function useSummaries(studentId: string | null) {
   const { userId, role } = useAccount();
+  const teacherFilter: ["teacherId", "==", string][] =
+    role === "teacher" ? [["teacherId", "==", userId]] : [];
   const query = useLiveList(
     studentId === null
       ? null
       : {
           collection: performanceSummaries,
-          where: [
-            ["studentId", "==", studentId],
-            role === "teacher" ? ["teacherId", "==", userId] : ["isActive", "==", true],
-          ],
+          where: [["studentId", "==", studentId], ...teacherFilter],
           limit: MAX_BATCH_COUNT,
         },
   );
-  return mapQuery(query, (summaries) => orderBy(summaries, [getLastScoreTimeMs], ["desc"]));
+  return mapQuery(query, (summaries) =>
+    orderBy(summaries, ["isActive", getLastScoreTimeMs], ["desc", "desc"]),
+  );
 }
 
 /** For the teacher. `data` is null before the batch's first student or test. */

@@ -38,7 +38,9 @@ function PracticeOverview() {
   const query = combineQueries({
     counts: useMistakeCounts(),
     missedTests: mapQuery(useSummaries(useAccount().userId), (summaries) =>
-      summaries.flatMap(({ results }) => results.filter(({ score }) => score === null)),
+      summaries
+        .filter(({ isActive }) => isActive)
+        .flatMap(({ results }) => results.filter(({ score }) => score === null)),
     ),
   });
   return (

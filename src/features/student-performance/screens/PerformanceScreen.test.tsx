@@ -19,6 +19,19 @@ test("without a ranked test it says when scores appear", async () => {
   expect(await screen.findByText("No scores yet")).toBeOnTheScreen();
 });
 
+test("the scores of an ended batch stay readable", async () => {
+  await renderPerformance([buildSummary({ isActive: false, results: buildTestResults([63]) })]);
+
+  expect(await screen.findByText("Weekly test 1")).toBeOnTheScreen();
+});
+
+test("an ended batch does not lead to its leaderboard, which is closed", async () => {
+  await renderPerformance([buildSummary({ isActive: false })]);
+  await screen.findByText("Rank history");
+
+  expect(screen.queryByText("Leaderboard")).toBeNull();
+});
+
 test("a single test is compared with the batch, without a trend", async () => {
   await renderPerformance([buildSummary({ results: buildTestResults([63]) })]);
 
