@@ -30,6 +30,8 @@ test("an assignment can have five attachments", async () => {
 test.each([
   ["six attachments", buildFiles(6)],
   ["file keys that differ from its attachments", { ...buildFiles(1), fileKeys: ["other"] }],
+  ["a file key without an attachment", { attachments: [], fileKeys: ["file1"] }],
+  ["attachments that are not a list", { attachments: "", fileKeys: [] }],
   ["a forged creation time", { createdAt: new Date() }],
   ["no title", { title: "" }],
   ["zero marks", { maxMarks: 0 }],
