@@ -1,12 +1,15 @@
+import { AppError } from "@tarang/domain/common";
+import { batches } from "@tarang/domain/courses";
 import { materials, materialViews } from "@tarang/domain/material";
 import { screen, waitFor } from "@testing-library/react-native";
-import { fillField, pressButton } from "../../../../tests/support/app/actions";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import { buildMaterial } from "../../../../tests/support/material/factories";
 import { EditMaterialScreen } from "./EditMaterialScreen";
 import { MaterialScreen } from "./MaterialScreen";
 import { ReplaceMaterialScreen } from "./ReplaceMaterialScreen";
+import { UploadMaterialScreen } from "./UploadMaterialScreen";
 
 const MATERIAL = buildMaterial();
 const OPTIONS = { params: { materialId: MATERIAL.id }, documents: [[materials, MATERIAL]] };
@@ -54,4 +57,39 @@ test("replacing stores the new file and releases the old one", async () => {
   const [{ fileKey }] = services.mediaStore.upload.mock.lastCall;
   expect(await database.getDocument(materials, MATERIAL.id)).toMatchObject({ fileKey });
   expect(services.mediaStore.remove).toHaveBeenCalledWith(MATERIAL.fileKey);
+});
+
+describe("uploading", () => {
+  async function uploadPdf(addMaterials) {
+    await renderScreen(UploadMaterialScreen, {
+      user: TEACHER,
+      params: { batchId: BATCH.id },
+      documents: [[batches, BATCH]],
+      callables: { addMaterials },
+    });
+    await pressButton("Chapter, Select");
+    await pressRole("radio", "Gravitation");
+    await pressButton("PDF");
+    await pressButton("Upload 1 file");
+  }
+
+  test("asks the server to add the file to the batch", async () => {
+    const addMaterials = jest.fn();
+
+    await uploadPdf(addMaterials);
+
+    await screen.findByText(/shared/);
+    expect(addMaterials.mock.lastCall[0]).toMatchObject({
+      batchId: BATCH.id,
+      chapter: "Gravitation",
+      files: [{ title: "notes" }],
+    });
+  });
+
+  test("to a full batch gives the limit, and keeps the draft", async () => {
+    await uploadPdf(() => Promise.reject(new AppError("materialLimitReached", { limit: 300 })));
+
+    expect(await screen.findByText(/300/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("notes")).toBeOnTheScreen();
+  });
 });
