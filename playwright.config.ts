@@ -7,8 +7,6 @@ export default defineConfig({
   timeout: 150_000,
   expect: { timeout: 20_000 },
   workers: 2,
-  // The Functions emulator's shared worker occasionally hands a request to the previous function.
-  retries: 2,
   forbidOnly: true,
   reporter: "list",
   use: {
@@ -26,7 +24,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "tests/e2e" },
     { name: "faults", testDir: "tests/faults" },
-    { name: "bench", testDir: "bench", retries: 0, timeout: 1_200_000 },
+    { name: "bench", testDir: "bench", timeout: 1_200_000 },
     { name: "production", testDir: "tests/production" },
     {
       name: "screenshots",

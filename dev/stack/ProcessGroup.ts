@@ -43,12 +43,17 @@ export class ProcessGroup {
   }
 
   /** Starts a long-running process, with its output in a log file. */
-  start(name: string, [command = "", ...args]: string[]): void {
+  start(
+    name: string,
+    [command = "", ...args]: string[],
+    environment: Record<string, string> = {},
+  ): void {
+    const env = { ...this.environment, ...environment };
     const log = openSync(this.getLogPath(name), "w");
     // Its own process group keeps Ctrl-C from reaching it twice, which would skip the data export.
     this.services.set(
       name,
-      spawn(command, args, { env: this.environment, stdio: ["ignore", log, log], detached: true }),
+      spawn(command, args, { env, stdio: ["ignore", log, log], detached: true }),
     );
   }
 

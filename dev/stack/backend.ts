@@ -1,4 +1,5 @@
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { resolve } from "node:path";
 import { getProvidersUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from "../settings";
 import type { ProcessGroup } from "./ProcessGroup";
 
@@ -42,7 +43,7 @@ export function hasSavedData({ dataDirectory }: ProcessGroup): boolean {
 export async function startBackend(group: ProcessGroup, options: BackendOptions): Promise<void> {
   writeEmulatorConfig(options);
   const exportDirectory = `${group.dataDirectory}/firebase`;
-  group.start("emulators", [
+  const command = [
     ...["firebase", "emulators:start", "--config", CONFIG_PATH, "--project", PROJECT_ID],
     // Inspection runs all functions in one worker, instead of a 145 MB process for each.
     ...(options.functionsSource
@@ -50,7 +51,11 @@ export async function startBackend(group: ProcessGroup, options: BackendOptions)
       : ["--only", "auth,firestore"]),
     ...(options.isPersistent ? ["--export-on-exit", exportDirectory] : []),
     ...(options.isPersistent && hasSavedData(group) ? ["--import", exportDirectory] : []),
-  ]);
+  ];
+  const preloadOption = `--require "${resolve("dev/stack/disableKeepAlive.js")}"`;
+  group.start("emulators", command, {
+    NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} ${preloadOption}`,
+  });
   group.start("providers", ["tsx", "dev/fake-providers/server.ts"]);
 
   await group.waitForUrl("providers", `${getProvidersUrl()}/panel/messages`);
