@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { chunk, difference, range } from "es-toolkit";
+import { chunk, difference, isEqual, range } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 import { runTransaction, type Context } from "../core";
 import { FILE_HEADER_LENGTH, type FileStorage } from "./FileStorage";
@@ -57,9 +57,10 @@ function createFirestoreBlobStore(firestore: Firestore): BlobStore {
   function createManifest(fileKey: string, manifest: Manifest, removalId: string | undefined) {
     return runTransaction({ firestore }, async (transaction) => {
       const existing = await transaction.get(manifests.doc(fileKey));
+      // After a lost response the SDK runs this again, and it finds its own manifest.
+      if (existing.exists) return isEqual(existing.get("chunkIds"), manifest.chunkIds);
       const tombstone = await transaction.get(tombstones.doc(fileKey));
-      const isRevoked = tombstone.exists && tombstone.get("removalId") !== removalId;
-      if (existing.exists || isRevoked) return false;
+      if (tombstone.exists && tombstone.get("removalId") !== removalId) return false;
       transaction.create(existing.ref, manifest);
       return true;
     });

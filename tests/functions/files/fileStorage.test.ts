@@ -49,6 +49,20 @@ describe("the Firestore adapter", () => {
     expect(await listChunks()).toEqual([BYTES]);
   });
 
+  test("an upload stays whole when its committed transaction is run again", async () => {
+    const runTransaction = context.firestore.runTransaction.bind(context.firestore);
+    // The SDK runs a transaction again when the response to its commit is lost.
+    jest.spyOn(context.firestore, "runTransaction").mockImplementationOnce(async (update) => {
+      await runTransaction(update);
+      return runTransaction(update);
+    });
+
+    await sendRequest("PUT", await storage.createUploadUrl(FILE), BYTES);
+
+    const response = await sendRequest("GET", await storage.createDownloadUrl(FILE));
+    expect(response.body).toEqual(BYTES);
+  });
+
   test("an upload to a revoked URL leaves no chunks", async () => {
     const url = await storage.createUploadUrl(FILE);
     await storage.remove("file1");
