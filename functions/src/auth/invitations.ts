@@ -4,7 +4,6 @@ import {
   consumeRateLimit,
   getCollection,
   getDocument,
-  requireDocument,
   type CallerContext,
   type Context,
 } from "../core";
@@ -47,7 +46,8 @@ export async function cancelInvitation(
   context: CallerContext,
   { invitationId }: { invitationId: string },
 ): Promise<void> {
-  const invitation = await requireDocument(context, invitations, invitationId);
+  const invitation = await getDocument(context, invitations, invitationId);
+  if (invitation === null) return;
   if (invitation.inviterId !== context.caller.id) throw new AppError("forbidden");
   await getCollection(context, invitations).doc(invitationId).delete();
 }

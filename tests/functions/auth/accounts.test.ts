@@ -83,6 +83,16 @@ test("a cancelled invitation no longer grants the teacher role", async () => {
   expect(await getRejectionCode(signUpAttempt)).toBe("notInvited");
 });
 
+test("cancelling an invitation twice succeeds", async () => {
+  await backend.call(inviteTeacherContract, TEACHER, { contact: EMAIL });
+  const [{ id }] = await backend.list(invitations, { inviterId: TEACHER.id });
+  await backend.call(cancelInvitationContract, TEACHER, { invitationId: id });
+
+  const repetition = backend.call(cancelInvitationContract, TEACHER, { invitationId: id });
+
+  expect(await getRejectionCode(repetition)).toBeNull();
+});
+
 test("inviting an existing student is refused", async () => {
   await signUp(backend, { role: "student", name: "Diya Patel", contact: EMAIL });
 
