@@ -31,6 +31,13 @@ test.each(["98765 4321", "98765 432101", "+9876543210", "98765 4321O", "98765432
   },
 );
 
+test.each([
+  ["a letter O for a zero", "9198765432O1"],
+  ["a spreadsheet's exponent", "9.198765432E+11"],
+])("a number with %s is not read as a shorter one with an extension", (_description, text) => {
+  expect(normalizeContact(text)).toBeNull();
+});
+
 test("an e-mail address ignores case and surrounding spaces", () => {
   expect(normalizeContact("  Meera@Example.COM ")).toBe("meera@example.com");
 });

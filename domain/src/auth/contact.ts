@@ -6,7 +6,7 @@ const MAX_CONTACT_LENGTH = 254;
 /** The country code, the trunk prefix and the ten digits. */
 const INDIAN_MOBILE_NUMBER = /^(?:\+91|0091|91)?0?([6-9]\d{9})$/;
 /** Such as `ext. 12`, `#12` or `,12`, which an address book can append. */
-const EXTENSION = /(?:[\p{L}#,;~]\D*\d{1,9}#?|[ -]\d{1,6}#)$/u;
+const EXTENSION = /(?:(?:ext[a-z]*|[x#,;~])[\s.:=,]*\d{1,9}#?|[ -]\d{1,6}#)$/i;
 const SEPARATORS = /[^\p{L}\p{N}+]/gu;
 /** Arabic-Indic, Urdu and Devanagari digits, each from zero to nine. */
 const LOCAL_DIGITS = "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९";
