@@ -77,6 +77,13 @@ test("an instruction that starts with “Answer” stays in the wording", () => 
   );
 });
 
+test.each(["*Take c = 3*10^8", "*Take c = 3 * 10^8", "*Use m*(v + u)"])(
+  "the footnote %s keeps its multiplication sign",
+  (footnote) => {
+    expect(parseFirst(`1. Find x.\n${footnote}\nAnswer: 2`).text).toBe(`Find x.\n${footnote}`);
+  },
+);
+
 test("a key of several letters makes a multiple-correct question", () => {
   expect(parseFirst("1. Vectors?\n(A) v\n(B) m\n(C) F\nAnswer: C, A")).toMatchObject({
     isMultipleCorrect: true,

@@ -24,8 +24,10 @@ const NUMBERING_PATTERN =
   /^(?:(?:Q|Ques|Question|प्रश्न)\.?\s?(\d{1,4})\b\s?[.):-]?|(\d{1,4})\s?(?:\.(?!\d)|\)))\s*/i;
 /** The lookahead keeps "A.C. circuits" and "e.g." from being options. */
 const OPTION_PATTERN = /^(?:\([a-j1-9]\)|\[[a-j1-9]\]|[a-j1-9]\)|[a-j]\.(?![a-z]\.))/i;
-/** The `*bold*` of WhatsApp, or the `**bold**` of Markdown, at the start of a line. */
-const BOLD_PATTERN = /^(\*\*?)([^*\s][^*]*)\1/;
+/** The `**bold**` of Markdown, at the start of a line. */
+const MARKDOWN_BOLD_PATTERN = /^\*\*([^*\s][^*]*)\*\*/;
+/** The `*bold*` of WhatsApp. The lookarounds keep a multiplication sign from closing it. */
+const WHATSAPP_BOLD_PATTERN = /^\*([^*\s][^*]*)(?<!\s)\*(?![\p{L}\p{N}(])/u;
 const LABEL_PATTERNS: [LabelName, RegExp][] = [
   [
     "answer",
@@ -61,6 +63,10 @@ function parseNumbering(text: string): Line["numbering"] {
   return match && { value: Number(match[1] ?? match[2]), text: text.slice(match[0].length) };
 }
 
+function removeBoldMarks(text: string): string {
+  return text.replace(MARKDOWN_BOLD_PATTERN, "$1").replace(WHATSAPP_BOLD_PATTERN, "$1").trim();
+}
+
 function parseLabel(text: string): Line["label"] {
   const [name, pattern] = LABEL_PATTERNS.find(([, candidate]) => candidate.test(text)) ?? [];
   return name && pattern ? { name, text: text.replace(pattern, "").trim() } : null;
@@ -69,7 +75,7 @@ function parseLabel(text: string): Line["label"] {
 export function parseLines(source: string): Line[] {
   const texts = normalizeText(source)
     .split("\n")
-    .map((text) => text.trim().replace(BOLD_PATTERN, "$2").trim());
+    .map((text) => removeBoldMarks(text.trim()));
   return texts.flatMap((text, index) => {
     if (text === "") return [];
     return {
