@@ -20,7 +20,6 @@ import type { Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
 import {
   consumeRateLimit,
-  deleteAll,
   getCollection,
   requireDocument,
   runTransaction,
@@ -123,43 +122,47 @@ async function listSessionsInScope(
   return [session, ...docs.map((document) => document.data())];
 }
 
+async function deletePresences(
+  context: CallerContext,
+  transaction: Transaction,
+  sessionId: string,
+) {
+  const query = getCollection(context, presences).where("sessionId", "==", sessionId);
+  for (const { ref } of (await transaction.get(query)).docs) transaction.delete(ref);
+}
+
 /** Of the details in `input`, only those that the teacher changed reach the later sessions. */
-export async function updateSession(
+export function updateSession(
   context: CallerContext,
   input: z.output<typeof updateSessionContract.input>,
 ): Promise<void> {
-  const previous = await changeOwnedSession(
-    context,
-    input.sessionId,
-    async (transaction, edited) => {
-      if (edited.status !== "scheduled") throw new AppError("sessionAlreadyStarted");
-      const mode = resolveMode(context, input.meetingUrl);
-      const affected = await listSessionsInScope(context, transaction, edited, input.scope);
-      const link = await transaction.get(getCollection(context, meetingLinks).doc(edited.id));
-      const isLinkChanged = input.meetingUrl !== (link.data()?.url ?? null);
-      const isMoved = input.startsAt.getTime() !== edited.startsAt.getTime();
-      if (isMoved) {
-        const batch = await requireDocument(context, batches, edited.batchId);
-        const starts = affected.map((session) => shiftSlot(session, edited, input).startsAt);
-        assertValidStarts(context, batch, starts);
-      }
-      for (const session of affected) {
-        const isAnnounced = isMoved && session === edited;
-        transaction.update(getCollection(context, sessions).doc(session.id), {
-          ...shiftSlot(session, edited, input),
-          title: input.title === edited.title ? session.title : input.title,
-          mode: isLinkChanged ? mode : session.mode,
-          lastChange: isAnnounced ? createChange("moved", affected.length) : session.lastChange,
-        });
-        if (isLinkChanged) writeMeetingLink(context, transaction, session.id, input.meetingUrl);
-      }
-      return edited;
-    },
-  );
-  // A join in the former time slot would count as attendance of a `link` session in the new one.
-  if (input.startsAt >= getScheduledEnd(previous)) {
-    await deleteAll(getCollection(context, presences).where("sessionId", "==", previous.id));
-  }
+  return changeOwnedSession(context, input.sessionId, async (transaction, edited) => {
+    if (edited.status !== "scheduled") throw new AppError("sessionAlreadyStarted");
+    const mode = resolveMode(context, input.meetingUrl);
+    const affected = await listSessionsInScope(context, transaction, edited, input.scope);
+    const link = await transaction.get(getCollection(context, meetingLinks).doc(edited.id));
+    const isLinkChanged = input.meetingUrl !== (link.data()?.url ?? null);
+    const isMoved = input.startsAt.getTime() !== edited.startsAt.getTime();
+    if (isMoved) {
+      const batch = await requireDocument(context, batches, edited.batchId);
+      const starts = affected.map((session) => shiftSlot(session, edited, input).startsAt);
+      assertValidStarts(context, batch, starts);
+    }
+    // A join in the former time slot would count as attendance of a `link` session in the new one.
+    if (input.startsAt >= getScheduledEnd(edited)) {
+      await deletePresences(context, transaction, edited.id);
+    }
+    for (const session of affected) {
+      const isAnnounced = isMoved && session === edited;
+      transaction.update(getCollection(context, sessions).doc(session.id), {
+        ...shiftSlot(session, edited, input),
+        title: input.title === edited.title ? session.title : input.title,
+        mode: isLinkChanged ? mode : session.mode,
+        lastChange: isAnnounced ? createChange("moved", affected.length) : session.lastChange,
+      });
+      if (isLinkChanged) writeMeetingLink(context, transaction, session.id, input.meetingUrl);
+    }
+  });
 }
 
 /** Cancels scheduled sessions, or one that ended early, whose attendance is then withdrawn. */
