@@ -27,6 +27,12 @@ test("an assignment can have five attachments", async () => {
   expect(await canCreate(buildFiles(5))).toBe(true);
 });
 
+test("an assignment can be edited to have five attachments", async () => {
+  const { id } = await rules.backend.save(assignments, buildAssignment({ hasGrades: true }));
+
+  expect(await canWrite("update", { id, ...buildFiles(5) })).toBe(true);
+});
+
 test.each([
   ["six attachments", buildFiles(6)],
   ["file keys that differ from its attachments", { ...buildFiles(1), fileKeys: ["other"] }],
