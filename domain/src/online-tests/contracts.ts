@@ -70,7 +70,8 @@ export const correctKeyContract = defineContract({
   input: testInput.extend({ questionId: idSchema, key: answerKeySchema }),
   output: z.void(),
   errors: ["answerKeyInvalid", "testCancelled", "paperTooLarge"],
-  maxCallsPerHour: 60,
+  // Above the length of a paper, all of whose keys can be wrong.
+  maxCallsPerHour: 600,
 });
 
 /** Moves the close later, before it has passed. Running deadlines follow. */

@@ -17,6 +17,7 @@ export const regenerateLinkCodeContract = defineContract({
   input: z.object({}),
   output: z.custom<{ code: string }>(),
   errors: [],
+  maxCallsPerHour: 20,
 });
 
 export const linkWardContract = defineContract({

@@ -21,7 +21,7 @@ export const attachRecordingContract = defineContract({
   input: recordingLinkSchema.extend({ sessionId: idSchema }),
   output: z.void(),
   errors: ["classNotEnded"],
-  maxCallsPerHour: 60,
+  maxCallsPerHour: 200,
 });
 
 export const removeRecordingContract = defineContract({

@@ -74,5 +74,5 @@ export const confirmAttendanceContract = defineContract({
   input: sessionInputSchema,
   output: z.void(),
   errors: [],
-  maxCallsPerHour: 60,
+  maxCallsPerHour: 200,
 });

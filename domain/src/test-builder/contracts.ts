@@ -43,4 +43,5 @@ export const readWorkbookContract = defineContract({
   }),
   output: z.custom<Worksheet[]>(),
   errors: ["spreadsheetUnreadable"],
+  maxCallsPerHour: 60,
 });

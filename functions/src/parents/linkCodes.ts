@@ -3,16 +3,7 @@ import { defineCollection } from "@tarang/domain/common";
 import { LINK_CODE_ALPHABET, LINK_CODE_LENGTH } from "@tarang/domain/parents";
 import { range } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
-import {
-  consumeRateLimit,
-  getCollection,
-  runTransaction,
-  type CallerContext,
-  type Context,
-  type RateLimit,
-} from "../core";
-
-const REGENERATION_LIMIT: RateLimit = { name: "regenerateLinkCode", maxCount: 20, windowMin: 60 };
+import { getCollection, runTransaction, type CallerContext, type Context } from "../core";
 
 /** A student's current code. The id is the student's id. */
 interface LinkCode {
@@ -57,7 +48,6 @@ export function getLinkCode(context: CallerContext): Promise<{ code: string }> {
   });
 }
 
-export async function regenerateLinkCode(context: CallerContext): Promise<{ code: string }> {
-  await consumeRateLimit(context, REGENERATION_LIMIT, context.caller.id);
+export function regenerateLinkCode(context: CallerContext): Promise<{ code: string }> {
   return runTransaction(context, (transaction) => saveNewCode(context, transaction));
 }
