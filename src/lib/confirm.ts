@@ -8,6 +8,9 @@ export interface ConfirmRequest {
   isDestructive?: boolean;
 }
 
-/** `await confirm(request)` shows a sheet, and resolves once the sheet has gone. */
+/**
+ * `await confirm(request)` shows a sheet, and resolves once the sheet has gone. A later request
+ * replaces an unanswered one, which resolves to false.
+ */
 export const [ConfirmContext, useConfirm] =
   createRequiredContext<(request: ConfirmRequest) => Promise<boolean>>("ConfirmContext");

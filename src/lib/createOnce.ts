@@ -16,18 +16,35 @@ async function isStored(database: Database, collection: Collection<Entity>, id: 
 }
 
 /**
+ * Awaits `commit`, which creates the document `id`. The rules refuse a repetition, so a refusal is
+ * a success if the document exists.
+ */
+export async function confirmCreation(
+  database: Database,
+  collection: Collection<Entity>,
+  id: string,
+  commit: Promise<void>,
+): Promise<void> {
+  try {
+    await commit;
+  } catch (error) {
+    const isRefused = REFUSAL_CODES.includes(getErrorCode(error));
+    if (!isRefused || !(await isStored(database, collection, id))) throw error;
+  }
+}
+
+/**
  * Returns a function that creates a document within the limit of `kind`, and may be repeated. A
- * repetition is refused and not counted, so a refusal is a success if the document exists.
+ * repetition is not counted.
  */
 export function useCreateOnce(kind: WriteKind) {
   const { database } = useServices();
   const commitCounted = useCountedCommit(kind);
-  return async <T extends Entity>(collection: Collection<T>, id: string, fields: Fields<T>) => {
-    try {
-      await commitCounted(id, setDocument(collection, id, fields));
-    } catch (error) {
-      const isRefused = REFUSAL_CODES.includes(getErrorCode(error));
-      if (!isRefused || !(await isStored(database, collection, id))) throw error;
-    }
-  };
+  return <T extends Entity>(collection: Collection<T>, id: string, fields: Fields<T>) =>
+    confirmCreation(
+      database,
+      collection,
+      id,
+      commitCounted(id, setDocument(collection, id, fields)),
+    );
 }

@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { Target } from "@tarang/domain/common";
 import { useTranslation } from "react-i18next";
 import type { RootParamList } from "../navigation/RootParamList";
+import type { ConfirmRequest } from "./confirm";
 import { useLeaveConfirmation } from "./leaveConfirmation";
 
 export interface ScreenProps<Name extends keyof RootParamList> {
@@ -18,18 +19,22 @@ export function useOpenTarget(): (target: Target) => void {
   return (target) => navigation.dispatch({ type: "PUSH", payload: target });
 }
 
-/**
- * Asks before the screen is left while `hasUnsavedChanges`. Call the returned function after a
- * successful save, before navigating away.
- */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+/** The confirmation to show before unsaved changes are discarded. */
+export function useDiscardRequest(): ConfirmRequest {
   const { t } = useTranslation();
-  const request = {
+  return {
     title: t("discard.title"),
     message: t("discard.message"),
     confirmLabel: t("discard.confirm"),
     cancelLabel: t("discard.cancel"),
     isDestructive: true,
   };
-  return useLeaveConfirmation(request, hasUnsavedChanges);
+}
+
+/**
+ * Asks before the screen is left while `hasUnsavedChanges`. Call the returned function after a
+ * successful save, before navigating away.
+ */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+  return useLeaveConfirmation(useDiscardRequest(), hasUnsavedChanges);
 }

@@ -1,6 +1,6 @@
 import type { BatchTab } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
-import { useState, type ComponentType } from "react";
+import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { Header, QueryView, Screen, SegmentedControl } from "../components/ui";
 import { AssignmentsTab } from "../features/assignments/screens/AssignmentsTab";
@@ -12,7 +12,7 @@ import { SessionsTab } from "../features/sessions/screens/SessionsTab";
 import { LeaderboardTab } from "../features/student-performance/screens/LeaderboardTab";
 import { BatchTestsTab } from "../features/test-builder/screens/BatchTestsTab";
 import { joinDetails } from "../lib/format";
-import type { ScreenProps } from "../lib/navigation";
+import { useAppNavigation, type ScreenProps } from "../lib/navigation";
 
 const TAB_COMPONENTS: Record<BatchTab, ComponentType<{ batch: Batch }>> = {
   sessions: SessionsTab,
@@ -35,10 +35,11 @@ const TEACHER_TABS: BatchTab[] = [
 
 export function BatchScreen({ route }: ScreenProps<"Batch">) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { role } = useAccount();
   const query = useBatch(route.params.batchId);
   const tabs = role === "teacher" ? TEACHER_TABS : STUDENT_TABS;
-  const [tab, setTab] = useState(tabs.find((name) => name === route.params.tab) ?? "sessions");
+  const tab = tabs.find((name) => name === route.params.tab) ?? "sessions";
   const TabContent = TAB_COMPONENTS[tab];
   const batch = query.data;
   return (
@@ -55,7 +56,7 @@ export function BatchScreen({ route }: ScreenProps<"Batch">) {
           <SegmentedControl
             options={tabs.map((value) => ({ value, label: t(`batchTabs.${value}`) }))}
             value={tab}
-            onChange={setTab}
+            onChange={(value) => navigation.setParams({ tab: value })}
           />
         )
       }

@@ -19,6 +19,7 @@ test("a parent's Home and the student's link code", async ({ backend, openApp })
   const page = await openApp(parent);
   await expectText(page, "Recent scores");
   await expectText(page, "Message Meera Iyer");
+  await expectText(page, /\d submitted/);
   await captureScreen(page, "parents/home");
 
   await findText(page, /\d submitted/).scrollIntoViewIfNeeded();

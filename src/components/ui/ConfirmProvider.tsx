@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmContext, type ConfirmRequest } from "../../lib/confirm";
+import { Store, useStore } from "../../lib/store";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
@@ -14,13 +15,18 @@ interface PendingConfirmation extends ConfirmRequest {
 /** Backs `useConfirm`. Ask from a screen, not from inside an open sheet, which iOS cannot cover. */
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const [pending, setPending] = useState<PendingConfirmation | null>(null);
+  const [store] = useState(() => new Store<PendingConfirmation | null>(null));
+  const pending = useStore(store);
   const confirm = useCallback(
     (request: ConfirmRequest) =>
-      new Promise<boolean>((resolve) => setPending({ ...request, resolve })),
-    [],
+      new Promise<boolean>((resolve) => {
+        const replaced = store.get();
+        replaced?.resolve(replaced.answer === true);
+        store.set({ ...request, resolve });
+      }),
+    [store],
   );
-  const setAnswer = (answer: boolean) => setPending(pending && { answer, ...pending });
+  const setAnswer = (answer: boolean) => store.set(pending && { answer, ...pending });
   return (
     <ConfirmContext value={confirm}>
       {children}
@@ -30,7 +36,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
           title={pending.title}
           onClose={() => setAnswer(false)}
           onClosed={() => {
-            setPending(null);
+            store.set(null);
             pending.resolve(pending.answer === true);
           }}
           footer={

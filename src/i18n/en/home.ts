@@ -43,6 +43,8 @@ export const home = {
     attention_other: "{{count}} students need attention",
     noAttention: "Everyone is on track",
     attentionHint: "Missed classes, falling scores or missing work",
+    fees: "Fees",
+    feesFailed: "The totals didn't load",
     collected: "{{amount}} collected",
     stillDue: "{{amount}} still to come",
     claims_one: "{{count}} UPI payment to confirm",

@@ -54,6 +54,7 @@ export const parents = {
     notEnrolledTitle: "{{name}} hasn't joined a batch yet",
     notEnrolledMessage: "Scores, attendance and fees will appear here once they enroll.",
     tasks: "For you",
+    assignmentsFailed: "Assignments didn't load",
     records: "Classes and homework",
     attendance: "Attendance",
     attendanceDetails: "{{presentCount}} of {{sessionCount}} classes attended",

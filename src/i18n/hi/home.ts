@@ -43,6 +43,8 @@ export const home: typeof en.home = {
     attention_other: "{{count}} विद्यार्थियों पर ध्यान दें",
     noAttention: "सब ठीक चल रहे हैं",
     attentionHint: "छूटी क्लास, गिरते अंक या अधूरा काम",
+    fees: "फ़ीस",
+    feesFailed: "कुल रकम लोड नहीं हुई",
     collected: "{{amount}} जमा",
     stillDue: "{{amount}} आना बाकी",
     claims_one: "{{count}} UPI भुगतान की पुष्टि करनी है",

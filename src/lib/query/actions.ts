@@ -9,6 +9,8 @@ interface ActionOptions {
   invalidates?: readonly { name: string }[];
   /** The caller shows `error` itself, for example beside a field, so no toast appears. */
   isErrorShownInline?: boolean;
+  /** Unlike the `onSuccess` of `mutate`, it runs even if the action has unmounted the caller. */
+  onSuccess?: () => void;
 }
 
 /** Returns a function that marks the reads of `sources` stale, and refetches those on screen. */
@@ -22,12 +24,15 @@ export function useInvalidate(): (sources: readonly { name: string }[]) => void 
 /** A user's action that can fail. A failure shows its reason in a toast. */
 export function useAction<Input = void, Output = void>(
   run: (input: Input) => Promise<Output>,
-  { invalidates = [], isErrorShownInline = false }: ActionOptions = {},
+  { invalidates = [], isErrorShownInline = false, onSuccess }: ActionOptions = {},
 ) {
   const invalidate = useInvalidate();
   return useMutation({
     mutationFn: (input: Input) => run(input),
-    onSuccess: () => invalidate(invalidates),
+    onSuccess: () => {
+      invalidate(invalidates);
+      onSuccess?.();
+    },
     onError: (error) => {
       if (!isErrorShownInline) showErrorToast(error);
     },

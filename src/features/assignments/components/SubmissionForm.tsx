@@ -21,7 +21,8 @@ import {
   TextField,
 } from "../../../components/ui";
 import { describeError } from "../../../i18n";
-import { useUnsavedChangesGuard } from "../../../lib/navigation";
+import { useConfirm } from "../../../lib/confirm";
+import { useDiscardRequest, useUnsavedChangesGuard } from "../../../lib/navigation";
 import { useServerNow } from "../../../lib/serverClock";
 import { useSubmitAssignment } from "../hooks/submissions";
 
@@ -37,6 +38,8 @@ interface SubmissionFormProps {
 
 export function SubmissionForm({ assignment, previous, header, onClose }: SubmissionFormProps) {
   const { t } = useTranslation(["assignments", "common"]);
+  const confirm = useConfirm();
+  const discardRequest = useDiscardRequest();
   const isOverdue = isLate(useServerNow(DUE_CHECK_INTERVAL_MS), assignment.dueAt);
   const initial = { attachments: previous?.attachments ?? [], comment: previous?.comment ?? "" };
   const drafts = useAttachmentDrafts({
@@ -48,7 +51,8 @@ export function SubmissionForm({ assignment, previous, header, onClose }: Submis
   const [comment, setComment] = useState(initial.comment);
   const [hasTriedEmpty, setHasTriedEmpty] = useState(false);
   const submitAssignment = useSubmitAssignment(assignment.id, drafts.uploadAll);
-  useUnsavedChangesGuard(!isEqual(initial, { attachments: drafts.attachments, comment }));
+  const hasChanges = !isEqual(initial, { attachments: drafts.attachments, comment });
+  useUnsavedChangesGuard(hasChanges);
 
   const isEmpty = drafts.attachments.length === 0;
   const error = isEmpty && hasTriedEmpty ? new AppError("submissionEmpty") : submitAssignment.error;
@@ -56,6 +60,9 @@ export function SubmissionForm({ assignment, previous, header, onClose }: Submis
   function submit() {
     setHasTriedEmpty(isEmpty);
     if (!isEmpty) submitAssignment.mutate(comment, { onSuccess: onClose });
+  }
+  async function cancelReplacement() {
+    if (!hasChanges || (await confirm(discardRequest))) onClose();
   }
 
   return (
@@ -77,7 +84,9 @@ export function SubmissionForm({ assignment, previous, header, onClose }: Submis
       <Footer>
         {error && <FieldError message={describeError(error)} />}
         <Row>
-          {previous && <Button variant="secondary" label={t("common:cancel")} onPress={onClose} />}
+          {previous && (
+            <Button variant="secondary" label={t("common:cancel")} onPress={cancelReplacement} />
+          )}
           <Button
             isFlexible
             label={submitAssignment.error ? t("common:retry") : submitLabel}

@@ -1,7 +1,7 @@
 import { assignments, submissions } from "@tarang/domain/assignments";
 import { AppError } from "@tarang/domain/common";
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { pressButton, pressRole } from "../../../../tests/support/app/actions";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildAssignment, buildSubmission } from "../../../../tests/support/assignments/factories";
 import { STUDENT, TEACHER } from "../../../../tests/support/factories";
@@ -47,6 +47,26 @@ test("replacing starts from the submitted pages", async () => {
   await pressButton("Replace my work");
 
   expect(await screen.findByRole("button", { name: "Remove Photo 1" })).toBeOnTheScreen();
+});
+
+test("cancelling a changed replacement asks before discarding it", async () => {
+  await renderAssignment([buildSubmission()]);
+  await pressButton("Replace my work");
+  await fillField("Comment (optional)", "Page 2 was missing.");
+
+  await pressButton("Cancel");
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Comment (optional)")).toHaveDisplayValue("Page 2 was missing.");
+});
+
+test("cancelling an unchanged replacement shows the submitted work", async () => {
+  await renderAssignment([buildSubmission()]);
+  await pressButton("Replace my work");
+
+  await pressButton("Cancel");
+
+  expect(await screen.findByRole("button", { name: "Replace my work" })).toBeOnTheScreen();
 });
 
 test("graded work shows its feedback and cannot be replaced", async () => {

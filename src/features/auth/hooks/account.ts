@@ -1,5 +1,5 @@
 import { users, type User } from "@tarang/domain/auth";
-import type { Role } from "@tarang/domain/common";
+import { AppError, type Role } from "@tarang/domain/common";
 import { useCountedCommit } from "../../../lib/countedCommit";
 import { createRequiredContext } from "../../../lib/createRequiredContext";
 import { useAction, useLiveDocument } from "../../../lib/query";
@@ -15,6 +15,15 @@ export const [AccountContext, useAccount] = createRequiredContext<Account>("Acco
 
 export function useUser() {
   return useLiveDocument(users, useAccount().userId);
+}
+
+/** The returned function throws `unreachable`, which is retried, until the account has loaded. */
+export function useAuthorName(): () => string {
+  const name = useUser().data?.name;
+  return () => {
+    if (name === undefined) throw new AppError("unreachable");
+    return name;
+  };
 }
 
 type UserPatch = Partial<

@@ -15,9 +15,8 @@ import {
   useLivePagedList,
 } from "../../../lib/query";
 import { deleteDocument, useServices } from "../../../services";
-import { useAccount } from "../../auth";
+import { useAccount, useAuthorName } from "../../auth";
 import type { BatchSummary } from "../../courses";
-import { useAuthorName } from "./replies";
 
 export function useDoubt(doubtId: string) {
   return useLiveDocument(doubts, doubtId);

@@ -1,8 +1,7 @@
-import { AppError } from "@tarang/domain/common";
 import { doubtReplies } from "@tarang/domain/doubts";
 import { useMessageSender } from "../../../components/messages/messageOutbox";
 import { useLivePagedList } from "../../../lib/query";
-import { useAccount, useUser } from "../../auth";
+import { useAccount, useAuthorName } from "../../auth";
 
 export const REPLY_OUTBOX_KIND = "doubtReply";
 
@@ -13,15 +12,6 @@ export function useDoubtReplies(doubtId: string) {
     where: [["doubtId", "==", doubtId]],
     orderBy: [["createdAt", "desc"]],
   });
-}
-
-/** The returned function throws `unreachable`, which is retried, until the account has loaded. */
-export function useAuthorName(): () => string {
-  const name = useUser().data?.name;
-  return () => {
-    if (name === undefined) throw new AppError("unreachable");
-    return name;
-  };
 }
 
 export function useReplySender(): void {

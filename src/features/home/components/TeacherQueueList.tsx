@@ -1,12 +1,42 @@
 import { formatMoney } from "@tarang/domain/common";
+import type { FeeTotals } from "@tarang/domain/fees";
 import { useTranslation } from "react-i18next";
 import { ListCard, ListRow } from "../../../components/ui";
 import { formatTimeSpan, joinDetails } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
+import type { QueryState } from "../../../lib/query";
 import { useServerNow } from "../../../lib/serverClock";
 import type { TeacherQueues } from "../hooks/teacherQueues";
 
-export function TeacherQueueList({ doubts, grading, attentionCount, fees }: TeacherQueues) {
+function FeesRow({ query: { data: fees, error } }: { query: QueryState<FeeTotals> }) {
+  const { t } = useTranslation("home", { keyPrefix: "teacher" });
+  const navigation = useAppNavigation();
+  const row = {
+    icon: "wallet-outline",
+    tone: "success",
+    onPress: () => navigation.navigate("FeesOverview"),
+  } as const;
+  if (!fees) {
+    return <ListRow {...row} title={t("fees")} subtitle={error ? t("feesFailed") : undefined} />;
+  }
+  return (
+    <ListRow
+      {...row}
+      title={t("collected", { amount: formatMoney(fees.collectedMinor) })}
+      subtitle={joinDetails(
+        fees.claimCount > 0 && t("claims", { count: fees.claimCount }),
+        fees.refundCount > 0 && t("refunds", { count: fees.refundCount }),
+        fees.openMinor > 0 && t("stillDue", { amount: formatMoney(fees.openMinor) }),
+      )}
+    />
+  );
+}
+
+interface TeacherQueueListProps extends TeacherQueues {
+  fees: QueryState<FeeTotals>;
+}
+
+export function TeacherQueueList({ doubts, grading, attentionCount, fees }: TeacherQueueListProps) {
   const { t } = useTranslation("home", { keyPrefix: "teacher" });
   const navigation = useAppNavigation();
   const now = useServerNow();
@@ -38,17 +68,7 @@ export function TeacherQueueList({ doubts, grading, attentionCount, fees }: Teac
         subtitle={attentionCount > 0 ? t("attentionHint") : undefined}
         onPress={() => navigation.navigate("NeedsAttention")}
       />
-      <ListRow
-        icon="wallet-outline"
-        tone="success"
-        title={t("collected", { amount: formatMoney(fees.collectedMinor) })}
-        subtitle={joinDetails(
-          fees.claimCount > 0 && t("claims", { count: fees.claimCount }),
-          fees.refundCount > 0 && t("refunds", { count: fees.refundCount }),
-          fees.openMinor > 0 && t("stillDue", { amount: formatMoney(fees.openMinor) }),
-        )}
-        onPress={() => navigation.navigate("FeesOverview")}
-      />
+      <FeesRow query={fees} />
     </ListCard>
   );
 }

@@ -1,7 +1,6 @@
 import { combineQueries } from "../../../lib/query";
 import { useGradingSummary } from "../../assignments";
 import { useUnansweredDoubtSummary } from "../../doubts";
-import { useFeeTotals } from "../../fees";
 import { useNeedsAttentionCount } from "../../student-performance";
 
 export function useTeacherQueues() {
@@ -9,7 +8,6 @@ export function useTeacherQueues() {
     doubts: useUnansweredDoubtSummary(),
     grading: useGradingSummary(),
     attentionCount: useNeedsAttentionCount(),
-    fees: useFeeTotals(),
   });
 }
 

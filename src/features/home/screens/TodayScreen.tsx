@@ -8,7 +8,9 @@ import {
   Section,
 } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
+import { combineQueries } from "../../../lib/query";
 import { useTeacherBatches, useTeacherCourses } from "../../courses";
+import { useFeeTotals } from "../../fees";
 import { HomeHeader, NotificationPermissionBanner, useLocalReminders } from "../../notifications";
 import { NextSessionCard, useUpcomingSessions } from "../../sessions";
 import { AnnouncementsSection } from "../components/AnnouncementsSection";
@@ -22,6 +24,8 @@ function TeachingDay() {
   const { t } = useTranslation("home", { keyPrefix: "teacher" });
   const navigation = useAppNavigation();
   const queues = useTeacherQueues();
+  // A callable, which can start cold or fail, so the other queues do not wait for it.
+  const fees = useFeeTotals();
   const sessions = useUpcomingSessions().data;
   useLocalReminders(sessions && listReminderEvents({ sessions }));
   const scheduleClass = {
@@ -30,7 +34,7 @@ function TeachingDay() {
     onPress: () => navigation.navigate("ScheduleSession", {}),
   } as const;
   return (
-    <ScrollContent onRefresh={queues.refetch}>
+    <ScrollContent onRefresh={combineQueries({ queues, fees }).refetch}>
       <NextSessionCard
         fallback={
           <NoClassCard
@@ -44,7 +48,7 @@ function TeachingDay() {
       <NotificationPermissionBanner />
       <Section title={t("waiting")}>
         <QueryView query={queues} skeleton={<ListSkeleton isInline />}>
-          {(data) => <TeacherQueueList {...data} />}
+          {(data) => <TeacherQueueList {...data} fees={fees} />}
         </QueryView>
       </Section>
       <AnnouncementsSection />

@@ -10,11 +10,10 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { ActionSheet, ListCard, SwitchRow } from "../../../components/ui";
 import { useCallableAction } from "../../../lib/query";
 import { useSilencing } from "../hooks/chat";
-import { ChatComposer } from "./ChatComposer";
 import { ChatStrip } from "./ChatStrip";
 import { Gutter } from "./Gutter";
 
-/** The teacher's chat. Tapping a message offers to delete it or to silence its author. */
+/** The teacher's view of the chat. Tapping a message offers to delete it or to silence its author. */
 export function ChatPanel({ session }: { session: Session }) {
   const { t } = useTranslation("liveClass");
   const sessionId = session.id;
@@ -44,7 +43,6 @@ export function ChatPanel({ session }: { session: Session }) {
           setIsSheetOpen(true);
         }}
       />
-      <ChatComposer session={session} />
       {selected && (
         <ActionSheet
           title={selected.authorName}

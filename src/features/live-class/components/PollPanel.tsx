@@ -1,6 +1,5 @@
 import { closePollContract, type ClassPoll } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, QueryView, ScrollContent, Text } from "../../../components/ui";
 import { useCallableAction } from "../../../lib/query";
@@ -8,7 +7,6 @@ import { useLatestPoll, useVoteCounts } from "../hooks/polls";
 import { Gutter } from "./Gutter";
 import { PanelHint } from "./PanelHint";
 import { PollResults } from "./PollResults";
-import { PollSheet } from "./PollSheet";
 
 function LiveResults({ poll }: { poll: ClassPoll }) {
   return (
@@ -19,11 +17,10 @@ function LiveResults({ poll }: { poll: ClassPoll }) {
   );
 }
 
-export function PollPanel({ session }: { session: Session }) {
+export function PollPanel({ session, onCreate }: { session: Session; onCreate: () => void }) {
   const { t } = useTranslation("liveClass");
   const query = useLatestPoll(session);
   const closePoll = useCallableAction(closePollContract);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <QueryView query={query}>
       {({ poll }) => (
@@ -45,14 +42,9 @@ export function PollPanel({ session }: { session: Session }) {
                 onPress={() => closePoll.mutate({ sessionId: session.id, pollId: poll.id })}
               />
             ) : (
-              <Button size="medium" label={t("poll.create")} onPress={() => setIsSheetOpen(true)} />
+              <Button size="medium" label={t("poll.create")} onPress={onCreate} />
             )}
           </Gutter>
-          <PollSheet
-            sessionId={session.id}
-            isOpen={isSheetOpen}
-            onClose={() => setIsSheetOpen(false)}
-          />
         </>
       )}
     </QueryView>

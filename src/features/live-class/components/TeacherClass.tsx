@@ -1,6 +1,7 @@
 import type { Session } from "@tarang/domain/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { SegmentedControl } from "../../../components/ui";
 import { appendCount } from "../../../lib/format";
 import { useLeaveConfirmation } from "../../../lib/leaveConfirmation";
@@ -9,6 +10,7 @@ import { useClassRoom, useEndSession } from "../../sessions";
 import { useCall, useCallAudio } from "../hooks/call";
 import { usePublishedDevices, type HostDevices } from "../hooks/devices";
 import { useHandQueue } from "../hooks/hands";
+import { ChatComposer } from "./ChatComposer";
 import { ChatPanel } from "./ChatPanel";
 import { ClassLayout } from "./ClassLayout";
 import { ControlBar, ControlButton, DeviceButtons, LoudspeakerButton } from "./Controls";
@@ -17,13 +19,16 @@ import { HandsPanel } from "./HandsPanel";
 import { PeoplePanel } from "./PeoplePanel";
 import { DeniedDeviceBanners } from "./PermissionBanner";
 import { PollPanel } from "./PollPanel";
+import { PollSheet } from "./PollSheet";
 import { Stage } from "./Stage";
 
 const PANELS = ["hands", "chat", "people", "poll"] as const;
 
+/** Only the selected panel listens. The composer and the poll sheet stay mounted with their drafts. */
 function TeacherPanels({ session }: { session: Session }) {
   const { t } = useTranslation("liveClass");
   const [panel, setPanel] = useState<(typeof PANELS)[number]>("hands");
+  const [isPollSheetOpen, setIsPollSheetOpen] = useState(false);
   const queue = useHandQueue(session.id);
   const count = queue.data?.filter((hand) => hand.state === "raised").length ?? 0;
   const options = PANELS.map((value) => ({
@@ -38,7 +43,17 @@ function TeacherPanels({ session }: { session: Session }) {
       {panel === "hands" && <HandsPanel sessionId={session.id} queue={queue} />}
       {panel === "chat" && <ChatPanel session={session} />}
       {panel === "people" && <PeoplePanel sessionId={session.id} />}
-      {panel === "poll" && <PollPanel session={session} />}
+      {panel === "poll" && (
+        <PollPanel session={session} onCreate={() => setIsPollSheetOpen(true)} />
+      )}
+      <View style={{ display: panel === "chat" ? "flex" : "none" }}>
+        <ChatComposer session={session} />
+      </View>
+      <PollSheet
+        sessionId={session.id}
+        isOpen={isPollSheetOpen}
+        onClose={() => setIsPollSheetOpen(false)}
+      />
     </>
   );
 }

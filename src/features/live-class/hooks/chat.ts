@@ -2,10 +2,11 @@ import { AppError, getErrorCode, joinIds } from "@tarang/domain/common";
 import { classChatStates, classMessages, silenceStudentContract } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { serverTimestamp } from "firebase/firestore";
-import { useCountedCommit } from "../../../lib/countedCommit";
+import { confirmCreation, useCreateOnce } from "../../../lib/createOnce";
+import { useCreateWithStableId } from "../../../lib/newId";
 import { useAction, useCallableAction, useLiveList } from "../../../lib/query";
 import { setDocument, useServices } from "../../../services";
-import { useAccount, useUser } from "../../auth";
+import { useAccount, useAuthorName } from "../../auth";
 
 const VISIBLE_MESSAGE_COUNT = 30;
 const MAX_SILENCED_COUNT = 200;
@@ -44,20 +45,13 @@ export function useOwnChatState(sessionId: string) {
 export function useSendClassMessage({ id: sessionId, batchId }: Session) {
   const { database } = useServices();
   const { userId, role } = useAccount();
-  const authorName = useUser().data?.name ?? "";
-  const commitAsTeacher = useCountedCommit("teacherClassMessage");
-  return useAction(async (text: string) => {
-    const messageId = database.createId();
+  const getAuthorName = useAuthorName();
+  const createAsTeacher = useCreateOnce("teacherClassMessage");
+  const sendMessage = useCreateWithStableId(async (messageId, text: string) => {
     const createdAt = serverTimestamp();
-    const message = setDocument(classMessages, messageId, {
-      sessionId,
-      batchId,
-      authorId: userId,
-      authorName,
-      text,
-      createdAt,
-    });
-    if (role === "teacher") return commitAsTeacher(messageId, message);
+    const authorName = getAuthorName();
+    const message = { sessionId, batchId, authorId: userId, authorName, text, createdAt };
+    if (role === "teacher") return createAsTeacher(classMessages, messageId, message);
     const chatState = setDocument(classChatStates, joinIds(sessionId, userId), {
       sessionId,
       studentId: userId,
@@ -66,12 +60,14 @@ export function useSendClassMessage({ id: sessionId, batchId }: Session) {
       isSilenced: false,
     });
     try {
-      await database.commit(message, chatState);
+      const commit = database.commit(setDocument(classMessages, messageId, message), chatState);
+      await confirmCreation(database, classMessages, messageId, commit);
     } catch (error) {
       // The composer is hidden in the other cases that the rules refuse.
       throw getErrorCode(error) === "forbidden" ? new AppError("rateLimited") : error;
     }
   });
+  return useAction(sendMessage);
 }
 
 /** For the teacher. */

@@ -7,7 +7,7 @@ import { useCountedCommit } from "../../../lib/countedCommit";
 import { mapQuery, useAction, useList, useLiveDocument, useLiveList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { setDocument, updateDocument, useServices } from "../../../services";
-import { useAccount, useUser } from "../../auth";
+import { useAccount, useAuthorName } from "../../auth";
 
 /** Most students never raise a hand, so a hand's document is listened to only once it exists. */
 function useStoredHand(sessionId: string, studentId: string) {
@@ -33,7 +33,7 @@ function useStoredHand(sessionId: string, studentId: string) {
 export function useOwnHand(sessionId: string) {
   const { database } = useServices();
   const { userId: studentId } = useAccount();
-  const studentName = useUser().data?.name ?? "";
+  const getAuthorName = useAuthorName();
   const commitRaise = useCountedCommit("handRaise");
   const id = joinIds(sessionId, studentId);
   const { hand, isHandKnown, markHandStored } = useStoredHand(sessionId, studentId);
@@ -45,7 +45,7 @@ export function useOwnHand(sessionId: string) {
       setDocument(handRaises, id, {
         sessionId,
         studentId,
-        studentName,
+        studentName: getAuthorName(),
         raisedAt: serverTimestamp(),
         state: "raised",
       }),

@@ -8,6 +8,7 @@ import {
   type PollDraft,
 } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
+import { useCreateWithStableId } from "../../../lib/newId";
 import { mapQuery, useAction, useLiveList } from "../../../lib/query";
 import { setDocument, useServices } from "../../../services";
 import { useAccount } from "../../auth";
@@ -63,8 +64,9 @@ export function useVoteCounts(poll: ClassPoll): number[] {
 }
 
 export function useOpenPoll(sessionId: string) {
-  const { database, callFunction } = useServices();
-  return useAction((draft: PollDraft) =>
-    callFunction(openPollContract, { ...draft, sessionId, pollId: database.createId() }),
+  const { callFunction } = useServices();
+  const openPoll = useCreateWithStableId((pollId, draft: PollDraft) =>
+    callFunction(openPollContract, { ...draft, sessionId, pollId }),
   );
+  return useAction(openPoll);
 }

@@ -1,9 +1,11 @@
+import { users } from "@tarang/domain/auth";
 import { addDuration, AppError } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
-import { classChatStates, classRooms, handRaises } from "@tarang/domain/live-class";
+import { classChatStates, classMessages, classRooms, handRaises } from "@tarang/domain/live-class";
 import { sessions } from "@tarang/domain/sessions";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { pressButton } from "../../../../tests/support/app/actions";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
+import { MemoryDatabase } from "../../../../tests/support/app/MemoryDatabase";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildEnrollment, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import {
@@ -50,6 +52,39 @@ async function renderAdmitted(options = {}) {
   await result.report({ canSpeak: true });
   return result;
 }
+
+function renderWithoutAccountDocument() {
+  const database = new MemoryDatabase();
+  const { watchDocument } = database;
+  database.watchDocument = (collection, id, observer) =>
+    collection === users ? () => {} : watchDocument(collection, id, observer);
+  return renderConnected({ services: { database } });
+}
+
+async function sendMessage(text) {
+  await fillField("Message the class", text);
+  await pressButton("Send");
+}
+
+/** The next commit is stored but fails. As in the rules, a stored message cannot be written again. */
+function dropNextCommitResponse(database) {
+  const { commit } = database;
+  database.commit = jest
+    .fn(async (message, ...otherWrites) => {
+      if (database.readDocument(classMessages, message.id)) throw new AppError("forbidden");
+      await commit(message, ...otherWrites);
+    })
+    .mockImplementationOnce(async (...writes) => {
+      await commit(...writes);
+      throw new AppError("unreachable");
+    });
+}
+
+const listMessageTexts = (database) =>
+  database.readList({ collection: classMessages }).map(({ text }) => text);
+
+const waitForEmptyComposer = () =>
+  waitFor(() => expect(screen.getByLabelText("Message the class")).toHaveDisplayValue(""));
 
 describe("a student", () => {
   test("leaves the lobby for the class when the teacher starts", async () => {
@@ -150,6 +185,37 @@ describe("a student", () => {
     expect(screen.getByLabelText("Message the class")).toHaveDisplayValue("Why static?");
   });
 
+  test("sends no message until their name has loaded", async () => {
+    const { database } = await renderWithoutAccountDocument();
+
+    await sendMessage("Why static?");
+
+    await expectText(/Couldn't reach Tarang/);
+    expect(listMessageTexts(database)).toEqual([]);
+  });
+
+  test("raises no hand until their name has loaded", async () => {
+    const { database } = await renderWithoutAccountDocument();
+
+    await pressButton("Raise hand");
+
+    await expectText(/Couldn't reach Tarang/);
+    expect(database.readList({ collection: handRaises })).toEqual([]);
+  });
+
+  test("posts a message once when retrying after a lost response", async () => {
+    const documents = [[classRooms, buildRoom(live, { chatIntervalSec: 0 })]];
+    const { database } = await renderConnected({ documents });
+    dropNextCommitResponse(database);
+    await sendMessage("Why static?");
+    await expectText(/Couldn't reach Tarang/);
+
+    await pressButton("Send");
+
+    await waitForEmptyComposer();
+    expect(listMessageTexts(database)).toEqual(["Why static?"]);
+  });
+
   test("releases the call and the audio when the class ends", async () => {
     const { database, services, callService } = await renderConnected();
 
@@ -187,5 +253,93 @@ describe("the teacher", () => {
       isMicrophoneOn: true,
       camera: "rear",
     });
+  });
+});
+
+describe("the teacher's chat", () => {
+  async function renderChat() {
+    const result = await renderConnected({ user: TEACHER });
+    await pressRole("tab", "Chat");
+    return result;
+  }
+
+  test("keeps a typed message while another panel is shown", async () => {
+    await renderChat();
+    await fillField("Message the class", "Open page 12");
+
+    await pressRole("tab", "Hands");
+    await pressRole("tab", "Chat");
+
+    expect(screen.getByLabelText("Message the class")).toHaveDisplayValue("Open page 12");
+  });
+
+  test("posts a message once when retried after a lost response", async () => {
+    const { database } = await renderChat();
+    dropNextCommitResponse(database);
+    await sendMessage("Open page 12");
+    await expectText(/Couldn't reach Tarang/);
+
+    await pressButton("Send");
+
+    await waitForEmptyComposer();
+    expect(listMessageTexts(database)).toEqual(["Open page 12"]);
+  });
+
+  test("posts a message that was edited after a lost response", async () => {
+    const { database } = await renderChat();
+    dropNextCommitResponse(database);
+    await sendMessage("Open page 12");
+    await expectText(/Couldn't reach Tarang/);
+
+    await sendMessage("Open page 13");
+
+    await waitForEmptyComposer();
+    expect(listMessageTexts(database)).toEqual(["Open page 12", "Open page 13"]);
+  });
+
+  test("posts the same text again after it was sent", async () => {
+    const { database } = await renderChat();
+    await sendMessage("Yes");
+    await waitForEmptyComposer();
+
+    await sendMessage("Yes");
+
+    await waitFor(() => expect(listMessageTexts(database)).toEqual(["Yes", "Yes"]));
+  });
+});
+
+describe("the teacher's poll", () => {
+  async function renderPollDraft(callables = {}) {
+    await renderConnected({ user: TEACHER, callables });
+    await pressRole("tab", "Poll");
+    await pressButton("New poll");
+    await fillField("Question", "Which lands first?");
+    await fillField("Option 1", "Ring");
+    await fillField("Option 2", "Disc");
+  }
+
+  test("keeps its draft while another panel is shown", async () => {
+    await renderPollDraft();
+    await pressButton("Close");
+    await waitFor(() => expect(screen.queryByLabelText("Question")).toBeNull());
+
+    await pressRole("tab", "Hands");
+    await pressRole("tab", "Poll");
+    await pressButton("New poll");
+
+    expect(await screen.findByLabelText("Question")).toHaveDisplayValue("Which lands first?");
+  });
+
+  test("is retried with the same id", async () => {
+    const openPoll = jest.fn().mockRejectedValueOnce(new AppError("unreachable"));
+    await renderPollDraft({ openPoll });
+    await pressButton("Ask the class");
+    await expectText(/Couldn't reach Tarang/);
+
+    await pressButton("Ask the class");
+
+    await waitFor(() => expect(openPoll).toHaveBeenCalledTimes(2));
+    const [[firstInput], [secondInput]] = openPoll.mock.calls;
+    expect(secondInput.pollId).toBe(firstInput.pollId);
   });
 });

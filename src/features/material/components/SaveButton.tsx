@@ -65,7 +65,7 @@ export function SaveButton({ material, variant = "plain", savedIcon }: SaveButto
       confirmLabel: t("common:remove"),
       isDestructive: true,
     });
-    if (isConfirmed) remove.mutate([material], { onSuccess: () => showToast(t("saved.removed")) });
+    if (isConfirmed) remove.mutate([material]);
   }
 
   if (fraction !== null)

@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { Material } from "@tarang/domain/material";
+import { useTranslation } from "react-i18next";
 import { useAccountStorage, type AccountStorage } from "../../../lib/accountStorage";
 import { useAction, type QueryState } from "../../../lib/query";
+import { showToast } from "../../../lib/toast";
 import { useServices } from "../../../services";
 
 const KEY_PREFIX = "saved-material:";
@@ -52,10 +54,13 @@ export function useSaveMaterial(options?: { isErrorShownInline: boolean }) {
 }
 
 export function useRemoveSavedMaterials() {
+  const { t } = useTranslation("material");
   const changeSaved = useChangeSaved();
-  return useAction((removed: Material[]) =>
-    changeSaved((storage) =>
-      Promise.all(removed.map(({ id }) => storage.removeItem(KEY_PREFIX + id))),
-    ),
+  return useAction(
+    (removed: Material[]) =>
+      changeSaved((storage) =>
+        Promise.all(removed.map(({ id }) => storage.removeItem(KEY_PREFIX + id))),
+      ),
+    { onSuccess: () => showToast(t("saved.removed")) },
   );
 }

@@ -16,7 +16,6 @@ import {
 } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
 import { mapQuery } from "../../../lib/query";
-import { showToast } from "../../../lib/toast";
 import { MaterialRow } from "../components/MaterialRow";
 import { SaveButton } from "../components/SaveButton";
 import { useRemoveSavedMaterials, useSavedMaterials } from "../hooks/savedMaterials";
@@ -37,7 +36,7 @@ export function SavedMaterialScreen() {
       confirmLabel: t("saved.removeAll"),
       isDestructive: true,
     });
-    if (isConfirmed) remove.mutate(saved, { onSuccess: () => showToast(t("saved.removed")) });
+    if (isConfirmed) remove.mutate(saved);
   }
 
   const storageCard = (

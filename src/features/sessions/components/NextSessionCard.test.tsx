@@ -1,9 +1,10 @@
-import { addDuration } from "@tarang/domain/common";
+import { addDuration, AppError } from "@tarang/domain/common";
 import { batches, enrollments } from "@tarang/domain/courses";
 import { classRooms } from "@tarang/domain/live-class";
 import { sessions } from "@tarang/domain/sessions";
 import { screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "../../../../tests/support/app/actions";
+import { MemoryDatabase } from "../../../../tests/support/app/MemoryDatabase";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, buildEnrollment, TEACHER } from "../../../../tests/support/factories";
 import { buildRoom } from "../../../../tests/support/live-class/factories";
@@ -65,4 +66,13 @@ test("Join opens the meeting link that the server returns", async () => {
   await pressButton("Join class");
 
   await waitFor(() => expect(services.links.openUrl).toHaveBeenCalledWith(meetingUrl));
+});
+
+test("a failed read without saved data shows the error", async () => {
+  const database = new MemoryDatabase();
+  database.error = new AppError("unreachable");
+
+  await renderCard(buildSessionIn({ minutes: 5 }), { services: { database } });
+
+  expect(await screen.findByText("That didn't load")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Skeleton } from "../../../components/ui";
+import { QueryView, Skeleton } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
 import { radii } from "../../../theme";
 import { useCurrentBatches } from "../../courses";
@@ -10,15 +10,19 @@ import { SessionHero } from "./SessionHero";
 export function NextSessionCard({ fallback = null }: { fallback?: ReactNode }) {
   const navigation = useAppNavigation();
   const batches = useCurrentBatches().data;
-  const { data, error } = useUpcomingSessions();
-  if (data === undefined) return error ? null : <Skeleton height={184} radius={radii.xl} />;
-  const [session] = data;
-  if (!session) return fallback;
   return (
-    <SessionHero
-      session={session}
-      batchName={batches?.find(({ id }) => id === session.batchId)?.name}
-      onOpenDetails={() => navigation.navigate("Session", { sessionId: session.id })}
-    />
+    <QueryView query={useUpcomingSessions()} skeleton={<Skeleton height={184} radius={radii.xl} />}>
+      {([session]) =>
+        session ? (
+          <SessionHero
+            session={session}
+            batchName={batches?.find(({ id }) => id === session.batchId)?.name}
+            onOpenDetails={() => navigation.navigate("Session", { sessionId: session.id })}
+          />
+        ) : (
+          fallback
+        )
+      }
+    </QueryView>
   );
 }
