@@ -1,11 +1,12 @@
+import type { Server } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import type { FakeEmailSender } from "../FakeEmailSender";
 import { LOOPBACK_HOST, PORTS } from "../settings";
 
 /** Accepts the real SMTP adapter's mail, and records it in `inbox`. */
-export function startSmtpInbox(inbox: FakeEmailSender): void {
-  new SMTPServer({
+export function startSmtpInbox(inbox: FakeEmailSender, port = PORTS.smtp): Server {
+  return new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     onData(stream, { envelope }, done) {
@@ -14,5 +15,5 @@ export function startSmtpInbox(inbox: FakeEmailSender): void {
         .then(({ subject = "", text = "" }) => inbox.send({ to, subject, text }))
         .then(() => done(), done);
     },
-  }).listen(PORTS.smtp, LOOPBACK_HOST);
+  }).listen(port, LOOPBACK_HOST);
 }
