@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { RootParamList } from "../navigation/RootParamList";
 import type { ConfirmRequest } from "./confirm";
 import { useLeaveConfirmation } from "./leaveConfirmation";
+import { showToast } from "./toast";
 
 export interface ScreenProps<Name extends keyof RootParamList> {
   route: RouteProp<RootParamList, Name>;
@@ -17,6 +18,16 @@ export function useAppNavigation() {
 export function useOpenTarget(): (target: Target) => void {
   const navigation = useAppNavigation();
   return (target) => navigation.dispatch({ type: "PUSH", payload: target });
+}
+
+/** Returns a function that reports a finished save or deletion, and closes the screen. */
+export function useLeaveWithToast(): (message: string) => void {
+  const navigation = useAppNavigation();
+  return (message) => {
+    showToast(message);
+    // The user may have left during the request, and `goBack` would close the screen now on top.
+    if (navigation.isFocused()) navigation.goBack();
+  };
 }
 
 /** The confirmation to show before unsaved changes are discarded. */
@@ -32,9 +43,17 @@ export function useDiscardRequest(): ConfirmRequest {
 }
 
 /**
- * Asks before the screen is left while `hasUnsavedChanges`. Call the returned function after a
- * successful save, before navigating away.
+ * Asks before the screen is left while `hasUnsavedChanges`. After a successful save, call
+ * `leaveWithToast`, or `allowLeaving` before navigating elsewhere.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
-  return useLeaveConfirmation(useDiscardRequest(), hasUnsavedChanges);
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
+  const allowLeaving = useLeaveConfirmation(useDiscardRequest(), hasUnsavedChanges);
+  const leaveWithToast = useLeaveWithToast();
+  return {
+    allowLeaving,
+    leaveWithToast: (message: string) => {
+      allowLeaving();
+      leaveWithToast(message);
+    },
+  };
 }

@@ -56,6 +56,7 @@ export const assignments = {
     deleteTitle: "Delete this assignment?",
     deleteMessage:
       "Students' submissions and marks for it will be deleted too. This can't be undone.",
+    deleted: "Assignment deleted",
   },
   review: {
     submitted: "To grade",

@@ -61,6 +61,7 @@ export const courses = {
     publishedLabel: "Show in the catalogue",
     publishedHint: "Students can find it and enroll.",
     save: "Save course",
+    saved: "Course saved.",
   },
   batchEditor: {
     newTitle: "New batch",
@@ -70,6 +71,7 @@ export const courses = {
     endLabel: "End date",
     endHint: "Students' access ends after this day. You can extend it later.",
     save: "Save batch",
+    saved: "Batch saved.",
   },
   batchMenu: {
     edit: "Edit batch",

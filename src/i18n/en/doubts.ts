@@ -43,6 +43,7 @@ export const doubts = {
     closed: "You're no longer in this batch, so you can't reply.",
     deleteTitle: "Delete this doubt?",
     deleteMessage: "Its replies will be deleted too. This can't be undone.",
+    deleted: "Doubt deleted",
   },
   inbox: {
     open: "Unanswered",

@@ -55,6 +55,7 @@ export const assignments: typeof en.assignments = {
     saved: "बदलाव सहेजे गए",
     deleteTitle: "यह असाइनमेंट हटाएँ?",
     deleteMessage: "इसके लिए जमा किया गया काम और अंक भी हट जाएँगे। इसे वापस नहीं लाया जा सकता।",
+    deleted: "असाइनमेंट हटा दिया गया",
   },
   review: {
     submitted: "जाँचने हैं",

@@ -61,6 +61,7 @@ export const courses: typeof en.courses = {
     publishedLabel: "कोर्स सूची में दिखाएँ",
     publishedHint: "विद्यार्थी इसे खोजकर दाखिला ले सकेंगे।",
     save: "कोर्स सेव करें",
+    saved: "कोर्स सेव हो गया।",
   },
   batchEditor: {
     newTitle: "नया बैच",
@@ -70,6 +71,7 @@ export const courses: typeof en.courses = {
     endLabel: "आखिरी तारीख",
     endHint: "इस दिन के बाद विद्यार्थियों की पहुँच खत्म हो जाएगी। आप इसे बाद में बढ़ा सकते हैं।",
     save: "बैच सेव करें",
+    saved: "बैच सेव हो गया।",
   },
   batchMenu: {
     edit: "बैच बदलें",

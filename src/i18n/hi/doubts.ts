@@ -43,6 +43,7 @@ export const doubts: typeof en.doubts = {
     closed: "आप अब इस बैच में नहीं हैं, इसलिए जवाब नहीं भेज सकते।",
     deleteTitle: "यह डाउट हटाएँ?",
     deleteMessage: "इसके जवाब भी हट जाएँगे। इसे वापस नहीं लाया जा सकता।",
+    deleted: "डाउट हटा दिया गया",
   },
   inbox: {
     open: "जवाब बाकी",

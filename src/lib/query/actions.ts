@@ -13,6 +13,12 @@ interface ActionOptions {
   onSuccess?: () => void;
 }
 
+/** What a form needs from the result of `useAction`. */
+export interface Action<Input, Output> {
+  isPending: boolean;
+  mutate: (input: Input, options: { onSuccess: (output: Output) => void }) => void;
+}
+
 /** Returns a function that marks the reads of `sources` stale, and refetches those on screen. */
 export function useInvalidate(): (sources: readonly { name: string }[]) => void {
   const queryClient = useQueryClient();

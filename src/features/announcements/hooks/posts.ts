@@ -56,10 +56,13 @@ export function useUpdatePost(announcement: Announcement) {
   });
 }
 
-export function useDeletePost() {
+export function useDeletePost(onSuccess: () => void) {
   const { database } = useServices();
-  return useAction(async (announcement: Announcement) => {
-    const copies = await listPostCopies(database, announcement);
-    await database.commit(...copies.map(({ id }) => deleteDocument(announcements, id)));
-  });
+  return useAction(
+    async (announcement: Announcement) => {
+      const copies = await listPostCopies(database, announcement);
+      await database.commit(...copies.map(({ id }) => deleteDocument(announcements, id)));
+    },
+    { onSuccess },
+  );
 }

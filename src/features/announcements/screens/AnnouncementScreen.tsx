@@ -17,8 +17,12 @@ import {
 } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
 import { formatDateTime, joinDetails } from "../../../lib/format";
-import { useAppNavigation, useOpenTarget, type ScreenProps } from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import {
+  useAppNavigation,
+  useLeaveWithToast,
+  useOpenTarget,
+  type ScreenProps,
+} from "../../../lib/navigation";
 import { useAccount } from "../../auth";
 import { useMarkTargetRead } from "../../notifications";
 import { KIND_ICONS, LINK_ICONS } from "../components/announcementIcons";
@@ -70,7 +74,8 @@ export function AnnouncementScreen({ route }: ScreenProps<"Announcement">) {
   const confirm = useConfirm();
   const { userId } = useAccount();
   const query = useAnnouncement(route.params.announcementId);
-  const deletePost = useDeletePost();
+  const leaveWithToast = useLeaveWithToast();
+  const deletePost = useDeletePost(() => leaveWithToast(t("deletion.done")));
   const ownAnnouncement = query.data?.teacherId === userId ? query.data : null;
 
   async function confirmDeletion(announcement: Announcement) {
@@ -80,13 +85,7 @@ export function AnnouncementScreen({ route }: ScreenProps<"Announcement">) {
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deletePost.mutate(announcement, {
-      onSuccess() {
-        showToast(t("deletion.done"));
-        navigation.goBack();
-      },
-    });
+    if (isConfirmed) deletePost.mutate(announcement);
   }
 
   const menu = ownAnnouncement && (

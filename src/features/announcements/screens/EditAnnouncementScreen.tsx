@@ -10,29 +10,19 @@ import {
   Text,
 } from "../../../components/ui";
 import { useSchemaForm } from "../../../lib/form";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { ContentFields } from "../components/ContentFields";
 import { useAnnouncement } from "../hooks/announcements";
 import { useUpdatePost } from "../hooks/posts";
 
 function EditForm({ announcement }: { announcement: Announcement }) {
   const { t } = useTranslation(["announcements", "common"]);
-  const navigation = useAppNavigation();
   const { kind, title, body } = announcement;
   const form = useSchemaForm(announcementContentSchema, { kind, title, body });
   const updatePost = useUpdatePost(announcement);
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const { leaveWithToast } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  function finishEditing() {
-    showToast(t("edit.saved"));
-    allowLeaving();
-    navigation.goBack();
-  }
+  const finishEditing = () => leaveWithToast(t("edit.saved"));
 
   const submit = form.handleSubmit((content) =>
     updatePost.mutate(content, { onSuccess: finishEditing }),

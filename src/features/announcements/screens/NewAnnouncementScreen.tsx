@@ -12,12 +12,7 @@ import {
 } from "../../../components/ui";
 import { useSchemaForm } from "../../../lib/form";
 import { joinDetails } from "../../../lib/format";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { CreateBatchPrompt, useCurrentBatches, type BatchSummary } from "../../courses";
 import { ContentFields } from "../components/ContentFields";
 import { LinkField } from "../components/LinkField";
@@ -33,14 +28,13 @@ interface ComposerProps {
 
 function Composer({ batches, initialBatchId }: ComposerProps) {
   const { t } = useTranslation("announcements");
-  const navigation = useAppNavigation();
   const form = useSchemaForm(announcementContentSchema, { kind: "update", title: "", body: "" });
   const [audience, setAudience] = useState(
     (batches.find(({ id }) => id === initialBatchId) ?? batches[0])?.id ?? ALL_BATCHES,
   );
   const [link, setLink] = useState<AnnouncementLink | null>(null);
   const createPost = useCreatePost();
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty || link !== null);
+  const { leaveWithToast } = useUnsavedChangesGuard(form.formState.isDirty || link !== null);
   const isForAllBatches = audience === ALL_BATCHES;
 
   function changeAudience(nextAudience: string) {
@@ -49,11 +43,7 @@ function Composer({ batches, initialBatchId }: ComposerProps) {
     setAudience(nextAudience);
   }
 
-  function finishPosting() {
-    showToast(t("posted"));
-    allowLeaving();
-    navigation.goBack();
-  }
+  const finishPosting = () => leaveWithToast(t("posted"));
 
   const submit = form.handleSubmit((content) => {
     const batchIds = isForAllBatches ? batches.map(({ id }) => id) : [audience];

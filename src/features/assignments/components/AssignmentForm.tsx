@@ -22,9 +22,8 @@ import {
 } from "../../../components/ui";
 import { describeError, describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
-import { useAppNavigation, useUnsavedChangesGuard } from "../../../lib/navigation";
+import { useUnsavedChangesGuard } from "../../../lib/navigation";
 import { getServerNow } from "../../../lib/serverClock";
-import { showToast } from "../../../lib/toast";
 import { BatchField } from "../../courses";
 import { useSaveAssignment } from "../hooks/assignments";
 
@@ -56,7 +55,6 @@ interface AssignmentFormProps {
 
 export function AssignmentForm({ existing, batchId }: AssignmentFormProps) {
   const { t } = useTranslation(["assignments", "common"]);
-  const navigation = useAppNavigation();
   const initialAttachments = existing?.attachments ?? [];
   const drafts = useAttachmentDrafts({
     kind: "assignmentBrief",
@@ -72,17 +70,13 @@ export function AssignmentForm({ existing, batchId }: AssignmentFormProps) {
     dueAt: existing?.dueAt ?? getDefaultDueTime(),
     maxMarks: String(existing?.maxMarks ?? DEFAULT_MAX_MARKS),
   });
-  const allowLeaving = useUnsavedChangesGuard(
+  const { leaveWithToast } = useUnsavedChangesGuard(
     formState.isDirty || !isEqual(drafts.attachments, initialAttachments),
   );
   const save = useSaveAssignment(existing, drafts.uploadAll);
   const saveLabel = t(existing ? "common:save" : "editor.post");
 
-  function closeEditor() {
-    showToast(t(existing ? "editor.saved" : "editor.posted"));
-    allowLeaving();
-    navigation.goBack();
-  }
+  const closeEditor = () => leaveWithToast(t(existing ? "editor.saved" : "editor.posted"));
 
   return (
     <>

@@ -64,7 +64,7 @@ export function GradingForm({ submission, assignmentId }: GradingFormProps) {
     feedback: submission.feedback ?? "",
   });
   const [corrections, setCorrections] = useState(submission.corrections);
-  const allowLeaving = useUnsavedChangesGuard(
+  const { allowLeaving } = useUnsavedChangesGuard(
     formState.isDirty || !isEqual(corrections, submission.corrections),
   );
   const grade = useGradeSubmission();

@@ -64,10 +64,10 @@ export function useSaveAssignment(
   );
 }
 
-export function useDeleteAssignment() {
+export function useDeleteAssignment(onSuccess: () => void) {
   const { database } = useServices();
   return useAction(
     (assignmentId: string) => database.commit(deleteDocument(assignments, assignmentId)),
-    { invalidates: [submissions] },
+    { invalidates: [submissions], onSuccess },
   );
 }

@@ -100,3 +100,34 @@ test("a student who submits leaves the teacher's count of missing work", async (
 
   expect(await screen.findByText("Not submitted")).toBeOnTheScreen();
 });
+
+describe("deleting", () => {
+  const renderAsTeacher = () =>
+    renderAssignment([], { user: TEACHER, callables: { listMissingStudents: () => [] } });
+
+  async function confirmDeletion() {
+    await pressButton("More options");
+    await pressButton("Delete");
+    await screen.findByText(/will be deleted too/);
+    await pressButton("Delete");
+  }
+
+  test("leaves the screen with a toast", async () => {
+    const { onNavigate } = await renderAsTeacher();
+
+    await confirmDeletion();
+
+    expect(await screen.findByText("Assignment deleted")).toBeOnTheScreen();
+    expect(onNavigate).toHaveBeenCalledWith({ name: "GO_BACK" });
+  });
+
+  test("stays on the screen when it fails", async () => {
+    const { database, onNavigate } = await renderAsTeacher();
+    database.commit = () => Promise.reject(new AppError("offline"));
+
+    await confirmDeletion();
+
+    await screen.findByText(/You're offline/);
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+});

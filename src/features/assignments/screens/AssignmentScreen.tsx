@@ -2,7 +2,7 @@ import type { Assignment } from "@tarang/domain/assignments";
 import { useTranslation } from "react-i18next";
 import { ActionMenu, Header, QueryView, Screen } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
-import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
+import { useAppNavigation, useLeaveWithToast, type ScreenProps } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
 import { useBatch } from "../../courses";
 import { useMarkTargetRead } from "../../notifications";
@@ -14,7 +14,8 @@ function AssignmentMenu({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation(["assignments", "common"]);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const deleteAssignment = useDeleteAssignment();
+  const leaveWithToast = useLeaveWithToast();
+  const deleteAssignment = useDeleteAssignment(() => leaveWithToast(t("editor.deleted")));
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -23,9 +24,7 @@ function AssignmentMenu({ assignment }: { assignment: Assignment }) {
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteAssignment.mutate(assignment.id);
-    navigation.goBack();
+    if (isConfirmed) deleteAssignment.mutate(assignment.id);
   }
 
   return (

@@ -1,13 +1,14 @@
 import { addDuration, DEFAULT_TIME_ZONE, toCalendarDate } from "@tarang/domain/common";
 import { batchFormSchema, type BatchDetails } from "@tarang/domain/courses";
-import type { UseMutationResult } from "@tanstack/react-query";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, DateField, Footer, FormTextField, ScrollContent } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
 import { useUnsavedChangesGuard } from "../../../lib/navigation";
+import type { Action } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
+import { showToast } from "../../../lib/toast";
 
 function createDefaultDetails(): BatchDetails {
   const now = getServerNow();
@@ -20,7 +21,7 @@ function createDefaultDetails(): BatchDetails {
 
 interface BatchFormProps<Result> {
   batch?: BatchDetails;
-  saveBatch: UseMutationResult<Result, Error, BatchDetails>;
+  saveBatch: Action<BatchDetails, Result>;
   onSaved: (result: Result) => void;
 }
 
@@ -32,10 +33,11 @@ export function BatchForm<Result>({ batch, saveBatch, onSaved }: BatchFormProps<
     startDate,
     endDate,
   });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const submit = handleSubmit((details) =>
     saveBatch.mutate(details, {
       onSuccess(result) {
+        showToast(t("batchEditor.saved"));
         allowLeaving();
         onSaved(result);
       },

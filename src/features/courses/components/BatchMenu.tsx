@@ -2,8 +2,7 @@ import type { Batch } from "@tarang/domain/courses";
 import { useTranslation } from "react-i18next";
 import { ActionMenu } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
-import { useAppNavigation } from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useAppNavigation, useLeaveWithToast } from "../../../lib/navigation";
 import { useAccount } from "../../auth";
 import { useDeleteBatch } from "../hooks/batchActions";
 import { useShareBatchAction } from "../hooks/shareBatch";
@@ -12,7 +11,8 @@ function TeacherBatchMenu({ batch }: { batch: Batch }) {
   const { t } = useTranslation(["courses", "common"]);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const deleteBatch = useDeleteBatch();
+  const leaveWithToast = useLeaveWithToast();
+  const deleteBatch = useDeleteBatch(() => leaveWithToast(t("batchMenu.deleted")));
   const shareAction = useShareBatchAction(batch);
   const params = { batchId: batch.id };
 
@@ -23,13 +23,7 @@ function TeacherBatchMenu({ batch }: { batch: Batch }) {
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteBatch.mutate(params, {
-      onSuccess() {
-        showToast(t("batchMenu.deleted"));
-        navigation.goBack();
-      },
-    });
+    if (isConfirmed) deleteBatch.mutate(params);
   }
 
   return (

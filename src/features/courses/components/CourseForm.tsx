@@ -12,15 +12,16 @@ import {
 } from "../../../components/ui";
 import { useSchemaForm } from "../../../lib/form";
 import { useUnsavedChangesGuard } from "../../../lib/navigation";
+import type { Action } from "../../../lib/query";
+import { showToast } from "../../../lib/toast";
 
-interface CourseFormProps {
+interface CourseFormProps<Result> {
   course?: Course;
-  isSaving: boolean;
-  /** Calls `allowLeaving` once the course is saved. */
-  onSave: (details: CourseDetails, allowLeaving: () => void) => void;
+  saveCourse: Action<CourseDetails, Result>;
+  onSaved: (result: Result) => void;
 }
 
-export function CourseForm({ course, isSaving, onSave }: CourseFormProps) {
+export function CourseForm<Result>({ course, saveCourse, onSaved }: CourseFormProps<Result>) {
   const { t } = useTranslation("courses");
   const { control, formState, handleSubmit } = useSchemaForm(courseFormSchema, {
     title: course?.title ?? "",
@@ -28,7 +29,16 @@ export function CourseForm({ course, isSaving, onSave }: CourseFormProps) {
     priceMinor: course ? toRupeesText(course.priceMinor) : "",
     published: course?.published ?? true,
   });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const submit = handleSubmit((details) =>
+    saveCourse.mutate(details, {
+      onSuccess(result) {
+        showToast(t("courseEditor.saved"));
+        allowLeaving();
+        onSaved(result);
+      },
+    }),
+  );
   return (
     <>
       <ScrollContent>
@@ -65,11 +75,7 @@ export function CourseForm({ course, isSaving, onSave }: CourseFormProps) {
         </ListCard>
       </ScrollContent>
       <Footer>
-        <Button
-          label={t("courseEditor.save")}
-          isLoading={isSaving}
-          onPress={handleSubmit((details) => onSave(details, allowLeaving))}
-        />
+        <Button label={t("courseEditor.save")} isLoading={saveCourse.isPending} onPress={submit} />
       </Footer>
     </>
   );

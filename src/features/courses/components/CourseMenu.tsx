@@ -2,7 +2,7 @@ import type { Course } from "@tarang/domain/courses";
 import { useTranslation } from "react-i18next";
 import { ActionMenu } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
-import { useAppNavigation } from "../../../lib/navigation";
+import { useAppNavigation, useLeaveWithToast } from "../../../lib/navigation";
 import { showToast } from "../../../lib/toast";
 import { useDeleteCourse, useUpdateCourse } from "../hooks/courses";
 
@@ -11,7 +11,8 @@ export function CourseMenu({ course }: { course: Course }) {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const updateCourse = useUpdateCourse(course.id);
-  const deleteCourse = useDeleteCourse();
+  const leaveWithToast = useLeaveWithToast();
+  const deleteCourse = useDeleteCourse(() => leaveWithToast(t("course.deleted")));
   const params = { courseId: course.id };
 
   async function confirmDeletion() {
@@ -21,13 +22,7 @@ export function CourseMenu({ course }: { course: Course }) {
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteCourse.mutate(params, {
-      onSuccess() {
-        showToast(t("course.deleted"));
-        navigation.goBack();
-      },
-    });
+    if (isConfirmed) deleteCourse.mutate(params);
   }
 
   return (

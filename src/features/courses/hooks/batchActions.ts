@@ -40,6 +40,6 @@ export function useUpdateBatch(batchId: string) {
   );
 }
 
-export function useDeleteBatch() {
-  return useCallableAction(deleteBatchContract, { invalidates: [batches] });
+export function useDeleteBatch(onSuccess: () => void) {
+  return useCallableAction(deleteBatchContract, { invalidates: [batches], onSuccess });
 }

@@ -66,6 +66,6 @@ export function useUpdateCourse(courseId: string) {
   );
 }
 
-export function useDeleteCourse() {
-  return useCallableAction(deleteCourseContract, { invalidates: [courses] });
+export function useDeleteCourse(onSuccess: () => void) {
+  return useCallableAction(deleteCourseContract, { invalidates: [courses], onSuccess });
 }

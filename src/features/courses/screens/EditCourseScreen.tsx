@@ -15,15 +15,8 @@ export function EditCourseScreen({ route }: ScreenProps<"EditCourse">) {
         {(course) => (
           <CourseForm
             course={course}
-            isSaving={updateCourse.isPending}
-            onSave={(details, allowLeaving) =>
-              updateCourse.mutate(details, {
-                onSuccess() {
-                  allowLeaving();
-                  navigation.goBack();
-                },
-              })
-            }
+            saveCourse={updateCourse}
+            onSaved={() => navigation.goBack()}
           />
         )}
       </QueryView>

@@ -21,6 +21,14 @@ test("a fee typed in rupees is saved in paise", async () => {
   );
 });
 
+test("a saved course is confirmed by a toast", async () => {
+  await renderScreen(NewCourseScreen, { user: TEACHER });
+
+  submitCourse("2000");
+
+  expect(await screen.findByText("Course saved.")).toBeOnTheScreen();
+});
+
 test("an unreadable fee shows its error beside the field", async () => {
   await renderScreen(NewCourseScreen, { user: TEACHER });
 

@@ -11,15 +11,8 @@ export function NewCourseScreen() {
   return (
     <Screen header={<Header title={t("teacher.newCourse")} />}>
       <CourseForm
-        isSaving={createCourse.isPending}
-        onSave={(details, allowLeaving) =>
-          createCourse.mutate(details, {
-            onSuccess(courseId) {
-              allowLeaving();
-              navigation.replace("Course", { courseId });
-            },
-          })
-        }
+        saveCourse={createCourse}
+        onSaved={(courseId) => navigation.replace("Course", { courseId })}
       />
     </Screen>
   );

@@ -78,7 +78,9 @@ export function useSetDoubtResolved() {
   return useCallableAction(setDoubtResolvedContract);
 }
 
-export function useDeleteDoubt() {
+export function useDeleteDoubt(onSuccess: () => void) {
   const { database } = useServices();
-  return useAction((doubtId: string) => database.commit(deleteDocument(doubts, doubtId)));
+  return useAction((doubtId: string) => database.commit(deleteDocument(doubts, doubtId)), {
+    onSuccess,
+  });
 }

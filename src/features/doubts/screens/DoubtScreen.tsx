@@ -2,7 +2,7 @@ import type { Doubt } from "@tarang/domain/doubts";
 import { useTranslation } from "react-i18next";
 import { ActionMenu, Header, Pill, QueryView, Screen } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
-import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
+import { useLeaveWithToast, type ScreenProps } from "../../../lib/navigation";
 import { showToast } from "../../../lib/toast";
 import { useAccount } from "../../auth";
 import { useMarkTargetRead } from "../../notifications";
@@ -12,10 +12,10 @@ import { useDeleteDoubt, useDoubt, useSetDoubtResolved } from "../hooks/doubts";
 
 function DoubtMenu({ doubt }: { doubt: Doubt }) {
   const { t } = useTranslation(["doubts", "common"]);
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const setResolved = useSetDoubtResolved();
-  const deleteDoubt = useDeleteDoubt();
+  const leaveWithToast = useLeaveWithToast();
+  const deleteDoubt = useDeleteDoubt(() => leaveWithToast(t("thread.deleted")));
   const isStudent = useAccount().role === "student";
   const isResolved = doubt.status === "resolved";
 
@@ -26,9 +26,7 @@ function DoubtMenu({ doubt }: { doubt: Doubt }) {
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteDoubt.mutate(doubt.id);
-    navigation.goBack();
+    if (isConfirmed) deleteDoubt.mutate(doubt.id);
   }
 
   function toggleResolved() {

@@ -53,7 +53,7 @@ function DoubtForm({ batches, params }: { batches: BatchSummary[]; params: Param
     ? { ...params.question, text: params.question.text.slice(0, MAX_QUOTED_QUESTION_LENGTH) }
     : null;
   const hasContent = hasDoubtContent({ text, imageCount, hasQuestion: question !== null });
-  const allowLeaving = useUnsavedChangesGuard(text !== "" || imageCount > 0);
+  const { allowLeaving } = useUnsavedChangesGuard(text !== "" || imageCount > 0);
   const askDoubt = useAskDoubt(drafts.uploadAll);
 
   function openDoubt(doubtId: string) {

@@ -36,7 +36,7 @@ export function UpiPaymentForm({ due, account, onSent }: UpiPaymentFormProps) {
   const { t } = useTranslation("fees");
   const { links } = useServices();
   const form = useSchemaForm(claimUpiPaymentContract.input, { feeDueId: due.id, reference: "" });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
   const claim = useCallableAction(claimUpiPaymentContract, { isErrorShownInline: true });
   const link = formatUpiLink(account, due.amountMinor, `${due.studentName} ${due.batchName}`);
   const openUpiApp = useAction(() => links.openUrl(link), { isErrorShownInline: true });

@@ -58,7 +58,7 @@ export function AddStudentsScreen({ route }: ScreenProps<"AddStudents">) {
   const [isPaid, setIsPaid] = useState(false);
   const [error, setError] = useState<string>();
   const { contacts, unreadLines } = useMemo(() => parseContactList(text), [text]);
-  const allowLeaving = useUnsavedChangesGuard(text.trim() !== "");
+  const { allowLeaving } = useUnsavedChangesGuard(text.trim() !== "");
   const invite = useFeeAction(inviteStudentsContract, () =>
     t("invite.added", { count: contacts.length }),
   );

@@ -14,12 +14,7 @@ import {
   Text,
 } from "../../../components/ui";
 import { useSchemaForm } from "../../../lib/form";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { InstalmentsEditor, toInstalmentFields } from "../components/InstalmentsEditor";
 import { useBatchPricing, useSaveFeePlan, type BatchPricing } from "../hooks/plans";
 
@@ -32,7 +27,6 @@ function getPlanKind(plan: FeePlan | null): PlanKind {
 
 function FeePlanForm({ batch, plan, priceMinor, today }: BatchPricing) {
   const { t } = useTranslation("fees");
-  const navigation = useAppNavigation();
   const [chosenKind, setChosenKind] = useState<PlanKind>();
   const kind = chosenKind ?? getPlanKind(plan);
   const suggestion = {
@@ -44,18 +38,16 @@ function FeePlanForm({ batch, plan, priceMinor, today }: BatchPricing) {
       toInstalmentFields,
     ),
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty || kind !== getPlanKind(plan));
+  const { leaveWithToast } = useUnsavedChangesGuard(
+    form.formState.isDirty || kind !== getPlanKind(plan),
+  );
   const save = useSaveFeePlan();
 
   function savePlan(instalments: Instalment[] | null) {
     save.mutate(
       { batchId: batch.id, instalments },
       {
-        onSuccess() {
-          allowLeaving();
-          showToast(t("plan.saved"));
-          navigation.goBack();
-        },
+        onSuccess: () => leaveWithToast(t("plan.saved")),
       },
     );
   }

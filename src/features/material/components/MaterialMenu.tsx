@@ -2,25 +2,24 @@ import type { Material } from "@tarang/domain/material";
 import { useTranslation } from "react-i18next";
 import { ActionMenu } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
-import { useAppNavigation } from "../../../lib/navigation";
+import { useAppNavigation, useLeaveWithToast } from "../../../lib/navigation";
 import { showToast } from "../../../lib/toast";
 import { useRemoveMaterial } from "../hooks/materials";
 
 interface MaterialMenuProps {
   material: Material;
+  /** Otherwise it is on the material's own screen, which a removal closes. */
   isInRow?: boolean;
-  onRemoved?: () => void;
 }
 
 /** The teacher's actions on one material. */
-export function MaterialMenu({ material, isInRow, onRemoved }: MaterialMenuProps) {
+export function MaterialMenu({ material, isInRow }: MaterialMenuProps) {
   const { t } = useTranslation(["material", "common"]);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const remove = useRemoveMaterial(() => {
-    showToast(t("remove.done"));
-    onRemoved?.();
-  });
+  const leaveWithToast = useLeaveWithToast();
+  const reportRemoval = isInRow ? showToast : leaveWithToast;
+  const remove = useRemoveMaterial(() => reportRemoval(t("remove.done")));
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({

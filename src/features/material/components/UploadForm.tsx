@@ -26,9 +26,8 @@ import {
 import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
 import { joinDetails } from "../../../lib/format";
-import { useAppNavigation, useUnsavedChangesGuard } from "../../../lib/navigation";
+import { useUnsavedChangesGuard } from "../../../lib/navigation";
 import { isConnectionError } from "../../../lib/reportError";
-import { showToast } from "../../../lib/toast";
 import { useOwnChapters, useUploadMaterials } from "../hooks/materials";
 import { UploadFileList } from "./UploadFileList";
 
@@ -39,7 +38,6 @@ interface UploadFormProps {
 
 export function UploadForm({ batches, initialBatchIds }: UploadFormProps) {
   const { t } = useTranslation(["material", "common"]);
-  const navigation = useAppNavigation();
   const drafts = useAttachmentDrafts({
     kind: "material",
     maxCount: MAX_FILES_PER_UPLOAD,
@@ -58,7 +56,7 @@ export function UploadForm({ batches, initialBatchIds }: UploadFormProps) {
     ({ id, attachment }) => typedTitles[id] ?? suggestTitle(attachment.name),
   );
   const count = titles.length;
-  const allowLeaving = useUnsavedChangesGuard(count > 0);
+  const { leaveWithToast } = useUnsavedChangesGuard(count > 0);
 
   function submit(destination: MaterialDestination) {
     const trimmedTitles = titles.map((title) => title.trim());
@@ -66,11 +64,7 @@ export function UploadForm({ batches, initialBatchIds }: UploadFormProps) {
     upload.mutate({ ...destination, titles: trimmedTitles }, { onSuccess: finishUpload });
   }
 
-  function finishUpload() {
-    showToast(t("upload.done", { count }));
-    allowLeaving();
-    navigation.goBack();
-  }
+  const finishUpload = () => leaveWithToast(t("upload.done", { count }));
 
   const submitLabel = count > 0 ? t("upload.submitCount", { count }) : t("upload.submit");
   return (

@@ -81,11 +81,13 @@ export function useReplaceMaterialFile(material: Material, drafts: AttachmentDra
 }
 
 /** `onRemoved` runs even if the removal has already unmounted the caller. */
-export function useRemoveMaterial(onRemoved: () => void) {
+export function useRemoveMaterial(onSuccess: () => void) {
   const { database, mediaStore } = useServices();
-  return useAction(async (material: Material) => {
-    await database.commit(deleteDocument(materials, material.id));
-    mediaStore.remove(material.fileKey).catch(reportError);
-    onRemoved();
-  });
+  return useAction(
+    async (material: Material) => {
+      await database.commit(deleteDocument(materials, material.id));
+      mediaStore.remove(material.fileKey).catch(reportError);
+    },
+    { onSuccess },
+  );
 }

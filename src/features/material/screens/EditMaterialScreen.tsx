@@ -12,17 +12,11 @@ import {
   ScrollContent,
 } from "../../../components/ui";
 import { useSchemaForm } from "../../../lib/form";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { useMaterial, useOwnChapters, useUpdateMaterial } from "../hooks/materials";
 
 function DetailsForm({ material: { id, batchId, title, chapter } }: { material: Material }) {
   const { t } = useTranslation(["material", "common"]);
-  const navigation = useAppNavigation();
   const update = useUpdateMaterial(id);
   const ownChapters = useOwnChapters(batchId);
   const { control, handleSubmit, formState } = useSchemaForm(materialDetailsSchema, {
@@ -30,13 +24,9 @@ function DetailsForm({ material: { id, batchId, title, chapter } }: { material: 
     chapter,
   });
   const { field } = useController({ control, name: "chapter" });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { leaveWithToast } = useUnsavedChangesGuard(formState.isDirty);
 
-  function finishEditing() {
-    showToast(t("edit.done"));
-    allowLeaving();
-    navigation.goBack();
-  }
+  const finishEditing = () => leaveWithToast(t("edit.done"));
 
   return (
     <>

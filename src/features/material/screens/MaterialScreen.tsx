@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ImageGallery, PdfReader } from "../../../components/attachments";
 import { Header, QueryView, Screen, Skeleton } from "../../../components/ui";
 import { joinDetails } from "../../../lib/format";
-import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
+import { type ScreenProps } from "../../../lib/navigation";
 import { useIsOnline } from "../../../lib/network";
 import { useAccount } from "../../auth";
 import { MaterialMenu } from "../components/MaterialMenu";
@@ -28,7 +28,6 @@ function MaterialFile({ material }: { material: Material }) {
 
 export function MaterialScreen({ route }: ScreenProps<"Material">) {
   const { t } = useTranslation("material");
-  const navigation = useAppNavigation();
   const isTeacher = useAccount().role === "teacher";
   const isOnline = useIsOnline();
   const query = useMaterial(route.params.materialId);
@@ -42,7 +41,7 @@ export function MaterialScreen({ route }: ScreenProps<"Material">) {
 
   function renderAction(material: Material) {
     return isTeacher ? (
-      <MaterialMenu material={material} onRemoved={() => navigation.goBack()} />
+      <MaterialMenu material={material} />
     ) : (
       <SaveButton material={material} variant="outlined" />
     );

@@ -16,28 +16,18 @@ import {
   Screen,
   ScrollContent,
 } from "../../../components/ui";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { useMaterial, useReplaceMaterialFile } from "../hooks/materials";
 
 function ReplaceForm({ material }: { material: Material }) {
   const { t } = useTranslation("material");
-  const navigation = useAppNavigation();
   const drafts = useAttachmentDrafts({ kind: "material", maxCount: 1, accept: "imagesAndPdfs" });
   const replace = useReplaceMaterialFile(material, drafts);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const hasFile = drafts.attachments.length > 0;
-  const allowLeaving = useUnsavedChangesGuard(hasFile);
+  const { leaveWithToast } = useUnsavedChangesGuard(hasFile);
 
-  function finishReplacing() {
-    showToast(t("replace.done"));
-    allowLeaving();
-    navigation.goBack();
-  }
+  const finishReplacing = () => leaveWithToast(t("replace.done"));
 
   function submit() {
     setIsSubmitted(true);

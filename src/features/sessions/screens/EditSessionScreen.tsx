@@ -13,13 +13,8 @@ import {
   UnavailableState,
 } from "../../../components/ui";
 import { useSchemaForm } from "../../../lib/form";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { combineQueries } from "../../../lib/query";
-import { showToast } from "../../../lib/toast";
 import { useCapabilities } from "../../auth";
 import { ScheduleFooter } from "../components/ScheduleFooter";
 import { MeetingLinkField, SessionFields } from "../components/SessionFields";
@@ -39,7 +34,6 @@ interface EditFormProps {
 
 function EditForm({ session, meetingUrl, hasCalls }: EditFormProps) {
   const { t } = useTranslation("sessions");
-  const navigation = useAppNavigation();
   const update = useUpdateSession();
   const timetable = useTimetable();
   const [scope, setScope] = useState<SeriesScope>("one");
@@ -51,18 +45,14 @@ function EditForm({ session, meetingUrl, hasCalls }: EditFormProps) {
     repeat: null,
     meetingUrl: meetingUrl ?? (hasCalls ? null : ""),
   });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { leaveWithToast } = useUnsavedChangesGuard(formState.isDirty);
   const [startsAt, durationMin] = useWatch({ control, name: ["startsAt", "durationMin"] });
 
   const submit = handleSubmit((plan) =>
     update.mutate(
       { ...plan, sessionId: session.id, scope },
       {
-        onSuccess() {
-          showToast(t("form.saved"));
-          allowLeaving();
-          navigation.goBack();
-        },
+        onSuccess: () => leaveWithToast(t("form.saved")),
       },
     ),
   );

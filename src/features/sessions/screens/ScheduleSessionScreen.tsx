@@ -11,14 +11,9 @@ import { useTranslation } from "react-i18next";
 import { Header, QueryView, Screen, ScrollContent } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { combineQueries } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
-import { showToast } from "../../../lib/toast";
 import { useCapabilities } from "../../auth";
 import {
   BatchField,
@@ -45,14 +40,13 @@ function createDefaultPlan(batchId: string, hasCalls: boolean): SessionPlan {
 
 function ScheduleForm({ batchId, hasCalls }: { batchId: string; hasCalls: boolean }) {
   const { t } = useTranslation("sessions");
-  const navigation = useAppNavigation();
   const schedule = useScheduleSessions();
   const timetable = useTimetable();
   const { control, formState, handleSubmit } = useSchemaForm(
     sessionPlanSchema,
     createDefaultPlan(batchId, hasCalls),
   );
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { leaveWithToast } = useUnsavedChangesGuard(formState.isDirty);
   const batchField = useController({ control, name: "batchId" });
   const batch = useBatch(batchField.field.value || null).data;
   const [startsAt, durationMin, repeat] = useWatch({
@@ -64,11 +58,8 @@ function ScheduleForm({ batchId, hasCalls }: { batchId: string; hasCalls: boolea
 
   const submit = handleSubmit((plan) =>
     schedule.mutate(plan, {
-      onSuccess({ sessionIds }) {
-        showToast(t("form.scheduled", { count: sessionIds.length }));
-        allowLeaving();
-        navigation.goBack();
-      },
+      onSuccess: ({ sessionIds }) =>
+        leaveWithToast(t("form.scheduled", { count: sessionIds.length })),
     }),
   );
 

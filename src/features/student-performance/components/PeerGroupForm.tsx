@@ -19,8 +19,7 @@ import {
 import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
 import { joinDetails } from "../../../lib/format";
-import { useAppNavigation, useUnsavedChangesGuard } from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useUnsavedChangesGuard } from "../../../lib/navigation";
 import { SCREEN_MARGIN, spacing } from "../../../theme";
 import { useSavePeerGroup, type GroupedStudent } from "../hooks/peerGroups";
 
@@ -40,7 +39,6 @@ export function PeerGroupForm({
   onRefresh,
 }: PeerGroupFormProps) {
   const { t } = useTranslation(["studentPerformance", "common"]);
-  const navigation = useAppNavigation();
   const savePeerGroup = useSavePeerGroup();
   const findGroupName = (id: string | null) => groups.find((group) => group.id === id)?.name;
   const form = useSchemaForm(peerGroupFormSchema, {
@@ -48,16 +46,12 @@ export function PeerGroupForm({
     studentIds: students.filter((student) => student.groupId === groupId).map(({ id }) => id),
   });
   const { field, fieldState } = useController({ control: form.control, name: "studentIds" });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const { leaveWithToast } = useUnsavedChangesGuard(form.formState.isDirty);
   const [search, setSearch] = useState("");
   const searchText = search.trim().toLowerCase();
   const matches = students.filter(({ name }) => name.toLowerCase().includes(searchText));
 
-  function finishSaving() {
-    allowLeaving();
-    showToast(t("groups.saved"));
-    navigation.goBack();
-  }
+  const finishSaving = () => leaveWithToast(t("groups.saved"));
   const submit = form.handleSubmit((values) =>
     savePeerGroup.mutate({ batchId, groupId, ...values }, { onSuccess: finishSaving }),
   );

@@ -11,19 +11,13 @@ import {
   ScrollContent,
   Text,
 } from "../../../components/ui";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { useAction } from "../../../lib/query";
-import { showToast } from "../../../lib/toast";
 import { EditedTestGate } from "../components/EditedTestGate";
 import { useTestEditing } from "../hooks/editedTest";
 
 function PicturePaper({ content }: { content: DraftContent }) {
   const { t } = useTranslation("testBuilder");
-  const navigation = useAppNavigation();
   const { changeQuestions, createId } = useTestEditing(content.id);
   const drafts = useAttachmentDrafts({
     kind: "question",
@@ -31,7 +25,7 @@ function PicturePaper({ content }: { content: DraftContent }) {
     maxCount: MAX_QUESTION_COUNT - content.questions.length,
   });
   const count = drafts.attachments.length;
-  const allowLeaving = useUnsavedChangesGuard(count > 0);
+  const { leaveWithToast } = useUnsavedChangesGuard(count > 0);
   const upload = useAction(drafts.uploadAll);
 
   function addQuestions(attachments: { fileKey: string }[]) {
@@ -42,9 +36,7 @@ function PicturePaper({ content }: { content: DraftContent }) {
       ),
     );
     if (!changeQuestions((all) => [...all, ...added])) return;
-    showToast(t("add.done", { count: added.length }));
-    allowLeaving();
-    navigation.goBack();
+    leaveWithToast(t("add.done", { count: added.length }));
   }
 
   return (

@@ -7,12 +7,7 @@ import {
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Header, Screen } from "../../../components/ui";
-import {
-  useAppNavigation,
-  useUnsavedChangesGuard,
-  type ScreenProps,
-} from "../../../lib/navigation";
-import { showToast } from "../../../lib/toast";
+import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
 import { EditedTestGate } from "../components/EditedTestGate";
 import { ImportReview } from "../components/ImportReview";
 import { ImportSource } from "../components/ImportSource";
@@ -20,11 +15,10 @@ import { useTestEditing } from "../hooks/editedTest";
 
 function QuestionImport({ content }: { content: DraftContent }) {
   const { t } = useTranslation("testBuilder");
-  const navigation = useAppNavigation();
   const { changeQuestions, createId } = useTestEditing(content.id);
   const [text, setText] = useState("");
   const [result, setResult] = useState<ImportResult | null>(null);
-  const allowLeaving = useUnsavedChangesGuard(text !== "" || result !== null);
+  const { leaveWithToast } = useUnsavedChangesGuard(text !== "" || result !== null);
 
   function addQuestions(imported: Question[]) {
     const preset = result?.hasOwnMarks ? null : content.markingPreset;
@@ -32,9 +26,7 @@ function QuestionImport({ content }: { content: DraftContent }) {
       applyDraftMarking({ ...question, id: createId() }, preset),
     );
     if (!changeQuestions((all) => [...all, ...added])) return;
-    showToast(t("add.done", { count: added.length }));
-    allowLeaving();
-    navigation.goBack();
+    leaveWithToast(t("add.done", { count: added.length }));
   }
 
   const closeReview = () => setResult(null);

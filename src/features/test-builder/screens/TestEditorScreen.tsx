@@ -28,7 +28,7 @@ function TestEditor({ edited }: { edited: EditedTest }) {
   const { content, mode, hasChanges } = edited;
   const { changeQuestions } = useTestEditing(content.id);
   const { errorCode, retry } = useDraftSaveState(content.id);
-  const allowLeaving = useUnsavedChangesGuard(mode !== "draft" && hasChanges);
+  const { allowLeaving } = useUnsavedChangesGuard(mode !== "draft" && hasChanges);
   const [tab, setTab] = useState<(typeof TABS)[number]>(content.title ? "questions" : "details");
   const [areProblemsShown, setAreProblemsShown] = useState(false);
   const [isPastingKey, setIsPastingKey] = useState(false);
