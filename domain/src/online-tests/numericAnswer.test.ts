@@ -1,6 +1,6 @@
 import { Decimal } from "decimal.js";
 import fc from "fast-check";
-import { formatNumericAnswer, parseNumericAnswer } from "./numericAnswer";
+import { formatNumericAnswer, formatNumericKey, parseNumericAnswer } from "./numericAnswer";
 
 const SEED = { seed: 20270110 };
 
@@ -84,4 +84,12 @@ test.each([
   ["0.00000000000000000016", "1.6 × 10⁻¹⁹"],
 ])("shows %s as %s", (decimal, expected) => {
   expect(formatNumericAnswer(decimal)).toBe(expected);
+});
+
+test.each([
+  ["1/2", "0.5"],
+  ["3e8", "3 × 10⁸"],
+  ["AC", "AC"],
+])("formatNumericKey shows %s as %s", (text, expected) => {
+  expect(formatNumericKey(text)).toBe(expected);
 });

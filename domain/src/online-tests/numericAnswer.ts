@@ -64,3 +64,9 @@ export function formatNumericAnswer(decimal: string): string {
     .replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
   return `${mantissa.replace("-", "−")} × 10${power}`;
 }
+
+/** Formats a typed key for display: `1/2` as `0.5`. Text that is not a number is unchanged. */
+export function formatNumericKey(text: string): string {
+  const decimal = parseNumericAnswer(text);
+  return decimal === null ? text : formatNumericAnswer(decimal);
+}

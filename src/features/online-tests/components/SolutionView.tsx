@@ -1,7 +1,6 @@
 import {
-  formatNumericAnswer,
+  formatNumericKey,
   OPTION_LETTERS,
-  parseNumericAnswer,
   scoreAnswer,
   type Question,
 } from "@tarang/domain/online-tests";
@@ -18,11 +17,6 @@ interface SolutionViewProps {
   question: Question;
   /** The student's answer; empty for none. */
   value: string;
-}
-
-function formatNumber(text: string): string {
-  const number = parseNumericAnswer(text);
-  return number === null ? text : formatNumericAnswer(number);
 }
 
 function getOptionTone(isKey: boolean, isChosen: boolean): Tone | null {
@@ -67,12 +61,12 @@ function MarkedOptions({ question, value }: SolutionViewProps) {
 function MarkedNumber({ question, value }: SolutionViewProps) {
   const { t } = useTranslation("onlineTests");
   const { answer, alternativeAnswers, rangeEnd, tolerance } = question;
-  const margin = tolerance ? ` ± ${formatNumber(String(tolerance))}` : "";
+  const margin = tolerance ? ` ± ${formatNumericKey(String(tolerance))}` : "";
   const firstKey =
     rangeEnd === null
-      ? formatNumber(answer) + margin
-      : t("solution.range", { from: formatNumber(answer), to: formatNumber(rangeEnd) });
-  const keys = [firstKey, ...alternativeAnswers.map((key) => formatNumber(key) + margin)];
+      ? formatNumericKey(answer) + margin
+      : t("solution.range", { from: formatNumericKey(answer), to: formatNumericKey(rangeEnd) });
+  const keys = [firstKey, ...alternativeAnswers.map((key) => formatNumericKey(key) + margin)];
   const { outcome } = scoreAnswer(question, value, 0);
   return (
     <ListCard>
