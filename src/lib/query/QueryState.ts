@@ -12,6 +12,11 @@ export interface PagedQueryState<T> extends QueryState<T[]> {
   loadMore: () => void;
 }
 
+export interface ReadOptions {
+  /** Keeps short-lived data, such as a class's chat, out of the saved cache. */
+  isTransient?: boolean;
+}
+
 export const PAGE_SIZE = 25;
 
 type CombinedData<Queries> = {

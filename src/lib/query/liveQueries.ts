@@ -5,16 +5,11 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useServices, type ListQuery } from "../../services";
 import { useStore } from "../store";
 import { getDocumentKey, getListKey } from "./queryKeys";
-import { PAGE_SIZE, type PagedQueryState, type QueryState } from "./QueryState";
+import { PAGE_SIZE, type PagedQueryState, type QueryState, type ReadOptions } from "./QueryState";
 import { useReportReadFailure } from "./readFailures";
 import { getSharedListener, type Watch } from "./SharedListener";
 
-interface LiveOptions {
-  /** Keeps short-lived data, such as a class's chat, out of the saved cache. */
-  isTransient?: boolean;
-}
-
-function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: LiveOptions = {}) {
+function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: ReadOptions = {}) {
   const queryKey = [...key, "live"];
   const result = useQuery<T>({ queryKey, queryFn: skipToken, meta: { ...options } });
   const listener = getSharedListener(useQueryClient(), queryKey);
@@ -42,7 +37,7 @@ function useLiveQuery<T>(key: QueryKey, watch: Watch<T> | null, options: LiveOpt
 export function useLiveDocument<T extends Entity>(
   collection: Collection<T>,
   id: string | null,
-  options?: LiveOptions,
+  options?: ReadOptions,
 ): QueryState<T | null> {
   const { database } = useServices();
   return useLiveQuery<T | null>(
@@ -52,7 +47,7 @@ export function useLiveDocument<T extends Entity>(
   );
 }
 
-function useLiveListQuery<T extends Entity>(query: ListQuery<T> | null, options?: LiveOptions) {
+function useLiveListQuery<T extends Entity>(query: ListQuery<T> | null, options?: ReadOptions) {
   const { database } = useServices();
   return useLiveQuery<T[]>(
     getListKey("list", query),
@@ -63,7 +58,7 @@ function useLiveListQuery<T extends Entity>(query: ListQuery<T> | null, options?
 
 export function useLiveList<T extends Entity>(
   query: ListQuery<T> | null,
-  options?: LiveOptions,
+  options?: ReadOptions,
 ): QueryState<T[]> {
   return useLiveListQuery(query, options);
 }
@@ -75,7 +70,7 @@ function startsWith<T>(items: T[] | undefined, prefix: T[]): boolean {
 /** A live list whose limit grows by a page on each `loadMore`. */
 export function useLivePagedList<T extends Entity>(
   query: ListQuery<T> | null,
-  options?: LiveOptions,
+  options?: ReadOptions,
 ): PagedQueryState<T> {
   const keyHash = hashKey(getListKey("list", query));
   const pageSize = query?.limit ?? PAGE_SIZE;

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import type { z } from "zod";
 import { useServices, type ListQuery } from "../../services";
 import { getDocumentKey, getListKey } from "./queryKeys";
-import { PAGE_SIZE, type PagedQueryState, type QueryState } from "./QueryState";
+import { PAGE_SIZE, type PagedQueryState, type QueryState, type ReadOptions } from "./QueryState";
 import { useReportReadFailure } from "./readFailures";
 
 // A null id or query means that its inputs are not known yet: nothing is read.
@@ -46,7 +46,10 @@ export function useCount<T extends Entity>(query: ListQuery<T> | null): QuerySta
 }
 
 /** Reads `query` a page at a time. Its `limit`, if any, is the page size. */
-export function usePagedList<T extends Entity>(query: ListQuery<T> | null): PagedQueryState<T> {
+export function usePagedList<T extends Entity>(
+  query: ListQuery<T> | null,
+  options: ReadOptions = {},
+): PagedQueryState<T> {
   const { database } = useServices();
   const limit = query?.limit ?? PAGE_SIZE;
   const result = useInfiniteQuery({
@@ -57,6 +60,7 @@ export function usePagedList<T extends Entity>(query: ListQuery<T> | null): Page
         : ({ pageParam }) => database.getList({ ...query, limit }, pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page: T[]) => page[limit - 1]?.id,
+    meta: { ...options },
   });
   useReportReadFailure(result.data === undefined ? null : result.error);
   return {
