@@ -1,4 +1,4 @@
-import { abbreviateName, getFirstName } from "./names";
+import { abbreviateName, getFirstName, getInitials } from "./names";
 
 test("getFirstName ignores surrounding spaces", () => {
   expect(getFirstName("  Diya  Patel")).toBe("Diya");
@@ -10,4 +10,11 @@ test.each([
   ["Tenzin", "Tenzin"],
 ])("abbreviateName turns %s into %s", (name, expected) => {
   expect(abbreviateName(name)).toBe(expected);
+});
+
+test.each([
+  ["Aadhya Lakshmi iyer", "AI"],
+  [" Tenzin ", "T"],
+])("getInitials turns %s into %s", (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
 });

@@ -12,3 +12,10 @@ export function abbreviateName(name: string): string {
   const [initial] = Array.from(otherNames.at(-1) ?? "");
   return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName;
 }
+
+/** `DP` */
+export function getInitials(name: string): string {
+  const words = splitName(name);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return outerWords.map((word = "") => Array.from(word)[0]?.toUpperCase() ?? "").join("");
+}

@@ -31,3 +31,9 @@ const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe
 export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }
+
+const subscribeToFocusState = (listener: () => void) => focusManager.subscribe(listener);
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(subscribeToFocusState, () => focusManager.isFocused());
+}

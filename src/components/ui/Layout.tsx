@@ -1,5 +1,5 @@
 import { View, type FlexAlignType, type ViewProps, type ViewStyle } from "react-native";
-import { spacing, type Spacing } from "../../theme";
+import { SCREEN_MARGIN, spacing, type Spacing } from "../../theme";
 
 interface LayoutProps extends ViewProps {
   gap?: Spacing;
@@ -17,4 +17,18 @@ export function Column({ gap, align, justify, isFlexible, style, ...props }: Lay
 export function Row({ isWrapping, style, ...props }: LayoutProps & { isWrapping?: boolean }) {
   const layout: ViewStyle = { flexDirection: "row", flexWrap: isWrapping ? "wrap" : "nowrap" };
   return <Column gap="sm" align="center" style={[layout, style]} {...props} />;
+}
+
+/** A column inside the screen margin, for content beside a list that has its own. */
+export function ScreenMargin({ style, ...props }: LayoutProps) {
+  return <Column gap="sm" style={[{ paddingHorizontal: SCREEN_MARGIN }, style]} {...props} />;
+}
+
+/** Tabs, filters or a search field that stay above a list. */
+export function Toolbar({ children }: Pick<ViewProps, "children">) {
+  return (
+    <ScreenMargin gap="md" style={{ paddingBottom: spacing.md }}>
+      {children}
+    </ScreenMargin>
+  );
 }

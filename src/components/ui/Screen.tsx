@@ -8,6 +8,7 @@ import { useIsOnline } from "../../lib/network";
 import { useHasReadFailure } from "../../lib/query";
 import { createStyles, SCREEN_MARGIN, spacing, useColors } from "../../theme";
 import { Banner } from "./Banner";
+import { Toolbar } from "./Layout";
 
 interface ScreenState {
   footerHeight: number;
@@ -37,7 +38,7 @@ export function Screen({ header, toolbar, isBannerHidden = false, children }: Sc
       <View style={[styles.screen, { paddingTop: insets.top }]}>
         {header}
         {!isBannerHidden && <ConnectionBanner />}
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {toolbar ? <Toolbar>{toolbar}</Toolbar> : null}
         {children}
       </View>
     </ScreenContext>
@@ -47,17 +48,16 @@ export function Screen({ header, toolbar, isBannerHidden = false, children }: Sc
 /** Says that the phone is offline or that a read of this route has failed, and is otherwise empty. */
 export function ConnectionBanner() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const hasReadFailure = useHasReadFailure();
   if (isOnline && !hasReadFailure) return null;
   return (
-    <View style={styles.toolbar}>
+    <Toolbar>
       <Banner
         icon="cloud-offline-outline"
         message={t(isOnline ? "banner.stale" : "banner.offline")}
       />
-    </View>
+    </Toolbar>
   );
 }
 
@@ -149,7 +149,6 @@ export function Footer({ isPlain = false, children }: FooterProps) {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  toolbar: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
   footerPosition: { marginTop: "auto" },
   footer: {

@@ -36,9 +36,10 @@ export function SelectSheet<Value extends string>(props: SelectSheetProps<Value>
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const searchText = search.trim();
-  const needle = searchText.toLowerCase();
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(needle));
-  const isNew = searchText !== "" && !matches.some(({ label }) => label.toLowerCase() === needle);
+  const lowerCaseText = searchText.toLowerCase();
+  const matches = options.filter(({ label }) => label.toLowerCase().includes(lowerCaseText));
+  const isNew =
+    searchText !== "" && !matches.some(({ label }) => label.toLowerCase() === lowerCaseText);
   const visibleOptions = createOption && isNew ? [...matches, createOption(searchText)] : matches;
   return (
     <Sheet {...sheet} onClosed={() => setSearch("")}>

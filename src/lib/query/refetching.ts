@@ -26,3 +26,9 @@ export function useRefetchOnChange(query: QueryState<unknown>, version: string |
     fetchedVersion.current = version;
   }, [version]);
 }
+
+/** Returns a function that repeats every mounted read, for a screen of independent sections. */
+export function useRefetchActiveReads(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries({ type: "active" });
+}

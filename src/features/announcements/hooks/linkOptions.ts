@@ -26,14 +26,14 @@ function toOption(
 
 /** What an announcement to the batch can open. Only the list of `type` is read. */
 export function useLinkOptions(type: LinkType, batchId: string | null): QueryState<LinkOption[]> {
-  const ofTeacher: ["teacherId", "==", string] = ["teacherId", "==", useAccount().userId];
-  const ofBatch: ["batchId", "==", string | null] = ["batchId", "==", batchId];
+  const teacherFilter: ["teacherId", "==", string] = ["teacherId", "==", useAccount().userId];
+  const batchFilter: ["batchId", "==", string | null] = ["batchId", "==", batchId];
   const limit = MAX_OPTION_COUNT;
   const testList = useLiveList(
     type === "Test"
       ? {
           collection: onlineTests,
-          where: [ofTeacher, ofBatch],
+          where: [teacherFilter, batchFilter],
           orderBy: [["opensAt", "desc"]],
           limit,
         }
@@ -43,7 +43,7 @@ export function useLinkOptions(type: LinkType, batchId: string | null): QuerySta
     type === "Session"
       ? {
           collection: sessions,
-          where: [ofBatch, ["status", "in", OPEN_STATUSES]],
+          where: [batchFilter, ["status", "in", OPEN_STATUSES]],
           orderBy: [["startsAt", "asc"]],
           limit,
         }
@@ -53,7 +53,7 @@ export function useLinkOptions(type: LinkType, batchId: string | null): QuerySta
     type === "Material"
       ? {
           collection: materials,
-          where: [ofTeacher, ofBatch],
+          where: [teacherFilter, batchFilter],
           orderBy: [["updatedAt", "desc"]],
           limit,
         }
@@ -61,7 +61,7 @@ export function useLinkOptions(type: LinkType, batchId: string | null): QuerySta
   );
   const courseList = useLiveList(
     type === "Course"
-      ? { collection: courses, where: [ofTeacher], orderBy: [["createdAt", "desc"]], limit }
+      ? { collection: courses, where: [teacherFilter], orderBy: [["createdAt", "desc"]], limit }
       : null,
   );
 

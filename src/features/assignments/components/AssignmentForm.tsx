@@ -89,7 +89,7 @@ export function AssignmentForm({ existing, batchId }: AssignmentFormProps) {
               <BatchField
                 value={field.value}
                 onChange={field.onChange}
-                error={fieldState.error?.message}
+                error={describeFieldError(fieldState.error?.message)}
               />
             )}
           />

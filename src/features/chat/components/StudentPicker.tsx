@@ -1,26 +1,24 @@
 import type { Enrollment } from "@tarang/domain/courses";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import {
   Avatar,
   Chip,
   ChipRow,
-  Column,
   EmptyState,
   ListRow,
   QueryList,
   SearchField,
   Sheet,
+  Toolbar,
 } from "../../../components/ui";
-import { SCREEN_MARGIN, spacing } from "../../../theme";
 import type { BatchSummary } from "../../courses";
 import { useBatchStudents } from "../hooks/students";
 import { ContactList } from "./ContactList";
 
 /** The teacher picks a student, and then one of the student's parents. `batches` is not empty. */
 export function StudentPicker({ batches }: { batches: BatchSummary[] }) {
-  const { t } = useTranslation(["chat", "common"]);
+  const { t } = useTranslation("chat");
   const [batchId, setBatchId] = useState(batches[0]?.id ?? "");
   const [searchText, setSearchText] = useState("");
   const [student, setStudent] = useState<Enrollment | null>(null);
@@ -34,7 +32,7 @@ export function StudentPicker({ batches }: { batches: BatchSummary[] }) {
 
   return (
     <>
-      <Column gap="md" style={styles.filters}>
+      <Toolbar>
         <SearchField label={t("picker.search")} value={searchText} onChangeText={setSearchText} />
         {batches.length > 1 && (
           <ChipRow>
@@ -48,7 +46,7 @@ export function StudentPicker({ batches }: { batches: BatchSummary[] }) {
             ))}
           </ChipRow>
         )}
-      </Column>
+      </Toolbar>
       <QueryList
         query={students}
         renderItem={(enrollment) => (
@@ -62,7 +60,7 @@ export function StudentPicker({ batches }: { batches: BatchSummary[] }) {
           <EmptyState
             illustration="magnet"
             title={t("picker.emptyTitle")}
-            message={t(searchText ? "common:noMatches" : "picker.emptyMessage")}
+            message={t(searchText ? "picker.noMatches" : "picker.emptyMessage")}
           />
         }
       />
@@ -76,7 +74,3 @@ export function StudentPicker({ batches }: { batches: BatchSummary[] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
-});

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { focusManager } from "@tanstack/react-query";
 import {
   chatMessages,
   chatReadMarkers,
@@ -8,9 +7,9 @@ import {
 } from "@tarang/domain/chat";
 import { joinIds } from "@tarang/domain/common";
 import { serverTimestamp } from "firebase/firestore";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 import { useCountedCommit } from "../../../lib/countedCommit";
-import { useIsOnline } from "../../../lib/network";
+import { useIsInForeground, useIsOnline } from "../../../lib/network";
 import { useLivePagedList } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { setDocument } from "../../../services";
@@ -28,14 +27,12 @@ export function useMessages(threadId: string) {
   });
 }
 
-const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(listener);
-
 /** Moves the user's read marker forward while `messages` are in front of them. */
 export function useMarkThreadRead(thread: ChatThread, messages: ChatMessage[] | undefined): void {
   const commitCounted = useCountedCommit("chatReadMarker");
   const { userId } = useAccount();
   const role = useChatRole();
-  const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
   const isScreenFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { id: threadId, parentId, teacherId, lastMessageAt } = thread;
@@ -45,7 +42,7 @@ export function useMarkThreadRead(thread: ChatThread, messages: ChatMessage[] | 
   // A message arrives a moment before the server has counted it as unread.
   const isUncounted = received && (lastMessageAt === null || received.createdAt > lastMessageAt);
   const hasUnread = messages !== undefined && (thread[`${role}UnreadCount`] > 0 || isUncounted);
-  const isDue = isAppFocused && isScreenFocused && isOnline && hasUnread;
+  const isDue = isInForeground && isScreenFocused && isOnline && hasUnread;
 
   useEffect(() => {
     if (!isDue) return;

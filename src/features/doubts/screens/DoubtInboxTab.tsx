@@ -3,16 +3,16 @@ import { compact } from "es-toolkit/array/compact";
 import { uniq } from "es-toolkit/array/uniq";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import {
   Chip,
   ChipRow,
   EmptyState,
   QueryList,
+  ScreenMargin,
   SelectSheet,
   type Option,
 } from "../../../components/ui";
-import { SCREEN_MARGIN, spacing } from "../../../theme";
+import { spacing } from "../../../theme";
 import { useTeacherBatches } from "../../courses";
 import { DoubtRow } from "../components/DoubtRow";
 import { NoMatchState } from "../components/DoubtStates";
@@ -61,7 +61,7 @@ export function DoubtInboxTab() {
   return (
     <>
       {(isFiltered || listedChapters.length > 0) && (
-        <View style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm }}>
+        <ScreenMargin style={{ paddingBottom: spacing.sm }}>
           <ChipRow>
             <FilterChip
               title={t("inbox.batch")}
@@ -78,7 +78,7 @@ export function DoubtInboxTab() {
               onChange={(chapter) => setFilter({ ...filter, chapter })}
             />
           </ChipRow>
-        </View>
+        </ScreenMargin>
       )}
       <QueryList
         query={query}

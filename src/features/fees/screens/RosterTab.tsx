@@ -1,7 +1,6 @@
 import { hasBatchEnded, type Batch, type Enrollment } from "@tarang/domain/courses";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import {
   Avatar,
   Banner,
@@ -12,11 +11,11 @@ import {
   ListRow,
   QueryList,
   SearchField,
+  Toolbar,
 } from "../../../components/ui";
 import { formatDate } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { getServerNow } from "../../../lib/serverClock";
-import { SCREEN_MARGIN, spacing } from "../../../theme";
 import { useCurrentBatches, useShareBatchAction, type BatchSummary } from "../../courses";
 import { RosterMenu } from "../components/RosterMenu";
 import { useBatchInvitations, useRoster } from "../hooks/roster";
@@ -73,9 +72,9 @@ export function RosterTab({ batch }: { batch: Batch }) {
   return (
     <>
       {(search !== "" || Boolean(query.data?.length)) && (
-        <View style={styles.search}>
+        <Toolbar>
           <SearchField label={t("roster.search")} value={search} onChangeText={setSearch} />
-        </View>
+        </Toolbar>
       )}
       <QueryList
         query={query}
@@ -117,7 +116,3 @@ export function RosterTab({ batch }: { batch: Batch }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
-});

@@ -3,11 +3,10 @@ import { MAX_CLASS_MESSAGE_LENGTH } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, IconButton, InputBox, Text } from "../../../components/ui";
+import { Banner, IconButton, InputBox, ScreenMargin, Text } from "../../../components/ui";
 import { formatClock } from "../../../lib/format";
 import { useServerNow } from "../../../lib/serverClock";
 import { useOwnChatState, useSendClassMessage } from "../hooks/chat";
-import { Gutter } from "./Gutter";
 
 export function ChatComposer({ session, waitSec = 0 }: { session: Session; waitSec?: number }) {
   const { t } = useTranslation("liveClass");
@@ -23,7 +22,7 @@ export function ChatComposer({ session, waitSec = 0 }: { session: Session; waitS
   }
 
   return (
-    <Gutter>
+    <ScreenMargin>
       {waitSec > 0 && (
         <Text variant="caption" color="muted">
           {t("chat.cooldown", { time: formatClock(Math.ceil(waitSec)) })}
@@ -48,7 +47,7 @@ export function ChatComposer({ session, waitSec = 0 }: { session: Session; waitS
           />
         }
       />
-    </Gutter>
+    </ScreenMargin>
   );
 }
 
@@ -66,9 +65,9 @@ export function StudentComposer({
   if (!session.isChatOpen || chatState?.isSilenced) {
     const message = t(session.isChatOpen ? "chat.silenced" : "chat.closed");
     return (
-      <Gutter>
+      <ScreenMargin>
         <Banner icon="chatbubble-outline" message={message} />
-      </Gutter>
+      </ScreenMargin>
     );
   }
   const lastMessageAt = chatState?.lastMessageAt;

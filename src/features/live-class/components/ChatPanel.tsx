@@ -7,11 +7,10 @@ import type { Session } from "@tarang/domain/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { ActionSheet, ListCard, SwitchRow } from "../../../components/ui";
+import { ActionSheet, ListCard, ScreenMargin, SwitchRow } from "../../../components/ui";
 import { useCallableAction } from "../../../lib/query";
 import { useSilencing } from "../hooks/chat";
 import { ChatStrip } from "./ChatStrip";
-import { Gutter } from "./Gutter";
 
 /** The teacher's view of the chat. Tapping a message offers to delete it or to silence its author. */
 export function ChatPanel({ session }: { session: Session }) {
@@ -26,7 +25,7 @@ export function ChatPanel({ session }: { session: Session }) {
   return (
     <>
       {!isTyping && (
-        <Gutter>
+        <ScreenMargin>
           <ListCard>
             <SwitchRow
               title={t("chat.allow")}
@@ -34,7 +33,7 @@ export function ChatPanel({ session }: { session: Session }) {
               onChange={(isOpen) => setChatOpen.mutate({ sessionId, isOpen })}
             />
           </ListCard>
-        </Gutter>
+        </ScreenMargin>
       )}
       <ChatStrip
         session={session}

@@ -5,9 +5,16 @@ import {
   type HandRaise,
 } from "@tarang/domain/live-class";
 import { useTranslation } from "react-i18next";
-import { Avatar, Button, IconTile, ListRow, QueryList, Row } from "../../../components/ui";
+import {
+  Avatar,
+  Button,
+  IconTile,
+  ListRow,
+  QueryList,
+  Row,
+  ScreenMargin,
+} from "../../../components/ui";
 import { useCallableAction, type QueryState } from "../../../lib/query";
-import { Gutter } from "./Gutter";
 import { PanelHint } from "./PanelHint";
 
 interface HandsPanelProps {
@@ -55,7 +62,7 @@ export function HandsPanel({ sessionId, queue }: HandsPanelProps) {
         empty={<PanelHint icon="hand-left-outline" message={t("queue.empty")} />}
       />
       {Boolean(queue.data?.length) && (
-        <Gutter>
+        <ScreenMargin>
           <Row>
             <Button
               isFlexible
@@ -74,7 +81,7 @@ export function HandsPanel({ sessionId, queue }: HandsPanelProps) {
               onPress={() => lowerAll.mutate({ sessionId })}
             />
           </Row>
-        </Gutter>
+        </ScreenMargin>
       )}
     </>
   );

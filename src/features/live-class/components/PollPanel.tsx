@@ -1,10 +1,9 @@
 import { closePollContract, type ClassPoll } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { useTranslation } from "react-i18next";
-import { Button, Card, QueryView, ScrollContent, Text } from "../../../components/ui";
+import { Button, Card, QueryView, ScreenMargin, ScrollContent, Text } from "../../../components/ui";
 import { useCallableAction } from "../../../lib/query";
 import { useLatestPoll, useVoteCounts } from "../hooks/polls";
-import { Gutter } from "./Gutter";
 import { PanelHint } from "./PanelHint";
 import { PollResults } from "./PollResults";
 
@@ -32,7 +31,7 @@ export function PollPanel({ session, onCreate }: { session: Session; onCreate: (
               <PanelHint icon="stats-chart-outline" message={t("poll.empty")} />
             )}
           </ScrollContent>
-          <Gutter>
+          <ScreenMargin>
             {poll && !poll.voteCounts ? (
               <Button
                 size="medium"
@@ -44,7 +43,7 @@ export function PollPanel({ session, onCreate }: { session: Session; onCreate: (
             ) : (
               <Button size="medium" label={t("poll.create")} onPress={onCreate} />
             )}
-          </Gutter>
+          </ScreenMargin>
         </>
       )}
     </QueryView>

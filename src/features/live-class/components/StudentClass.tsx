@@ -2,6 +2,7 @@ import { MIN_CHAT_INTERVAL_SEC } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { ScreenMargin } from "../../../components/ui";
 import { useFullScreen } from "../../../lib/fullScreen";
 import { useAppNavigation } from "../../../lib/navigation";
 import type { CallService } from "../../../services/live-class/CallService";
@@ -14,7 +15,6 @@ import { StudentComposer } from "./ChatComposer";
 import { ChatStrip } from "./ChatStrip";
 import { ClassLayout } from "./ClassLayout";
 import { ControlBar, ControlButton, LoudspeakerButton } from "./Controls";
-import { Gutter } from "./Gutter";
 import { HandBanner } from "./HandBanner";
 import { Stage } from "./Stage";
 import { StudentPoll } from "./StudentPoll";
@@ -123,7 +123,7 @@ export function StudentClass({ session, callService }: StudentClassProps) {
       controls={controls}
     >
       <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
-        <Gutter>
+        <ScreenMargin>
           {hand && (
             <HandBanner
               hand={hand}
@@ -132,7 +132,7 @@ export function StudentClass({ session, callService }: StudentClassProps) {
             />
           )}
           {poll && <StudentPoll key={poll.id} poll={poll} />}
-        </Gutter>
+        </ScreenMargin>
       </ScrollView>
       <ChatStrip session={session} />
       <StudentComposer

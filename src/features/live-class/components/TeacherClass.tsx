@@ -2,7 +2,7 @@ import type { Session } from "@tarang/domain/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SegmentedControl } from "../../../components/ui";
+import { ScreenMargin, SegmentedControl } from "../../../components/ui";
 import { appendCount } from "../../../lib/format";
 import { useLeaveConfirmation } from "../../../lib/leaveConfirmation";
 import type { CallService } from "../../../services/live-class/CallService";
@@ -14,7 +14,6 @@ import { ChatComposer } from "./ChatComposer";
 import { ChatPanel } from "./ChatPanel";
 import { ClassLayout } from "./ClassLayout";
 import { ControlBar, ControlButton, DeviceButtons, LoudspeakerButton } from "./Controls";
-import { Gutter } from "./Gutter";
 import { HandsPanel } from "./HandsPanel";
 import { PeoplePanel } from "./PeoplePanel";
 import { DeniedDeviceBanners } from "./PermissionBanner";
@@ -37,9 +36,9 @@ function TeacherPanels({ session }: { session: Session }) {
   }));
   return (
     <>
-      <Gutter>
+      <ScreenMargin>
         <SegmentedControl options={options} value={panel} onChange={setPanel} />
-      </Gutter>
+      </ScreenMargin>
       {panel === "hands" && <HandsPanel sessionId={session.id} queue={queue} />}
       {panel === "chat" && <ChatPanel session={session} />}
       {panel === "people" && <PeoplePanel sessionId={session.id} />}
@@ -112,9 +111,9 @@ export function TeacherClass({ session, callService, devices }: TeacherClassProp
       }
     >
       {isAnyDeviceDenied && (
-        <Gutter>
+        <ScreenMargin>
           <DeniedDeviceBanners devices={devices} />
-        </Gutter>
+        </ScreenMargin>
       )}
       <TeacherPanels session={session} />
     </ClassLayout>

@@ -1,5 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
-import { getErrorCode } from "@tarang/domain/common";
 import {
   getSessionPhase,
   isJoinable,
@@ -7,13 +5,12 @@ import {
   type SessionPhase,
 } from "@tarang/domain/sessions";
 import { useKeepAwake } from "expo-keep-awake";
-import { StatusBar } from "expo-status-bar";
-import { ConfirmProvider, Header, ListSkeleton, QueryView, Screen } from "../../../components/ui";
+import { DarkScope, Header, ListSkeleton, QueryView, Screen } from "../../../components/ui";
 import type { ScreenProps } from "../../../lib/navigation";
+import { isRefusal } from "../../../lib/reportError";
 import { useServerNow } from "../../../lib/serverClock";
 import { useServices } from "../../../services";
 import type { CallService } from "../../../services/live-class/CallService";
-import { ThemeProvider } from "../../../theme";
 import { useAccount } from "../../auth";
 import { useSession } from "../../sessions";
 import { ClassClosed } from "../components/ClassClosed";
@@ -79,7 +76,7 @@ function ClassContent({ sessionId, shouldStart }: { sessionId: string; shouldSta
   const hasEnrollmentEnded = useHasEnrollmentEnded(session?.batchId);
 
   if (session && hasEnrollmentEnded) return <ClassClosed session={session} reason="removed" />;
-  if (!session || getErrorCode(query.error) === "forbidden") {
+  if (!session || isRefusal(query.error)) {
     return (
       <Screen header={<Header title="" />}>
         <QueryView query={query} skeleton={<ListSkeleton hasHero rowCount={1} />}>
@@ -88,21 +85,14 @@ function ClassContent({ sessionId, shouldStart }: { sessionId: string; shouldSta
       </Screen>
     );
   }
-  return (
-    // Its own provider keeps the confirmation sheets dark too.
-    <ConfirmProvider>
-      <ClassFlow session={session} shouldStart={shouldStart} />
-    </ConfirmProvider>
-  );
+  return <ClassFlow session={session} shouldStart={shouldStart} />;
 }
 
 export function LiveClassScreen({ route }: ScreenProps<"LiveClass">) {
   const { sessionId, shouldStart = false } = route.params;
-  const isFocused = useIsFocused();
   return (
-    <ThemeProvider scheme="dark">
-      {isFocused && <StatusBar style="light" />}
+    <DarkScope>
       <ClassContent sessionId={sessionId} shouldStart={shouldStart} />
-    </ThemeProvider>
+    </DarkScope>
   );
 }

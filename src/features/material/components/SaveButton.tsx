@@ -1,23 +1,18 @@
 import type { Material } from "@tarang/domain/material";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 import { useDownloadProgress } from "../../../components/attachments";
-import { IconButton, type IconName } from "../../../components/ui";
+import { IconButton, ProgressRing, type IconName } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
 import { showToast } from "../../../lib/toast";
-import { MIN_TOUCH_SIZE, useColors } from "../../../theme";
+import { MIN_TOUCH_SIZE } from "../../../theme";
 import {
   useRemoveSavedMaterials,
   useSavedMaterials,
   useSaveMaterial,
 } from "../hooks/savedMaterials";
 
-const RING = { cx: 14, cy: 14, r: 11, fill: "none", strokeWidth: 3 };
-const RING_LENGTH = 2 * Math.PI * RING.r;
-
-function ProgressRing({ label, fraction }: { label: string; fraction: number }) {
-  const colors = useColors();
+function DownloadProgress({ label, fraction }: { label: string; fraction: number }) {
   return (
     <View
       accessible
@@ -28,15 +23,7 @@ function ProgressRing({ label, fraction }: { label: string; fraction: number }) 
       aria-valuenow={Math.round(fraction * 100)}
       style={styles.ring}
     >
-      <Svg width={2 * RING.cx} height={2 * RING.cy}>
-        <Circle {...RING} stroke={colors.border} />
-        <Circle
-          {...RING}
-          stroke={colors.accent}
-          strokeLinecap="round"
-          strokeDasharray={[fraction * RING_LENGTH, RING_LENGTH]}
-        />
-      </Svg>
+      <ProgressRing fraction={fraction} size={25} strokeWidth={3} />
     </View>
   );
 }
@@ -69,7 +56,7 @@ export function SaveButton({ material, variant = "plain", savedIcon }: SaveButto
   }
 
   if (fraction !== null)
-    return <ProgressRing label={t("saved.saving", { title })} fraction={fraction} />;
+    return <DownloadProgress label={t("saved.saving", { title })} fraction={fraction} />;
   return isSaved ? (
     <IconButton
       variant={variant}
@@ -95,6 +82,5 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    transform: [{ rotate: "-90deg" }],
   },
 });

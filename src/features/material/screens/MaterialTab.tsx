@@ -7,22 +7,20 @@ import {
 } from "@tarang/domain/material";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import {
   Button,
   Chip,
   ChipRow,
-  Column,
   EmptyState,
   Footer,
   QueryList,
   SearchField,
+  Toolbar,
   type ButtonProps,
 } from "../../../components/ui";
 import { appendCount } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { mapQuery } from "../../../lib/query";
-import { SCREEN_MARGIN, spacing } from "../../../theme";
 import { useAccount } from "../../auth";
 import { MaterialMenu } from "../components/MaterialMenu";
 import { MaterialRow } from "../components/MaterialRow";
@@ -96,7 +94,7 @@ export function MaterialTab({ batch }: { batch: Batch }) {
   return (
     <>
       {allItems.length > 0 && (
-        <Column gap="md" style={styles.toolbar}>
+        <Toolbar>
           <SearchField label={t("search")} value={searchText} onChangeText={setSearchText} />
           {!isTeacher && (
             <ChipRow>
@@ -110,7 +108,7 @@ export function MaterialTab({ batch }: { batch: Batch }) {
               ))}
             </ChipRow>
           )}
-        </Column>
+        </Toolbar>
       )}
       <QueryList
         query={mapQuery(query, (items) =>
@@ -140,7 +138,3 @@ export function MaterialTab({ batch }: { batch: Batch }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
-});

@@ -1,40 +1,26 @@
 import { formatMarks, type Attempt } from "@tarang/domain/online-tests";
-import { clamp } from "es-toolkit/math/clamp";
 import { round } from "es-toolkit/math/round";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
-import { Column, HeroCard, Row, Text } from "../../../components/ui";
+import { Column, HeroCard, ProgressRing, Row, Text } from "../../../components/ui";
 import { formatDateTime } from "../../../lib/format";
 import { radii, spacing, useColors } from "../../../theme";
 import { useHasPassed } from "../hooks/clock";
 
 const RING_SIZE = 112;
-const RING_WIDTH = 10;
-const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 function ScoreRing({ score, maxScore }: { score: number; maxScore: number }) {
   const { t } = useTranslation("onlineTests");
-  const colors = useColors();
-  const center = RING_SIZE / 2;
-  const circle = { cx: center, cy: center, r: RING_RADIUS, strokeWidth: RING_WIDTH, fill: "none" };
   const marks = { score: formatMarks(score), total: formatMarks(maxScore) };
   return (
     <View accessible role="img" aria-label={t("result.scoreLabel", marks)} style={styles.ring}>
-      <View style={styles.drawing}>
-        <Svg width={RING_SIZE} height={RING_SIZE}>
-          <Circle {...circle} stroke={colors.heroOverlay} />
-          {score > 0 && (
-            <Circle
-              {...circle}
-              stroke={colors.highlight}
-              strokeLinecap="round"
-              strokeDasharray={[clamp(score / maxScore, 0, 1) * RING_LENGTH, RING_LENGTH]}
-            />
-          )}
-        </Svg>
-      </View>
+      <ProgressRing
+        fraction={score / maxScore}
+        size={RING_SIZE}
+        strokeWidth={10}
+        color="highlight"
+        trackColor="heroOverlay"
+      />
       <Text variant={marks.score.length > 4 ? "titleSmall" : "titleLarge"} color="onHero">
         {marks.score}
       </Text>
@@ -119,6 +105,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
-  // An SVG circle starts at three o'clock.
-  drawing: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

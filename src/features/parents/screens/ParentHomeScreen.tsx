@@ -1,8 +1,8 @@
-import { useQueryClient } from "@tanstack/react-query";
 import type { ParentLink } from "@tarang/domain/auth";
 import { useTranslation } from "react-i18next";
 import { EmptyState, ListSkeleton, QueryView, Screen, ScrollContent } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
+import { useRefetchActiveReads } from "../../../lib/query";
 import { useSelectedWard, useWardLinks, WardSwitcher } from "../../auth";
 import { useEnrollments } from "../../courses";
 import { HomeHeader, NotificationPermissionBanner } from "../../notifications";
@@ -12,14 +12,14 @@ import { WardTasks } from "../components/WardTasks";
 
 function WardOverview({ link }: { link: ParentLink }) {
   const { t } = useTranslation("parents");
-  const queryClient = useQueryClient();
+  const refetchActiveReads = useRefetchActiveReads();
   const { studentId, studentName } = link;
   return (
     <QueryView query={useEnrollments(studentId)} skeleton={<ListSkeleton hasHero />}>
       {(enrollments) => {
         const started = enrollments.filter(({ activatedAt }) => activatedAt !== null);
         return (
-          <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
+          <ScrollContent onRefresh={refetchActiveReads}>
             {started.length > 0 && <WardProgress studentId={studentId} studentName={studentName} />}
             <WardTasks link={link} enrollments={enrollments} />
             <NotificationPermissionBanner />

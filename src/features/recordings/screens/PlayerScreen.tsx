@@ -1,11 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import { HELD_STATUSES, type Session } from "@tarang/domain/sessions";
-import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   ActionMenu,
-  ConfirmProvider,
+  DarkScope,
   EmptyState,
   Header,
   ListSkeleton,
@@ -16,23 +14,17 @@ import {
 import { useConfirm } from "../../../lib/confirm";
 import { formatDay, joinDetails } from "../../../lib/format";
 import type { ScreenProps } from "../../../lib/navigation";
-import { ThemeProvider } from "../../../theme";
 import { useAccount } from "../../auth";
 import { useSession } from "../../sessions";
 import { RecordingLinkSheet } from "../components/RecordingLinkSheet";
 import { RecordingPlayer } from "../components/RecordingPlayer";
 import { useRemoveRecording } from "../hooks/recordingLink";
 
-/** Always dark. It has its own `ConfirmProvider`, so that confirmations are dark too. */
 export function PlayerScreen({ route }: ScreenProps<"Player">) {
-  const isFocused = useIsFocused();
   return (
-    <ThemeProvider scheme="dark">
-      {isFocused && <StatusBar style="light" />}
-      <ConfirmProvider>
-        <SessionRecording sessionId={route.params.sessionId} />
-      </ConfirmProvider>
-    </ThemeProvider>
+    <DarkScope>
+      <SessionRecording sessionId={route.params.sessionId} />
+    </DarkScope>
   );
 }
 

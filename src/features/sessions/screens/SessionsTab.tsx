@@ -2,7 +2,6 @@ import { hasBatchEnded, type Batch } from "@tarang/domain/courses";
 import { getAttendancePercent, type Session } from "@tarang/domain/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import {
   Button,
   Chip,
@@ -13,12 +12,12 @@ import {
   ListRow,
   Pill,
   QueryList,
+  Toolbar,
   type ButtonProps,
 } from "../../../components/ui";
 import { formatDatePattern } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { getServerNow } from "../../../lib/serverClock";
-import { SCREEN_MARGIN, spacing } from "../../../theme";
 import { useAccount } from "../../auth";
 import { PastSessionRow, RecordedSessionRow, UpcomingSessionRow } from "../components/SessionRow";
 import { useAttendanceSummary } from "../hooks/attendance";
@@ -73,7 +72,7 @@ export function SessionsTab({ batch }: { batch: Batch }) {
 
   return (
     <>
-      <View style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md }}>
+      <Toolbar>
         <ChipRow>
           {FILTERS.map((value) => (
             <Chip
@@ -84,7 +83,7 @@ export function SessionsTab({ batch }: { batch: Batch }) {
             />
           ))}
         </ChipRow>
-      </View>
+      </Toolbar>
       <QueryList
         key={filter}
         query={query}

@@ -1,8 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Chip, ChipRow, Column, EmptyState, QueryList, Text } from "../../../components/ui";
-import { SCREEN_MARGIN, spacing } from "../../../theme";
+import {
+  Chip,
+  ChipRow,
+  Column,
+  EmptyState,
+  QueryList,
+  Text,
+  Toolbar,
+} from "../../../components/ui";
 import { useLeaderboard, type Board } from "../hooks/leaderboard";
 import { LeaderboardRow } from "./LeaderboardRow";
 import { Podium, PODIUM_SIZE } from "./Podium";
@@ -49,7 +55,7 @@ export function BoardList(props: BoardListProps) {
   return (
     <>
       {boards.length > 1 && (
-        <View style={styles.chips}>
+        <Toolbar>
           <ChipRow>
             {boards.map(({ id, label }) => (
               <Chip
@@ -60,7 +66,7 @@ export function BoardList(props: BoardListProps) {
               />
             ))}
           </ChipRow>
-        </View>
+        </Toolbar>
       )}
       <Column isFlexible>
         <QueryList
@@ -94,7 +100,3 @@ export function BoardList(props: BoardListProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
-});

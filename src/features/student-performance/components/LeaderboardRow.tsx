@@ -3,8 +3,9 @@ import type { LeaderboardEntry, Standing } from "@tarang/domain/student-performa
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
-import { Avatar, getInitials, Text, Touchable } from "../../../components/ui";
+import { Avatar, Text, Touchable } from "../../../components/ui";
 import { joinDetails, NO_FIGURE } from "../../../lib/format";
+import { getInitials } from "../../../lib/names";
 import { useAppNavigation } from "../../../lib/navigation";
 import { createStyles, radii, spacing } from "../../../theme";
 import { useAccount } from "../../auth";

@@ -8,19 +8,21 @@ import {
   Avatar,
   Button,
   Column,
+  FieldError,
   Footer,
   FormTextField,
   Icon,
   QueryList,
   SearchField,
   Text,
+  Toolbar,
   Touchable,
 } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/form";
 import { joinDetails } from "../../../lib/format";
 import { useUnsavedChangesGuard } from "../../../lib/navigation";
-import { SCREEN_MARGIN, spacing } from "../../../theme";
+import { spacing } from "../../../theme";
 import { useSavePeerGroup, type GroupedStudent } from "../hooks/peerGroups";
 
 interface PeerGroupFormProps {
@@ -46,6 +48,7 @@ export function PeerGroupForm({
     studentIds: students.filter((student) => student.groupId === groupId).map(({ id }) => id),
   });
   const { field, fieldState } = useController({ control: form.control, name: "studentIds" });
+  const selectionError = describeFieldError(fieldState.error?.message);
   const { leaveWithToast } = useUnsavedChangesGuard(form.formState.isDirty);
   const [search, setSearch] = useState("");
   const searchText = search.trim().toLowerCase();
@@ -58,10 +61,10 @@ export function PeerGroupForm({
 
   return (
     <>
-      <Column gap="md" style={styles.fields}>
+      <Toolbar>
         <FormTextField control={form.control} name="name" label={t("groups.name")} />
         <SearchField label={t("groups.search")} value={search} onChangeText={setSearch} />
-      </Column>
+      </Toolbar>
       <QueryList
         query={{ data: matches, error: null, refetch: onRefresh }}
         renderItem={(student) => (
@@ -81,11 +84,7 @@ export function PeerGroupForm({
         }
       />
       <Footer>
-        {fieldState.error && (
-          <Text role="alert" variant="caption" color="danger" align="center">
-            {describeFieldError(fieldState.error.message)}
-          </Text>
-        )}
+        {selectionError && <FieldError message={selectionError} />}
         <Button
           label={
             field.value.length > 0
@@ -139,6 +138,5 @@ function StudentCheckbox({ name, otherGroupName, isChecked, onPress }: StudentCh
 }
 
 const styles = StyleSheet.create({
-  fields: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
 });

@@ -1,8 +1,8 @@
 import { formatMarks } from "@tarang/domain/online-tests";
 import type { LeaderboardEntry } from "@tarang/domain/student-performance";
 import { View } from "react-native";
-import { Column, getInitials, HeroCard, Row, Text } from "../../../components/ui";
-import { abbreviateName } from "../../../lib/names";
+import { Column, HeroCard, Row, Text } from "../../../components/ui";
+import { abbreviateName, getInitials } from "../../../lib/names";
 import { createStyles, radii, spacing } from "../../../theme";
 import { EntryContainer } from "./LeaderboardRow";
 
