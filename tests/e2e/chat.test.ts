@@ -74,3 +74,18 @@ test("a message written offline survives a restart and is sent once", async ({
   await expectText(page, "You: She has a fever today.");
   expect(await backend.list(chatMessages, { authorId: parent.id })).toHaveLength(1);
 });
+
+test("a deleted message leaves the other side's thread", async ({ backend, openApp }) => {
+  const { teacher, parent } = await createMembers(backend);
+  const [teacherPage, parentPage] = [await openApp(teacher), await openApp(parent)];
+  await tapRow(parentPage, "Message Meera Iyer");
+  await sendMessage(parentPage, "Meant for someone else.");
+  await tapTab(teacherPage, "Chats");
+  await expectText(teacherPage, "Meant for someone else.");
+
+  await tapButton(parentPage, /^Options for your message/);
+  await tapButton(parentPage, "Delete for everyone");
+  await tapButton(parentPage, "Delete");
+
+  await expectText(teacherPage, "This message was deleted");
+});

@@ -31,6 +31,11 @@ test("chat", async ({ backend, openApp }) => {
   await tapRow(page, "Meera Iyer · Teacher");
   await expectText(page, "Five torque problems");
   await captureScreen(page, "chat/room");
+  await tapButton(page, /^Options for your message/);
+  await captureScreen(page, "chat/message-menu");
+  await tapButton(page, "Delete for everyone");
+  await tapButton(page, "Delete");
+  await expectText(page, "This message was deleted");
 
   await setOffline(page, true);
   await findField(page, "Message").fill("She will be there. Thank you!");

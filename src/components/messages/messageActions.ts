@@ -1,6 +1,7 @@
 import { DELETED_BODY, type Collection } from "@tarang/domain/common";
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
+import { useConfirm } from "../../lib/confirm";
 import { useAction } from "../../lib/query";
 import { showErrorToast, showToast } from "../../lib/toast";
 import { updateDocument, useServices } from "../../services";
@@ -9,7 +10,8 @@ import type { Message } from "./Message";
 
 /** What the author can do with a message that is stored in `collection`. */
 export function useMessageActions(collection: Collection<Message>, message: Message | null) {
-  const { t } = useTranslation("messages");
+  const { t } = useTranslation(["messages", "common"]);
+  const confirm = useConfirm();
   const { database } = useServices();
   const deleteMessage = useAction((id: string) =>
     database.commit(updateDocument(collection, id, DELETED_BODY)),
@@ -29,7 +31,15 @@ export function useMessageActions(collection: Collection<Message>, message: Mess
     label: t("actions.delete"),
     icon: "trash-outline",
     isDestructive: true,
-    onPress: () => deleteMessage.mutate(id),
+    async onPress() {
+      const isConfirmed = await confirm({
+        title: t("actions.deleteTitle"),
+        message: t("actions.deleteMessage"),
+        confirmLabel: t("common:delete"),
+        isDestructive: true,
+      });
+      if (isConfirmed) deleteMessage.mutate(id);
+    },
   };
   return [copyAction, deleteAction];
 }

@@ -12,6 +12,8 @@ export const messages = {
     copy: "Copy text",
     copied: "Text copied",
     delete: "Delete for everyone",
+    deleteTitle: "Delete this message?",
+    deleteMessage: "The other person will see that a message was deleted. This can't be undone.",
   },
   drawing: {
     title: "Draw on photo",

@@ -14,6 +14,8 @@ export const messages: typeof en.messages = {
     copy: "टेक्स्ट कॉपी करें",
     copied: "टेक्स्ट कॉपी हो गया",
     delete: "सबके लिए मिटाएँ",
+    deleteTitle: "यह संदेश मिटाएँ?",
+    deleteMessage: "दूसरे व्यक्ति को दिखेगा कि एक संदेश मिटाया गया। इसे वापस नहीं लाया जा सकता।",
   },
   drawing: {
     title: "फ़ोटो पर लिखें",

@@ -110,6 +110,7 @@ describe("deleting", () => {
 
     await pressButton(MENU_NAME);
     await pressButton("Delete for everyone");
+    await pressButton("Delete");
 
     expect(await screen.findByText("This message was deleted")).toBeOnTheScreen();
     expect(screen.queryByText("Wrong chat")).toBeNull();
