@@ -7,16 +7,21 @@ import { useCreateOnce } from "./createOnce";
 const notes = defineCollection("notes");
 const fullCounter = buildWriteCounter(STUDENT, "doubt", { count: MAX_WRITES_PER_WINDOW.doubt });
 
-/** Tries to create a note that the rules deny, with `documents` in the database. */
-async function createDeniedNote(documents) {
+async function renderCreateOnce(documents) {
   const onRender = jest.fn();
   function Probe() {
     onRender(useCreateOnce("doubt"));
     return null;
   }
   const { database } = await renderScreen(Probe, { documents });
-  database.commit = jest.fn().mockRejectedValue(new AppError("forbidden"));
   const [createOnce] = onRender.mock.lastCall;
+  return { createOnce, database };
+}
+
+/** Tries to create a note that the rules deny, with `documents` in the database. */
+async function createDeniedNote(documents) {
+  const { createOnce, database } = await renderCreateOnce(documents);
+  database.commit = jest.fn().mockRejectedValue(new AppError("forbidden"));
   return createOnce(notes, "note1", {});
 }
 
@@ -41,4 +46,13 @@ test("a repetition of the document that reached the hourly limit succeeds", asyn
 
 test("any other denial stays forbidden", async () => {
   await expect(createDeniedNote([])).rejects.toMatchObject({ code: "forbidden" });
+});
+
+test("a repetition saves what was edited before the retry", async () => {
+  const { createOnce, database } = await renderCreateOnce([[notes, { id: "note1", title: "Old" }]]);
+  jest.spyOn(database, "commit").mockRejectedValueOnce(new AppError("forbidden"));
+
+  await createOnce(notes, "note1", { title: "New" }, { title: "New" });
+
+  expect(database.readDocument(notes, "note1").title).toBe("New");
 });

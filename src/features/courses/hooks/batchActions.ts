@@ -17,15 +17,20 @@ export function useCreateBatch({ id: courseId, title, teacherId, teacherName }: 
   const id = useNewId();
   return useAction(
     async (details: BatchDetails) => {
-      await createOnce(batches, id, {
-        ...details,
-        courseId,
-        courseTitle: title,
-        teacherId,
-        teacherName,
-        timeZone: DEFAULT_TIME_ZONE,
-        createdAt: serverTimestamp(),
-      });
+      await createOnce(
+        batches,
+        id,
+        {
+          ...details,
+          courseId,
+          courseTitle: title,
+          teacherId,
+          teacherName,
+          timeZone: DEFAULT_TIME_ZONE,
+          createdAt: serverTimestamp(),
+        },
+        details,
+      );
       return id;
     },
     { invalidates: [batches] },

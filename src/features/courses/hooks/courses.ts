@@ -46,13 +46,18 @@ export function useCreateCourse() {
     // The rules require the current name, which another phone may have changed.
     const teacher = await database.getDocument(users, userId);
     if (!teacher) throw new AppError("unauthenticated");
-    await createOnce(courses, id, {
-      ...details,
-      teacherId: teacher.id,
-      teacherName: teacher.name,
-      currency: CURRENCY,
-      createdAt: serverTimestamp(),
-    });
+    await createOnce(
+      courses,
+      id,
+      {
+        ...details,
+        teacherId: teacher.id,
+        teacherName: teacher.name,
+        currency: CURRENCY,
+        createdAt: serverTimestamp(),
+      },
+      details,
+    );
     return id;
   });
 }

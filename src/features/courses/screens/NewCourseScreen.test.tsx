@@ -56,7 +56,8 @@ test("a retry of a save whose response was lost opens the course", async () => {
       await commit(...writes);
       throw new AppError("unreachable");
     })
-    .mockRejectedValue(new AppError("forbidden"));
+    .mockRejectedValueOnce(new AppError("forbidden"))
+    .mockImplementation(commit);
   submitCourse("2000");
   await screen.findByText(/Couldn't reach Tarang/);
 
