@@ -60,7 +60,6 @@ function ClaimCard({ payment }: { payment: Payment }) {
       note={t("queue.reference", { reference: payment.providerPaymentId ?? "" })}
     >
       <Button
-        isFlexible
         size="medium"
         variant="secondary"
         label={t("queue.notReceived")}
