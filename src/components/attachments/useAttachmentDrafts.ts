@@ -1,7 +1,8 @@
 import { AppError } from "@tarang/domain/common";
 import { isPdf, type Attachment, type FileKind } from "@tarang/domain/files";
 import { sumBy } from "es-toolkit/math/sumBy";
-import { useState } from "react";
+import { isEqual } from "es-toolkit/predicate/isEqual";
+import { useEffect, useRef, useState } from "react";
 import { Store, useStore } from "../../lib/store";
 import { showErrorToast } from "../../lib/toast";
 import { useServices } from "../../services";
@@ -41,6 +42,19 @@ function listSources({ accept, maxCount }: DraftOptions, files: Attachment[]): A
   return isPdfAllowed ? ["camera", "gallery", "pdf"] : ["camera", "gallery"];
 }
 
+/** The saved document may come from the cache at first, so untouched drafts follow its files. */
+function useDraftStore(savedAttachments: Attachment[]): Store<Draft[]> {
+  const [store] = useState(() => new Store(savedAttachments.map(toUploadedDraft)));
+  const previous = useRef(savedAttachments);
+  useEffect(() => {
+    if (isEqual(previous.current, savedAttachments)) return;
+    const isUntouched = isEqual(store.get(), previous.current.map(toUploadedDraft));
+    previous.current = savedAttachments;
+    if (isUntouched) store.set(savedAttachments.map(toUploadedDraft));
+  }, [store, savedAttachments]);
+  return store;
+}
+
 /** The files of a form or a composer, from picking to uploading. A failed upload keeps them all. */
 export function useAttachmentDrafts(options: DraftOptions) {
   const { kind, maxCount, accept, initialAttachments = [] } = options;
@@ -48,7 +62,7 @@ export function useAttachmentDrafts(options: DraftOptions) {
   const { filePicker, fileCache, mediaStore, compressImage } = services;
   const requestPermission = useImagePermission();
   // The asynchronous steps below read the current drafts, not those of their render.
-  const [store] = useState(() => new Store(initialAttachments.map(toUploadedDraft)));
+  const store = useDraftStore(initialAttachments);
   const [preparingCount, setPreparingCount] = useState(0);
   const [progress, setProgress] = useState<number | null>(null);
   const [failedFileKey, setFailedFileKey] = useState<string | null>(null);

@@ -63,7 +63,8 @@ export function GradingForm({ submission, assignmentId }: GradingFormProps) {
     marks: submission.marks?.toString() ?? "",
     feedback: submission.feedback ?? "",
   });
-  const [corrections, setCorrections] = useState(submission.corrections);
+  const [editedCorrections, setCorrections] = useState<Submission["corrections"]>();
+  const corrections = editedCorrections ?? submission.corrections;
   const { allowLeaving } = useUnsavedChangesGuard(
     formState.isDirty || !isEqual(corrections, submission.corrections),
   );

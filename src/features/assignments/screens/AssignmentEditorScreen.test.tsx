@@ -1,6 +1,6 @@
 import { assignments } from "@tarang/domain/assignments";
 import { addDuration } from "@tarang/domain/common";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fillField } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildAssignment } from "../../../../tests/support/assignments/factories";
@@ -33,4 +33,19 @@ test("a past assignment can be renamed without a new reminder", async () => {
       title: "Torque, revised",
     }),
   );
+});
+
+test("an untouched form shows a file that another phone attached", async () => {
+  const assignment = buildAssignment();
+  const { database } = await renderScreen(AssignmentEditorScreen, {
+    user: TEACHER,
+    params: { assignmentId: assignment.id },
+    documents: [[assignments, assignment]],
+  });
+  await screen.findByLabelText("Title");
+  const sheet = { fileKey: "sheet", name: "sheet.pdf", mime: "application/pdf", sizeBytes: 100 };
+
+  act(() => database.save(assignments, { ...assignment, attachments: [sheet] }));
+
+  expect(await screen.findByText("sheet.pdf")).toBeOnTheScreen();
 });
