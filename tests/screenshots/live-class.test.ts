@@ -12,7 +12,9 @@ import {
   captureScreen,
   createBatch,
   createEnrolledStudent,
+  expect,
   expectText,
+  findText,
   tapButton,
   tapTab,
   test,
@@ -50,6 +52,7 @@ test("a live class", async ({ backend, openApp }) => {
   await backend.save(pollVotes, vote);
   await tapButton(student, "Raise hand");
   await expectText(student, "Hand raised");
+  await expect(findText(student, "Waiting for teacher")).toBeHidden();
   await captureScreen(student, "live-class/student");
   await captureScreen(host, "live-class/teacher-hands");
 

@@ -10,6 +10,7 @@ const VARIANTS = {
   ghost: { background: "transparent", content: "accent" },
   danger: { background: "dangerContainer", content: "danger" },
   highlight: { background: "highlight", content: "onHighlight" },
+  hero: { background: "heroOverlay", content: "onHero" },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
 const HEIGHTS = { small: 36, medium: 44, large: 52 };

@@ -42,7 +42,7 @@ export const home = {
     attention_one: "{{count}} student needs attention",
     attention_other: "{{count}} students need attention",
     noAttention: "Everyone is on track",
-    attentionHint: "Missed classes, falling scores or missing work",
+    attentionHint: "Missed classes or work, falling scores",
     fees: "Fees",
     feesFailed: "The totals didn't load",
     collected: "{{amount}} collected",

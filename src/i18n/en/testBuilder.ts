@@ -212,6 +212,7 @@ export const testBuilder = {
     started_zero: "No one has started yet",
     started_one: "{{count}} student has started",
     started_other: "{{count}} students have started",
+    opened: "Opened",
   },
   extend: {
     title: "Keep it open longer",

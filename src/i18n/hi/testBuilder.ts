@@ -209,6 +209,7 @@ export const testBuilder: typeof en.testBuilder = {
     started_zero: "अभी किसी ने शुरू नहीं किया",
     started_one: "{{count}} विद्यार्थी ने शुरू किया",
     started_other: "{{count}} विद्यार्थियों ने शुरू किया",
+    opened: "खुलने का समय",
   },
   extend: {
     title: "समय बढ़ाएँ",

@@ -49,7 +49,7 @@ export function EnterButton({ session, phase, onLinkStarted }: EnterButtonProps)
   return (
     <Column gap="sm">
       <Button
-        variant={isOpen ? "highlight" : "secondary"}
+        variant={isOpen ? "highlight" : "hero"}
         icon="videocam"
         label={isTeacher ? teacherLabel : t("enter.join")}
         isDisabled={!isOpen}

@@ -96,7 +96,7 @@ export function PublishedOverview({
           icon="play-outline"
           tone="success"
           title={formatDateTime(test.opensAt)}
-          subtitle={t("details.opens")}
+          subtitle={t(phase === "upcoming" ? "details.opens" : "overview.opened")}
         />
         <ListRow
           icon="flag-outline"
