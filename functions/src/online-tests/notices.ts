@@ -1,4 +1,9 @@
-import { DEFAULT_TIME_ZONE, formatInLanguages, joinIds } from "@tarang/domain/common";
+import {
+  DEFAULT_TIME_ZONE,
+  formatInLanguages,
+  joinIds,
+  toCalendarDate,
+} from "@tarang/domain/common";
 import type { NoticeText } from "@tarang/domain/notifications";
 import {
   formatMarks,
@@ -10,7 +15,13 @@ import type { Notice } from "../notifications";
 
 function describeWindow({ opensAt, closesAt, durationMin }: OnlineTest) {
   const openingTime = formatInLanguages(opensAt, DEFAULT_TIME_ZONE);
-  const closingTime = formatInLanguages(closesAt, DEFAULT_TIME_ZONE);
+  const isSameDay =
+    toCalendarDate(opensAt, DEFAULT_TIME_ZONE) === toCalendarDate(closesAt, DEFAULT_TIME_ZONE);
+  const closingTime = formatInLanguages(
+    closesAt,
+    DEFAULT_TIME_ZONE,
+    isSameDay ? "h:mm a" : undefined,
+  );
   return {
     en: `${openingTime.en} to ${closingTime.en} · ${durationMin} min`,
     hi: `${openingTime.hi} से ${closingTime.hi} तक · ${durationMin} मिनट`,

@@ -2,6 +2,8 @@ export const home = {
   student: {
     emptyTitle: "Join your first batch",
     emptyMessage: "Your classes, tests and announcements will appear here once you enroll.",
+    endedTitle: "No batch is running",
+    endedMessage: "Your results and receipts are still here. Enroll in a course to keep learning.",
     browse: "Browse courses",
     pendingTitle: "Your seat is waiting",
     pendingMessage:

@@ -26,7 +26,7 @@ test("a saved course is confirmed by a toast", async () => {
 
   submitCourse("2000");
 
-  expect(await screen.findByText("Course saved.")).toBeOnTheScreen();
+  expect(await screen.findByText("Course saved")).toBeOnTheScreen();
 });
 
 test("an unreadable fee shows its error beside the field", async () => {

@@ -17,11 +17,12 @@ export function NoBatchState({ onBrowse }: { onBrowse: () => void }) {
       />
     );
   }
+  const hasEndedBatch = Boolean(enrollments?.length);
   return (
     <EmptyState
       illustration="orbit"
-      title={t("student.emptyTitle")}
-      message={t("student.emptyMessage")}
+      title={t(hasEndedBatch ? "student.endedTitle" : "student.emptyTitle")}
+      message={t(hasEndedBatch ? "student.endedMessage" : "student.emptyMessage")}
       action={{ label: t("student.browse"), icon: "library-outline", onPress: onBrowse }}
     />
   );

@@ -23,6 +23,14 @@ test("a student who has yet to pay is told what the payment opens", async () => 
   expect(await screen.findByText("Your seat is waiting")).toBeOnTheScreen();
 });
 
+test("a student whose batch has ended is told that their results stay", async () => {
+  const enrollment = { ...buildEnrollment(), status: "expired" };
+
+  await renderScreen(StudentHomeScreen, { callables, documents: [[enrollments, enrollment]] });
+
+  expect(await screen.findByText(/Your results and receipts are still here/)).toBeOnTheScreen();
+});
+
 test("an enrolled student with nothing pending is told so", async () => {
   await renderScreen(StudentHomeScreen, {
     callables,
