@@ -69,7 +69,7 @@ export const common: typeof en.common = {
     days_one: "{{count}} दिन",
     days_other: "{{count}} दिन",
   },
-  role: { student: "विद्यार्थी", parent: "अभिभावक", teacher: "शिक्षक" },
+  role: { student: "छात्र", parent: "अभिभावक", teacher: "शिक्षक" },
   tabs: {
     home: "होम",
     today: "आज",
@@ -89,7 +89,7 @@ export const common: typeof en.common = {
     assignments: "असाइनमेंट",
     tests: "टेस्ट",
     leaderboard: "लीडरबोर्ड",
-    students: "विद्यार्थी",
+    students: "छात्र",
   },
   reviewTabs: { doubts: "डाउट", grading: "अंक देना" },
 };

@@ -106,7 +106,7 @@ export const fees: typeof en.fees = {
     heading: "फ़ीस की रसीद",
     number: "रसीद नंबर",
     date: "तारीख़",
-    student: "विद्यार्थी",
+    student: "छात्र",
     teacher: "प्राप्तकर्ता",
     course: "कोर्स",
     batch: "बैच",
@@ -124,7 +124,7 @@ export const fees: typeof en.fees = {
 export const feesErrors: typeof en.feesErrors = {
   enrollmentClosed: "इस बैच में दाख़िले बंद हैं।",
   removedFromBatch: "आपको इस बैच से हटाया गया है। दोबारा जुड़ने के लिए शिक्षक से कहें।",
-  alreadyInBatch: "यह विद्यार्थी उस बैच की सूची में पहले से है।",
+  alreadyInBatch: "यह छात्र उस बैच की सूची में पहले से है।",
   enrollmentPaid: "आप जुड़ चुके हैं। बैच छोड़ना हो तो शिक्षक से कहें।",
   dueClosed: "यह फ़ीस जमा हो चुकी है या अब देय नहीं है।",
   firstInstalmentUnpaid: "कृपया पहले पहली किस्त जमा करें।",
