@@ -7,6 +7,8 @@ export default defineConfig({
   timeout: 150_000,
   expect: { timeout: 20_000 },
   workers: 2,
+  // The Firestore emulator can make a listener miss the creation of its document: see docs/testing.md.
+  retries: 1,
   forbidOnly: true,
   reporter: "list",
   use: {
@@ -24,7 +26,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "tests/e2e" },
     { name: "faults", testDir: "tests/faults" },
-    { name: "bench", testDir: "bench", timeout: 1_200_000 },
+    { name: "bench", testDir: "bench", retries: 0, timeout: 1_200_000 },
     { name: "production", testDir: "tests/production" },
     {
       name: "screenshots",

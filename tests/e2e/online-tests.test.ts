@@ -73,7 +73,7 @@ test("acceptance 7: an attempt in its last minute submits itself and shows the r
 }) => {
   const { student, onlineTest, target } = await createOpenTest(backend);
   const page = await openApp(student, target);
-  await expectText(page, "Marking scheme");
+  await startTest(page);
   const attempt = createAttempt(
     onlineTest,
     student,
