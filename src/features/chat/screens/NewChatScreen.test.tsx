@@ -31,7 +31,7 @@ test("typing a name makes one query", async () => {
 
   for (const text of ["k", "ka", "kab"]) fireEvent.changeText(field, text);
 
-  await waitFor(() => expect(screen.queryByText(STUDENT.name)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(STUDENT.name)).not.toBeOnTheScreen());
   expect(await screen.findByText(CLASSMATE.name)).toBeOnTheScreen();
   expect(getList).toHaveBeenCalledTimes(1);
 });

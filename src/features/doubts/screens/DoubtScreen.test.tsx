@@ -53,7 +53,7 @@ test("a refused reply can be deleted", async () => {
 
   await pressButton("Delete");
 
-  await waitFor(() => expect(screen.queryByText("And if it slips?")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("And if it slips?")).not.toBeOnTheScreen());
 });
 
 test("a resend that is denied because the reply already exists counts as sent", async () => {

@@ -102,7 +102,7 @@ describe("the teacher's poll", () => {
   test("keeps its draft while another panel is shown", async () => {
     await renderPollDraft();
     await pressButton("Close");
-    await waitFor(() => expect(screen.queryByLabelText("Question")).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText("Question")).not.toBeOnTheScreen());
 
     await pressRole("tab", "Hands");
     await pressRole("tab", "Poll");

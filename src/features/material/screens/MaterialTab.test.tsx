@@ -33,7 +33,7 @@ test("a search by chapter hides the other chapters", async () => {
 
   await fillField("Search material", "laws");
 
-  await waitFor(() => expect(screen.queryByText("Rolling notes")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Rolling notes")).not.toBeOnTheScreen());
   expect(screen.getByText("Friction")).toBeOnTheScreen();
 });
 

@@ -186,7 +186,9 @@ describe("during an attempt", () => {
     const time = screen.getByRole("timer").props["aria-label"];
     const renderCount = jest.mocked(QuestionCard).mock.calls.length;
 
-    await waitFor(() => expect(screen.queryByLabelText(time)).toBeNull(), { timeout: 5000 });
+    await waitFor(() => expect(screen.queryByLabelText(time)).not.toBeOnTheScreen(), {
+      timeout: 5000,
+    });
 
     expect(QuestionCard).toHaveBeenCalledTimes(renderCount);
   });
