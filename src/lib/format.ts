@@ -1,4 +1,4 @@
-import { LOCALES } from "@tarang/domain/common";
+import { LOCALES, TIME_PATTERN } from "@tarang/domain/common";
 import { compact } from "es-toolkit/array/compact";
 import { DateTime, Duration } from "luxon";
 import { getLanguage, i18n } from "../i18n";
@@ -67,7 +67,7 @@ export function formatDay(value: DateValue): string {
 
 /** `6:00 pm`. */
 export function formatTime(instant: Date): string {
-  return preventLineBreaks(formatDatePattern(instant, "h:mm a").toLowerCase());
+  return preventLineBreaks(formatDatePattern(instant, TIME_PATTERN).toLowerCase());
 }
 
 /** `Today, 6:00 pm`. */

@@ -13,7 +13,8 @@ export function toCalendarDate(instant: Date, timeZone: string): string {
   return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat("yyyy-MM-dd");
 }
 
-const DATE_TIME_PATTERN = "ccc, d MMM, h:mm a";
+export const TIME_PATTERN = "h:mm a";
+const DATE_TIME_PATTERN = `ccc, d MMM, ${TIME_PATTERN}`;
 
 /** `instant` in each language, for a notice: by default `Mon, 11 Jan, 6:00 pm`. */
 export function formatInLanguages(

@@ -63,6 +63,10 @@ export async function getDocuments<T extends Entity>(
   return snapshots.filter((snapshot) => snapshot.exists).map((snapshot) => snapshot.data() as T);
 }
 
+export async function countDocuments<T>(query: Query<T>): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
 export async function listDocuments<T>(query: Query<T>): Promise<T[]> {
   const snapshot = await query.get();
   return snapshot.docs.map((document) => document.data());

@@ -12,16 +12,12 @@ import {
   type FeeTotals,
 } from "@tarang/domain/fees";
 import { AggregateField, type Query } from "firebase-admin/firestore";
-import { getCollection, type CallerContext } from "../core";
+import { countDocuments, getCollection, type CallerContext } from "../core";
 import { requireOwnedBatch } from "../courses";
 
 async function sumDues(query: Query<FeeDue>) {
   const totals = { count: AggregateField.count(), amountMinor: AggregateField.sum("amountMinor") };
   return (await query.aggregate(totals).get()).data();
-}
-
-async function countDocuments(query: Query<Entity>): Promise<number> {
-  return (await query.count().get()).data().count;
 }
 
 /** Aggregation queries cost one read per 1,000 documents, and cannot drift as a counter can. */

@@ -17,12 +17,14 @@ import {
   type Session,
 } from "@tarang/domain/sessions";
 import { isEqual, pick } from "es-toolkit";
-import type { Query } from "firebase-admin/firestore";
-import { getCollection, getDocument, listDocuments, processEach, type Context } from "../core";
-
-async function countDocuments<T>(query: Query<T>): Promise<number> {
-  return (await query.count().get()).data().count;
-}
+import {
+  countDocuments,
+  getCollection,
+  getDocument,
+  listDocuments,
+  processEach,
+  type Context,
+} from "../core";
 
 async function measureRoom(context: Context, sessionId: string, now: Date) {
   const [participantCount, recentMessageCount, waitingHands] = await Promise.all([

@@ -2,6 +2,7 @@ import {
   DEFAULT_TIME_ZONE,
   formatInLanguages,
   joinIds,
+  TIME_PATTERN,
   toCalendarDate,
 } from "@tarang/domain/common";
 import type { NoticeText } from "@tarang/domain/notifications";
@@ -20,7 +21,7 @@ function describeWindow({ opensAt, closesAt, durationMin }: OnlineTest) {
   const closingTime = formatInLanguages(
     closesAt,
     DEFAULT_TIME_ZONE,
-    isSameDay ? "h:mm a" : undefined,
+    isSameDay ? TIME_PATTERN : undefined,
   );
   return {
     en: `${openingTime.en} to ${closingTime.en} · ${durationMin} min`,

@@ -1,4 +1,4 @@
-import { formatInLanguages } from "@tarang/domain/common";
+import { formatInLanguages, TIME_PATTERN } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
 import type { NoticeText } from "@tarang/domain/notifications";
 import type { AttendanceRecord, ScheduleChange, Session } from "@tarang/domain/sessions";
@@ -36,7 +36,7 @@ export function describeChange(session: Session, change: ScheduleChange, batch: 
 }
 
 export function describeReminder(session: Session, batch: Batch): NoticeText {
-  const time = formatInLanguages(session.startsAt, batch.timeZone, "h:mm a");
+  const time = formatInLanguages(session.startsAt, batch.timeZone, TIME_PATTERN);
   return {
     en: { title: `Class starts soon: ${session.title}`, body: `${batch.name} · ${time.en}` },
     hi: { title: `क्लास शुरू होने वाली है: ${session.title}`, body: `${batch.name} · ${time.hi}` },
