@@ -11,13 +11,13 @@ test.each([
   ["9876543210@example.com", ["9876543210@example.com"]],
   ["09876543210\r\n+919876543210", ["+919876543210"]],
 ])("%j holds %j", (text, contacts) => {
-  expect(parseContactList(text)).toEqual({ contacts, unreadLines: [] });
+  expect(parseContactList(text)).toEqual({ contacts, unparsedLines: [] });
 });
 
 test.each(["Name, Phone", "Aman 98765", "98765432101", "+44 7911 123456"])(
   "%j is reported as unread",
   (line) => {
-    expect(parseContactList(line)).toEqual({ contacts: [], unreadLines: [line] });
+    expect(parseContactList(line)).toEqual({ contacts: [], unparsedLines: [line] });
   },
 );
 

@@ -29,13 +29,13 @@ function findContacts(line: string): string[] {
 }
 
 /** Finds the contacts in text pasted from a spreadsheet or a chat, where names may surround them. */
-export function parseContactList(text: string): { contacts: string[]; unreadLines: string[] } {
+export function parseContactList(text: string): { contacts: string[]; unparsedLines: string[] } {
   const lines = text
     .split(/[\r\n]+/)
     .map((line) => line.trim())
     .filter(Boolean);
   return {
     contacts: uniq(lines.flatMap(findContacts)),
-    unreadLines: lines.filter((line) => findContacts(line).length === 0),
+    unparsedLines: lines.filter((line) => findContacts(line).length === 0),
   };
 }

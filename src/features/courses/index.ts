@@ -11,4 +11,5 @@ export {
 export { useCourse, useTeacherCourses } from "./hooks/courses";
 export { useActiveEnrollments, useEnrollment, useEnrollments } from "./hooks/enrollments";
 export { useCourseLabels } from "./hooks/labels";
+export { useRoster, useRosterEntry } from "./hooks/roster";
 export { useShareBatchAction } from "./hooks/shareBatch";

@@ -38,7 +38,6 @@ export const chat = {
     teachersOf: "{{name}}'s teachers",
     emptyTitle: "No students here",
     emptyMessage: "Once students join a batch, you can message their parents.",
-    noMatches: "Search by the start of the student's first name.",
   },
   noContacts: {
     parent: {

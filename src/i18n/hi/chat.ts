@@ -31,7 +31,6 @@ export const chat: typeof en.chat = {
     teachersOf: "{{name}} के शिक्षक",
     emptyTitle: "यहाँ कोई छात्र नहीं है",
     emptyMessage: "छात्रों के बैच में आने पर आप उनके अभिभावकों को संदेश भेज सकेंगे।",
-    noMatches: "छात्र के पहले नाम के शुरुआती अक्षरों से खोजें।",
   },
   noContacts: {
     parent: {

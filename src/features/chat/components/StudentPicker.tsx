@@ -12,18 +12,17 @@ import {
   Sheet,
   Toolbar,
 } from "../../../components/ui";
-import type { BatchSummary } from "../../courses";
-import { useBatchStudents } from "../hooks/students";
+import { useRoster, type BatchSummary } from "../../courses";
 import { ContactList } from "./ContactList";
 
 /** The teacher picks a student, and then one of the student's parents. `batches` is not empty. */
 export function StudentPicker({ batches }: { batches: BatchSummary[] }) {
-  const { t } = useTranslation("chat");
+  const { t } = useTranslation(["chat", "common"]);
   const [batchId, setBatchId] = useState(batches[0]?.id ?? "");
   const [searchText, setSearchText] = useState("");
   const [student, setStudent] = useState<Enrollment | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const students = useBatchStudents(batchId, searchText);
+  const students = useRoster(batchId, searchText);
 
   function pickStudent(enrollment: Enrollment) {
     setStudent(enrollment);
@@ -60,7 +59,7 @@ export function StudentPicker({ batches }: { batches: BatchSummary[] }) {
           <EmptyState
             illustration="magnet"
             title={t("picker.emptyTitle")}
-            message={t(searchText ? "picker.noMatches" : "picker.emptyMessage")}
+            message={t(searchText ? "common:noMatches" : "picker.emptyMessage")}
           />
         }
       />

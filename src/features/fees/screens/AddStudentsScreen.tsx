@@ -28,7 +28,7 @@ import {
 import { useCallableAction } from "../../../lib/query";
 import { InvitedContactRow, useCapabilities } from "../../auth";
 import { useBatch } from "../../courses";
-import { useBatchInvitations } from "../hooks/roster";
+import { useBatchInvitations } from "../hooks/batchInvitations";
 import { useFeeAction } from "../hooks/totals";
 
 const QUOTED_LINE_COUNT = 3;
@@ -57,7 +57,7 @@ export function AddStudentsScreen({ route }: ScreenProps<"AddStudents">) {
   const [text, setText] = useState("");
   const [isPaid, setIsPaid] = useState(false);
   const [error, setError] = useState<string>();
-  const { contacts, unreadLines } = useMemo(() => parseContactList(text), [text]);
+  const { contacts, unparsedLines } = useMemo(() => parseContactList(text), [text]);
   const { allowLeaving } = useUnsavedChangesGuard(text.trim() !== "");
   const invite = useFeeAction(inviteStudentsContract, () =>
     t("invite.added", { count: contacts.length }),
@@ -72,7 +72,7 @@ export function AddStudentsScreen({ route }: ScreenProps<"AddStudents">) {
       {
         onSuccess() {
           // Lines without a contact stay in the field, to be corrected.
-          if (unreadLines.length > 0) return setText(unreadLines.join("\n"));
+          if (unparsedLines.length > 0) return setText(unparsedLines.join("\n"));
           allowLeaving();
           navigation.goBack();
         },
@@ -80,7 +80,7 @@ export function AddStudentsScreen({ route }: ScreenProps<"AddStudents">) {
     );
   }
 
-  const quotedLines = unreadLines
+  const quotedLines = unparsedLines
     .slice(0, QUOTED_LINE_COUNT)
     .map((line) => `“${line.slice(0, QUOTED_LINE_LENGTH)}”`);
   return (
@@ -101,12 +101,12 @@ export function AddStudentsScreen({ route }: ScreenProps<"AddStudents">) {
           autoCorrect={false}
           maxLength={MAX_CONTACT_LIST_LENGTH}
         />
-        {unreadLines.length > 0 && (
+        {unparsedLines.length > 0 && (
           <Banner
             tone="warning"
             icon="alert-circle-outline"
             message={t("invite.unread", {
-              count: unreadLines.length,
+              count: unparsedLines.length,
               lines: quotedLines.join(", "),
             })}
           />

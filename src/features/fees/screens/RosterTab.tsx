@@ -16,9 +16,14 @@ import {
 import { formatDate } from "../../../lib/format";
 import { useAppNavigation } from "../../../lib/navigation";
 import { getServerNow } from "../../../lib/serverClock";
-import { useCurrentBatches, useShareBatchAction, type BatchSummary } from "../../courses";
+import {
+  useCurrentBatches,
+  useRoster,
+  useShareBatchAction,
+  type BatchSummary,
+} from "../../courses";
 import { RosterMenu } from "../components/RosterMenu";
-import { useBatchInvitations, useRoster } from "../hooks/roster";
+import { useBatchInvitations } from "../hooks/batchInvitations";
 
 const STATUS_ICONS = {
   pending_payment: { name: "wallet-outline", tone: "warning" },

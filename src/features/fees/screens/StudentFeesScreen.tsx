@@ -14,12 +14,12 @@ import {
 import type { ScreenProps } from "../../../lib/navigation";
 import { combineQueries } from "../../../lib/query";
 import { getServerNow } from "../../../lib/serverClock";
+import { useRosterEntry } from "../../courses";
 import { ManagedDueRow } from "../components/ManagedDueRow";
 import { PaymentQueue } from "../components/PaymentQueue";
 import { TotalsHero } from "../components/TotalsHero";
 import { useEnrollmentDues } from "../hooks/dues";
 import { usePaymentQueue } from "../hooks/payments";
-import { useRosterEntry } from "../hooks/roster";
 
 function sumTotals(dues: FeeDue[]) {
   return {

@@ -1,10 +1,7 @@
 import { enrollments, type Enrollment } from "@tarang/domain/courses";
-import { batchInvitations } from "@tarang/domain/fees";
 import { mapQuery, useLiveList, useLivePagedList } from "../../../lib/query";
 import type { ListQuery } from "../../../services";
 import { useAccount } from "../../auth";
-
-const MAX_LISTED_INVITATIONS = 200;
 
 function useRosterQuery(batchId: string): ListQuery<Enrollment> {
   return {
@@ -38,15 +35,4 @@ export function useRosterEntry(batchId: string, studentId: string) {
   const { collection, where = [] } = useRosterQuery(batchId);
   const query = useLiveList({ collection, where: [...where, ["studentId", "==", studentId]] });
   return mapQuery(query, ([enrollment]) => enrollment ?? null);
-}
-
-export function useBatchInvitations(batchId: string) {
-  return useLiveList({
-    collection: batchInvitations,
-    where: [
-      ["teacherId", "==", useAccount().userId],
-      ["batchId", "==", batchId],
-    ],
-    limit: MAX_LISTED_INVITATIONS,
-  });
 }
