@@ -26,7 +26,7 @@ async function createDeniedNote(documents) {
 }
 
 test("a denied repetition of a stored document succeeds", async () => {
-  await expect(createDeniedNote([[notes, { id: "note1" }]])).resolves.toBeUndefined();
+  await expect(createDeniedNote([[notes, { id: "note1" }]])).resolves.toBe(true);
 });
 
 test("a new document past the hourly limit is refused with that reason", async () => {
@@ -41,7 +41,7 @@ test("a repetition of the document that reached the hourly limit succeeds", asyn
     [writeCounters, fullCounter],
   ];
 
-  await expect(createDeniedNote(documents)).resolves.toBeUndefined();
+  await expect(createDeniedNote(documents)).resolves.toBe(true);
 });
 
 test("any other denial stays forbidden", async () => {

@@ -38,6 +38,7 @@ export async function confirmCreation(
 /**
  * Returns a function that creates a document within the limit of `kind`, and may be repeated. A
  * repetition writes only `editableFields`, which the user may have changed before trying again.
+ * The function resolves to whether it was a repetition.
  */
 export function useCreateOnce(kind: WriteKind) {
   const { database } = useServices();
@@ -53,5 +54,6 @@ export function useCreateOnce(kind: WriteKind) {
     if (isRepetition && editableFields) {
       await commitCounted(id, updateDocument(collection, id, editableFields));
     }
+    return isRepetition;
   };
 }

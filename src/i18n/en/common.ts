@@ -40,6 +40,7 @@ export const common = {
     crashTitle: "Something went wrong",
     crashMessage: "Your saved work is safe. Try opening Tarang again.",
   },
+  savedEarlier: "Your earlier try had gone through. Any changes since then aren't in it.",
   discard: {
     title: "Discard your changes?",
     message: "What you entered here hasn't been saved.",

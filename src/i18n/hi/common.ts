@@ -40,6 +40,7 @@ export const common: typeof en.common = {
     crashTitle: "कुछ गड़बड़ हो गई",
     crashMessage: "आपका सेव किया काम सुरक्षित है। Tarang को फिर से खोलें।",
   },
+  savedEarlier: "आपकी पिछली कोशिश सफल हो चुकी थी। उसके बाद के बदलाव इसमें नहीं हैं।",
   discard: {
     title: "बदलाव छोड़ दें?",
     message: "आपने यहाँ जो भरा है वह सेव नहीं हुआ है।",

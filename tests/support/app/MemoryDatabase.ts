@@ -1,3 +1,4 @@
+import { AppError } from "@tarang/domain/common";
 import { isEqual, mapValues, orderBy } from "es-toolkit";
 
 const OPERATORS = {
@@ -73,6 +74,18 @@ export class MemoryDatabase {
     this.listeners.add(listener);
     listener.notify();
     return unsubscribe;
+  }
+
+  /** The next commit is stored but times out, and the rules refuse its repetition. */
+  loseNextResponse() {
+    const { commit } = this;
+    this.commit = jest
+      .fn(commit)
+      .mockImplementationOnce(async (...writes) => {
+        await commit(...writes);
+        throw new AppError("unreachable");
+      })
+      .mockRejectedValueOnce(new AppError("forbidden"));
   }
 
   createId = () => `id${++this.idCount}`;

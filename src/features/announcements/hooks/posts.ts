@@ -20,20 +20,20 @@ interface NewPost extends AnnouncementContent, Pick<Announcement, "isForAllBatch
 export function useCreatePost() {
   const { userId } = useAccount();
   const createOnce = useCreateOnce("announcement");
+  const commitCounted = useCountedCommit("announcement");
   const postId = useNewId();
-  return useAction(({ batchIds, ...post }: NewPost) =>
-    Promise.all(
-      batchIds.map((batchId) =>
-        createOnce(announcements, joinIds(postId, batchId), {
-          ...post,
-          postId,
-          batchId,
-          teacherId: userId,
-          createdAt: serverTimestamp(),
-        }),
-      ),
-    ),
-  );
+  return useAction(async ({ batchIds, isForAllBatches, link, ...content }: NewPost) => {
+    const post = { ...content, isForAllBatches, link, postId, teacherId: userId };
+    await Promise.all(
+      batchIds.map(async (batchId) => {
+        const id = joinIds(postId, batchId);
+        const fields = { ...post, batchId, createdAt: serverTimestamp() };
+        const isRepetition = await createOnce(announcements, id, fields);
+        // The rules count an edit under the post's id, and a creation under the document's.
+        if (isRepetition) await commitCounted(postId, updateDocument(announcements, id, content));
+      }),
+    );
+  });
 }
 
 function listPostCopies(database: Database, { teacherId, postId }: Announcement) {

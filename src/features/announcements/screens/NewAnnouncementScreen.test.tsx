@@ -56,6 +56,22 @@ test("a failed post keeps the draft", async () => {
   expect(screen.getByDisplayValue("No class on Monday.")).toBeOnTheScreen();
 });
 
+test("a retry after a lost response keeps what was corrected in between", async () => {
+  const { database } = await renderComposer([BATCH]);
+  database.loseNextResponse();
+  await fillContent();
+  await pressButton("Post announcement");
+  await screen.findByText(/Couldn't reach Tarang/);
+  await fillField("Message", "No class on Tuesday.");
+
+  await pressButton("Post announcement");
+
+  await screen.findByText("Announcement posted");
+  expect(database.readList({ collection: announcements })).toMatchObject([
+    { body: "No class on Tuesday." },
+  ]);
+});
+
 test("a teacher without a running batch is led to Batches", async () => {
   await renderComposer([ENDED_BATCH]);
 

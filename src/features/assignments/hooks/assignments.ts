@@ -51,14 +51,14 @@ export function useSaveAssignment(
         const patch = isEqual(existing.dueAt, details.dueAt) ? content : { ...content, remindAt };
         return commitCounted(existing.id, updateDocument(assignments, existing.id, patch));
       }
-      return createOnce(assignments, newId, {
-        ...content,
+      const editableFields = { ...content, remindAt };
+      const fixedFields = {
         batchId,
         teacherId: userId,
-        remindAt,
         hasGrades: false,
         createdAt: serverTimestamp(),
-      });
+      };
+      await createOnce(assignments, newId, { ...editableFields, ...fixedFields }, editableFields);
     },
     { isErrorShownInline: true },
   );

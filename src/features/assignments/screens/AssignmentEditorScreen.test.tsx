@@ -1,7 +1,7 @@
 import { assignments } from "@tarang/domain/assignments";
 import { addDuration } from "@tarang/domain/common";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { fillField } from "../../../../tests/support/app/actions";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { buildAssignment } from "../../../../tests/support/assignments/factories";
 import { BATCH, TEACHER } from "../../../../tests/support/factories";
@@ -14,6 +14,26 @@ test("an assignment needs a brief or a file", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Post assignment" }));
 
   expect(await screen.findByText("Write a brief or attach a file.")).toBeOnTheScreen();
+});
+
+test("a retry after a lost response keeps what was corrected in between", async () => {
+  const { database } = await renderScreen(AssignmentEditorScreen, {
+    user: TEACHER,
+    params: { batchId: BATCH.id },
+  });
+  database.loseNextResponse();
+  await fillField("Title", "Rolling motion");
+  await fillField("Brief", "Solve problems 1 to 5.");
+  await pressButton("Post assignment");
+  await screen.findByText(/Couldn't reach Tarang/);
+  await fillField("Brief", "Solve problems 1 to 8.");
+
+  await pressButton("Retry");
+
+  await screen.findByText("Assignment posted");
+  expect(database.readList({ collection: assignments })).toMatchObject([
+    { brief: "Solve problems 1 to 8." },
+  ]);
 });
 
 test("a past assignment can be renamed without a new reminder", async () => {

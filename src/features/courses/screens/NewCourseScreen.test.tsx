@@ -49,15 +49,7 @@ test("a failed save shows the reason and keeps the text", async () => {
 
 test("a retry of a save whose response was lost opens the course", async () => {
   const { database, onNavigate } = await renderScreen(NewCourseScreen, { user: TEACHER });
-  const { commit } = database;
-  database.commit = jest
-    .fn()
-    .mockImplementationOnce(async (...writes) => {
-      await commit(...writes);
-      throw new AppError("unreachable");
-    })
-    .mockRejectedValueOnce(new AppError("forbidden"))
-    .mockImplementation(commit);
+  database.loseNextResponse();
   submitCourse("2000");
   await screen.findByText(/Couldn't reach Tarang/);
 

@@ -44,7 +44,7 @@ interface NewDoubt {
   question: QuotedQuestion | null;
 }
 
-/** Resolves to the doubt's id, which is the same on a retry. */
+/** A retry writes the same document. A posted doubt cannot be edited, so a repetition changes nothing. */
 export function useAskDoubt(uploadImages: () => Promise<Attachment[]>) {
   const { userId } = useAccount();
   const getAuthorName = useAuthorName();
@@ -53,7 +53,7 @@ export function useAskDoubt(uploadImages: () => Promise<Attachment[]>) {
   return useAction(
     async ({ batch, chapter, text, question }: NewDoubt) => {
       const images = await uploadImages();
-      await createOnce(doubts, doubtId, {
+      const isRepetition = await createOnce(doubts, doubtId, {
         batchId: batch.id,
         teacherId: batch.teacherId,
         studentId: userId,
@@ -68,7 +68,7 @@ export function useAskDoubt(uploadImages: () => Promise<Attachment[]>) {
         updatedAt: serverTimestamp(),
         createdAt: serverTimestamp(),
       });
-      return doubtId;
+      return { doubtId, isRepetition };
     },
     { isErrorShownInline: true },
   );

@@ -48,6 +48,17 @@ test("a failed upload keeps the photo, and Retry posts the doubt", async () => {
   );
 });
 
+test("a retry after a lost response says that the first try was posted", async () => {
+  const { database } = await renderForm();
+  database.loseNextResponse();
+  await fillField("Your question", "Why do beats occur?");
+  await pressButton("Send to teacher");
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText(/Your earlier try had gone through/)).toBeOnTheScreen();
+});
+
 test("a student without a batch is led to the courses", async () => {
   await renderScreen(NewDoubtScreen, { params: {} });
 

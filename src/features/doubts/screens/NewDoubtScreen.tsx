@@ -27,6 +27,7 @@ import {
   useUnsavedChangesGuard,
   type ScreenProps,
 } from "../../../lib/navigation";
+import { showToast } from "../../../lib/toast";
 import { BatchField, useCurrentBatches, type BatchSummary } from "../../courses";
 import { NoBatchState } from "../components/DoubtStates";
 import { QuotedQuestionCard } from "../components/QuotedQuestionCard";
@@ -56,7 +57,8 @@ function DoubtForm({ batches, params }: { batches: BatchSummary[]; params: Param
   const { allowLeaving } = useUnsavedChangesGuard(text !== "" || imageCount > 0);
   const askDoubt = useAskDoubt(drafts.uploadAll);
 
-  function openDoubt(doubtId: string) {
+  function openDoubt({ doubtId, isRepetition }: { doubtId: string; isRepetition: boolean }) {
+    if (isRepetition) showToast(t("common:savedEarlier"));
     allowLeaving();
     navigation.replace("Doubt", { doubtId });
   }
