@@ -8,5 +8,6 @@ export type FilesErrorCode =
   | "imageUnreadable"
   | "uploadIncomplete"
   | "fileMissing"
+  | "uploadCancelled"
   | "tooManyFiles"
   | "phoneStorageFull";

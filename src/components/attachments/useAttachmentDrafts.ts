@@ -68,6 +68,13 @@ export function useAttachmentDrafts(options: DraftOptions) {
   const [failedFileKey, setFailedFileKey] = useState<string | null>(null);
   const drafts = useStore(store);
   const attachments = drafts.map((draft) => draft.attachment);
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const listAttachments = () => store.get().map((draft) => draft.attachment);
   const findIndex = (fileKey: string) =>
@@ -124,6 +131,7 @@ export function useAttachmentDrafts(options: DraftOptions) {
     replaceDraft(fileKey, { ...(await createImageDraft(image, [...edits, edit])), id: draft.id });
   }
 
+  /** Rejects if the form was discarded meanwhile, so that the save which follows does not run. */
   async function uploadAll(): Promise<Attachment[]> {
     const pending = store.get().filter((draft) => !draft.isUploaded);
     const totalBytes = sumBy(pending, ({ attachment }) => attachment.sizeBytes);
@@ -139,6 +147,7 @@ export function useAttachmentDrafts(options: DraftOptions) {
           setFailedFileKey(fileKey);
           throw error;
         });
+        if (!isMounted.current) throw new AppError("uploadCancelled");
         replaceDraft(fileKey, { ...draft, isUploaded: true });
         sentBytes += sizeBytes;
       }

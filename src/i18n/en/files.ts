@@ -55,6 +55,7 @@ export const filesErrors: Record<FilesErrorCode, string> = {
   notAPdf: "This file isn't a real PDF. Export it as a PDF and add it again.",
   imageUnreadable: "This picture can't be read. Try a JPEG or PNG, or take a new photo.",
   uploadIncomplete: "The upload didn't finish. Please try again.",
+  uploadCancelled: "The upload was cancelled. Nothing was shared.",
   fileMissing: "This file is no longer on your phone. Please add it again.",
   tooManyFiles: "You can add at most {{limit}} here.",
   phoneStorageFull: "Your phone's storage is full. Free some space and try again.",

@@ -55,6 +55,7 @@ export const filesErrors: typeof en.filesErrors = {
   notAPdf: "यह फ़ाइल असली PDF नहीं है। इसे PDF के रूप में सेव करके दोबारा जोड़ें।",
   imageUnreadable: "यह तस्वीर पढ़ी नहीं जा सकी। JPEG या PNG चुनें, या नई फ़ोटो लें।",
   uploadIncomplete: "अपलोड पूरा नहीं हुआ। कृपया फिर कोशिश करें।",
+  uploadCancelled: "अपलोड रद्द हो गया। कुछ भी साझा नहीं हुआ।",
   fileMissing: "यह फ़ाइल अब आपके फ़ोन में नहीं है। कृपया इसे दोबारा जोड़ें।",
   tooManyFiles: "यहाँ ज़्यादा से ज़्यादा {{limit}} जोड़ सकते हैं।",
   phoneStorageFull: "आपके फ़ोन की स्टोरेज भर गई है। कुछ जगह खाली करके फिर कोशिश करें।",
