@@ -1,3 +1,4 @@
+import { removeStudentContract } from "@tarang/domain/fees";
 import { seedAssignments } from "../../dev/seed/assignments";
 import { seedDemoClass } from "../../dev/seed/demoClass";
 import { seedEnrollments } from "../../dev/seed/fees";
@@ -46,6 +47,20 @@ test("a student's and a parent's assignments", async ({ backend, openApp }) => {
   await tapButton(parentPage, /^Assignments.*submitted/);
   await expectText(parentPage, "Projectile problems");
   await captureScreen(parentPage, "assignments/list-parent");
+});
+
+test("a former student's graded work", async ({ backend, openApp }) => {
+  const { student, teacher, batch } = await seedDemoClass(backend, [
+    seedEnrollments,
+    seedAssignments,
+  ]);
+  await backend.call(removeStudentContract, teacher, { batchId: batch.id, studentId: student.id });
+  const page = await openApp(student);
+  await tapTab(page, "Profile");
+  await tapRow(page, "Assignments");
+  await tapRow(page, "Friction on an incline");
+  await expectText(page, "Your work and marks stay here");
+  await captureScreen(page, "assignments/former-student");
 });
 
 test("setting a first assignment", async ({ backend, openApp }) => {

@@ -34,6 +34,18 @@ export function Skeleton({ height, width = "100%", radius = radii.sm }: Skeleton
   );
 }
 
+export function RowSkeleton() {
+  return (
+    <Row gap="md" style={{ padding: spacing.md }}>
+      <Skeleton height={42} width={42} radius={radii.md} />
+      <Column isFlexible gap="sm">
+        <Skeleton height={14} width="65%" />
+        <Skeleton height={10} width="40%" />
+      </Column>
+    </Row>
+  );
+}
+
 interface ListSkeletonProps {
   rowCount?: number;
   hasHero?: boolean;
@@ -54,13 +66,7 @@ export function ListSkeleton({ rowCount = 4, hasHero, isInline }: ListSkeletonPr
       {hasHero && <Skeleton height={168} radius={radii.xl} />}
       <ListCard>
         {range(rowCount).map((index) => (
-          <Row key={index} gap="md" style={{ padding: spacing.md }}>
-            <Skeleton height={42} width={42} radius={radii.md} />
-            <Column isFlexible gap="sm">
-              <Skeleton height={14} width="65%" />
-              <Skeleton height={10} width="40%" />
-            </Column>
-          </Row>
+          <RowSkeleton key={index} />
         ))}
       </ListCard>
     </Column>

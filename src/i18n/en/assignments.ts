@@ -22,6 +22,7 @@ export const assignments = {
     emptyTitle: "No assignments yet",
     emptyStudent: "Assignments will appear here as soon as the teacher sets them.",
     emptyTeacher: "Set one, and students send photos of their work for you to grade.",
+    loadFailed: "Assignments didn't load",
     toGrade: "{{number}} to grade",
   },
   work: {
@@ -34,6 +35,7 @@ export const assignments = {
     replace: "Replace my work",
     lateWarning: "The due time has passed. You can still submit, and it will be marked late.",
     waiting: "Waiting for your teacher. You can replace your work until it's graded.",
+    formerBatch: "You're no longer in {{batch}}. Your work and marks stay here.",
     gradedAt: "Graded: {{time}}",
     outOf: "out of {{maxMarks}}",
     feedback: "Teacher's feedback",

@@ -54,7 +54,6 @@ export const parents = {
     notEnrolledTitle: "{{name}} hasn't joined a batch yet",
     notEnrolledMessage: "Scores, attendance and fees will appear here once they enroll.",
     tasks: "For you",
-    assignmentsFailed: "Assignments didn't load",
     records: "Classes and homework",
     attendance: "Attendance",
     attendanceDetails: "{{presentCount}} of {{sessionCount}} classes attended",
@@ -63,7 +62,7 @@ export const parents = {
     missedCount_other: "{{count}} missed",
     assignments: "Assignments",
     assignmentDetails: "{{submittedCount}} of {{totalCount}} submitted",
-    noAssignments: "None set yet",
+    noAssignments: "None in a current batch",
   },
 };
 

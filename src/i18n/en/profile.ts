@@ -14,6 +14,7 @@ export const profile = {
   performance: "Performance",
   linkCode: "Parent link code",
   linkCodeHint: "Let a parent follow your progress",
+  assignments: "Assignments",
   fees: "Fees and receipts",
   savedMaterial: "Saved for offline",
   linkWard: "Link a child",

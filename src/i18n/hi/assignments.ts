@@ -22,6 +22,7 @@ export const assignments: typeof en.assignments = {
     emptyTitle: "अभी कोई असाइनमेंट नहीं",
     emptyStudent: "शिक्षक के असाइनमेंट देते ही वे यहाँ दिखेंगे।",
     emptyTeacher: "असाइनमेंट दें। छात्र अपने काम की फ़ोटो जाँच के लिए भेजेंगे।",
+    loadFailed: "असाइनमेंट लोड नहीं हुए",
     toGrade: "{{number}} जाँचने हैं",
   },
   work: {
@@ -34,6 +35,7 @@ export const assignments: typeof en.assignments = {
     replace: "काम बदलें",
     lateWarning: "समय निकल चुका है। आप अब भी जमा कर सकते हैं, पर यह देर से जमा माना जाएगा।",
     waiting: "जाँच का इंतज़ार है। जाँच होने तक आप अपना काम बदल सकते हैं।",
+    formerBatch: "अब आप {{batch}} में नहीं हैं। आपका काम और अंक यहीं रहेंगे।",
     gradedAt: "जाँचा गया: {{time}}",
     outOf: "{{maxMarks}} में से",
     feedback: "शिक्षक की राय",

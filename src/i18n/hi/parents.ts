@@ -51,7 +51,6 @@ export const parents: typeof en.parents = {
     notEnrolledTitle: "{{name}} अभी किसी बैच में नहीं हैं",
     notEnrolledMessage: "दाख़िले के बाद अंक, उपस्थिति और फ़ीस यहाँ दिखेंगे।",
     tasks: "आपके लिए",
-    assignmentsFailed: "असाइनमेंट लोड नहीं हुए",
     records: "क्लास और होमवर्क",
     attendance: "उपस्थिति",
     attendanceDetails: "{{sessionCount}} में से {{presentCount}} क्लास में उपस्थित",
@@ -60,7 +59,7 @@ export const parents: typeof en.parents = {
     missedCount_other: "{{count}} छूटीं",
     assignments: "असाइनमेंट",
     assignmentDetails: "{{totalCount}} में से {{submittedCount}} जमा",
-    noAssignments: "अभी कोई नहीं दिया गया",
+    noAssignments: "किसी चालू बैच में कोई नहीं",
   },
 };
 

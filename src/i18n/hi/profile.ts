@@ -14,6 +14,7 @@ export const profile: typeof en.profile = {
   performance: "प्रदर्शन",
   linkCode: "अभिभावक लिंक कोड",
   linkCodeHint: "अभिभावक को अपनी प्रगति देखने दें",
+  assignments: "असाइनमेंट",
   fees: "फ़ीस और रसीदें",
   savedMaterial: "ऑफ़लाइन के लिए सेव",
   linkWard: "बच्चे को जोड़ें",

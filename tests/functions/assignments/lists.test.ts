@@ -55,10 +55,18 @@ test("a parent sees a submission's status and marks, and not its files", async (
   expect(result.submission).toEqual({ status: "graded", late: false, marks: 17 });
 });
 
-test("an expired enrollment lists no assignments", async () => {
+test("an expired enrollment lists only the submitted work, with its marks", async () => {
   await backend.save(enrollments, buildEnrollment(STUDENT, { status: "expired" }));
 
-  expect(await listAsParent("all")).toEqual([]);
+  expect(await listAsParent("all")).toMatchObject([
+    { id: graded.id, title: graded.title, submission: { marks: 17 } },
+  ]);
+});
+
+test("an expired enrollment has no pending work", async () => {
+  await backend.save(enrollments, buildEnrollment(STUDENT, { status: "expired" }));
+
+  expect(await listAsParent("pending")).toEqual([]);
 });
 
 test("progress counts the assignments due since the student joined", async () => {

@@ -60,6 +60,27 @@ test("cancelling a changed replacement asks before discarding it", async () => {
   expect(screen.getByLabelText("Comment (optional)")).toHaveDisplayValue("Page 2 was missing.");
 });
 
+test("a replacement that is discarded during its upload is not submitted", async () => {
+  const submitAssignment = jest.fn();
+  const { services } = await renderAssignment([buildSubmission()], {
+    callables: { submitAssignment },
+  });
+  let finishUpload;
+  services.mediaStore.upload.mockReturnValue(new Promise((resolve) => (finishUpload = resolve)));
+  services.filePicker.pickImages.mockResolvedValueOnce([{ uri: "file:///a", name: "a" }]);
+  await pressButton("Replace my work");
+  await pressButton("Gallery");
+  await screen.findByRole("button", { name: "Remove Photo 2" });
+  await pressButton("Submit");
+  await pressButton("Cancel");
+  await pressButton("Discard");
+  await screen.findByRole("button", { name: "Replace my work" });
+
+  await act(async () => finishUpload());
+
+  expect(submitAssignment).not.toHaveBeenCalled();
+});
+
 test("cancelling an unchanged replacement shows the submitted work", async () => {
   await renderAssignment([buildSubmission()]);
   await pressButton("Replace my work");
@@ -76,6 +97,34 @@ test("graded work shows its feedback and cannot be replaced", async () => {
 
   expect(await screen.findByText("Well done.")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Replace my work" })).toBeNull();
+});
+
+describe("once the student may no longer read the assignment", () => {
+  function refuseAssignment(database) {
+    const listener = [...database.listeners].find(
+      ({ collectionName }) => collectionName === assignments.name,
+    );
+    act(() => listener.fail(new AppError("forbidden")));
+  }
+
+  test("their feedback stays readable", async () => {
+    const grade = { status: "graded", marks: 17, feedback: "Well done.", gradedAt: new Date() };
+    const { database } = await renderAssignment([buildSubmission(grade)]);
+
+    refuseAssignment(database);
+
+    expect(await screen.findByText(/Your work and marks stay here/)).toBeOnTheScreen();
+    expect(screen.getByText("Well done.")).toBeOnTheScreen();
+  });
+
+  test("ungraded work cannot be replaced", async () => {
+    const { database } = await renderAssignment([buildSubmission()]);
+
+    refuseAssignment(database);
+
+    expect(await screen.findByText("Your work")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Replace my work" })).not.toBeOnTheScreen();
+  });
 });
 
 test("the teacher sees who has not submitted", async () => {

@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ActionMenu, Header, QueryView, Screen } from "../../../components/ui";
 import { useConfirm } from "../../../lib/confirm";
 import { useAppNavigation, useLeaveWithToast, type ScreenProps } from "../../../lib/navigation";
+import { isRefusal } from "../../../lib/reportError";
 import { useAccount } from "../../auth";
 import { useBatch } from "../../courses";
 import { useMarkTargetRead } from "../../notifications";
+import { FormerStudentView } from "../components/FormerStudentView";
 import { StudentAssignmentView } from "../components/StudentAssignmentView";
 import { TeacherAssignmentView } from "../components/TeacherAssignmentView";
 import { useAssignment, useDeleteAssignment } from "../hooks/assignments";
@@ -65,9 +67,13 @@ export function AssignmentScreen({ route }: ScreenProps<"Assignment">) {
         />
       }
     >
-      <QueryView query={query}>
-        {(assignment) => <AssignmentView assignment={assignment} />}
-      </QueryView>
+      {!isTeacher && isRefusal(query.error) ? (
+        <FormerStudentView assignmentId={assignmentId} />
+      ) : (
+        <QueryView query={query}>
+          {(assignment) => <AssignmentView assignment={assignment} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }

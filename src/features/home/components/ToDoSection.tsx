@@ -3,26 +3,27 @@ import { useTranslation } from "react-i18next";
 import { ListCard, ListRow, ListSkeleton, QueryView, Section } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
 import type { QueryState } from "../../../lib/query";
-import { PendingAssignmentRow } from "../../assignments";
+import { PendingAssignmentRow, PendingAssignmentsStatusRow } from "../../assignments";
 import { useAccount } from "../../auth";
 import { PendingTestRow, type PendingTest } from "../../online-tests";
 
 const MAX_ROWS_PER_KIND = 2;
 
-interface ToDoItems {
+interface ToDoListProps {
   tests: PendingTest[];
-  assignments: StudentAssignment[];
+  assignmentsQuery: QueryState<StudentAssignment[]>;
 }
 
-function ToDoList({ tests, assignments }: ToDoItems) {
+function ToDoList({ tests, assignmentsQuery }: ToDoListProps) {
   const { t } = useTranslation("home");
   const navigation = useAppNavigation();
   const studentId = useAccount().userId;
+  const assignments = assignmentsQuery.data ?? [];
   const hiddenTestCount = tests.length - MAX_ROWS_PER_KIND;
   const hiddenAssignmentCount = assignments.length - MAX_ROWS_PER_KIND;
   return (
     <ListCard>
-      {tests.length + assignments.length === 0 && (
+      {tests.length === 0 && assignmentsQuery.data?.length === 0 && (
         <ListRow
           icon="checkmark-done"
           tone="success"
@@ -40,6 +41,7 @@ function ToDoList({ tests, assignments }: ToDoItems) {
           onPress={() => navigation.navigate("Tabs", { screen: "TestsTab" })}
         />
       )}
+      {!assignmentsQuery.data && <PendingAssignmentsStatusRow query={assignmentsQuery} />}
       {assignments.slice(0, MAX_ROWS_PER_KIND).map((assignment) => (
         <PendingAssignmentRow key={assignment.id} assignment={assignment} />
       ))}
@@ -55,12 +57,17 @@ function ToDoList({ tests, assignments }: ToDoItems) {
   );
 }
 
-export function ToDoSection({ query }: { query: QueryState<ToDoItems> }) {
+interface ToDoSectionProps {
+  testsQuery: QueryState<PendingTest[]>;
+  assignmentsQuery: QueryState<StudentAssignment[]>;
+}
+
+export function ToDoSection({ testsQuery, assignmentsQuery }: ToDoSectionProps) {
   const { t } = useTranslation("home");
   return (
     <Section title={t("student.toDo")}>
-      <QueryView query={query} skeleton={<ListSkeleton isInline rowCount={2} />}>
-        {(items) => <ToDoList {...items} />}
+      <QueryView query={testsQuery} skeleton={<ListSkeleton isInline rowCount={2} />}>
+        {(tests) => <ToDoList tests={tests} assignmentsQuery={assignmentsQuery} />}
       </QueryView>
     </Section>
   );

@@ -1,7 +1,9 @@
+import { AppError } from "@tarang/domain/common";
 import { enrollments } from "@tarang/domain/courses";
 import { screen } from "@testing-library/react-native";
 import { pressButton } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
+import { DOCUMENTS, OPEN_TEST } from "../../../../tests/support/app/sampleClass";
 import { buildEnrollment } from "../../../../tests/support/factories";
 import { StudentHomeScreen } from "./StudentHomeScreen";
 
@@ -38,4 +40,23 @@ test("an enrolled student with nothing pending is told so", async () => {
   });
 
   expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+});
+
+test("an open test is listed while the assignments are loading", async () => {
+  await renderScreen(StudentHomeScreen, {
+    callables: { listStudentAssignments: () => new Promise(() => {}) },
+    documents: DOCUMENTS,
+  });
+
+  expect(await screen.findByText(OPEN_TEST.title)).toBeOnTheScreen();
+});
+
+test("assignments that failed to load are not taken for an empty list", async () => {
+  await renderScreen(StudentHomeScreen, {
+    callables: { listStudentAssignments: () => Promise.reject(new AppError("unreachable")) },
+    documents: [[enrollments, buildEnrollment()]],
+  });
+
+  expect(await screen.findByText("Assignments didn't load")).toBeOnTheScreen();
+  expect(screen.queryByText("You're all caught up")).not.toBeOnTheScreen();
 });

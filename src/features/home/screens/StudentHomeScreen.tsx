@@ -28,8 +28,9 @@ export function StudentHomeScreen() {
   const navigation = useAppNavigation();
   const { userId } = useAccount();
   const batches = useCurrentBatches();
-  const toDo = { tests: usePendingTests(), assignments: usePendingAssignments(userId) };
-  const agenda = combineQueries({ ...toDo, sessions: useUpcomingSessions() });
+  const tests = usePendingTests();
+  const assignments = usePendingAssignments(userId);
+  const agenda = combineQueries({ tests, assignments, sessions: useUpcomingSessions() });
   useLocalReminders(agenda.data && listReminderEvents(agenda.data));
   const openCourses = () => navigation.navigate("Tabs", { screen: "CoursesTab" });
 
@@ -55,7 +56,7 @@ export function StudentHomeScreen() {
               />
               <DueBanner studentId={userId} />
               <NotificationPermissionBanner />
-              <ToDoSection query={combineQueries(toDo)} />
+              <ToDoSection testsQuery={tests} assignmentsQuery={assignments} />
               <AnnouncementsSection />
               <Section title={t("student.progress")}>
                 <ListCard>

@@ -2,9 +2,13 @@ import type { ParentLink } from "@tarang/domain/auth";
 import type { Enrollment } from "@tarang/domain/courses";
 import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useTranslation } from "react-i18next";
-import { ListCard, ListRow, ListSkeleton, QueryView, Section } from "../../../components/ui";
+import { ListCard, ListSkeleton, QueryView, Section } from "../../../components/ui";
 import { useAppNavigation } from "../../../lib/navigation";
-import { PendingAssignmentRow, usePendingAssignments } from "../../assignments";
+import {
+  PendingAssignmentRow,
+  PendingAssignmentsStatusRow,
+  usePendingAssignments,
+} from "../../assignments";
 import { ContactRow } from "../../chat";
 import { DueRow, useOpenDues } from "../../fees";
 
@@ -17,13 +21,11 @@ interface WardTasksProps {
 
 /** What the parent can act on: each batch's next due, unsubmitted work, and the teachers. */
 export function WardTasks({ link: { studentId, studentName }, enrollments }: WardTasksProps) {
-  const { t } = useTranslation(["chat", "parents", "common"]);
+  const { t } = useTranslation(["chat", "parents"]);
   const navigation = useAppNavigation();
   const duesQuery = useOpenDues(studentId);
-  // A callable, which can start cold or fail, so the other rows do not wait for it.
   const assignmentsQuery = usePendingAssignments(studentId);
   const assignments = assignmentsQuery.data ?? [];
-  const haveAssignmentsFailed = !assignmentsQuery.data && assignmentsQuery.error !== null;
   const teachers = uniqBy(
     enrollments
       .filter(({ status }) => status !== "expired")
@@ -33,7 +35,7 @@ export function WardTasks({ link: { studentId, studentName }, enrollments }: War
   return (
     <QueryView query={duesQuery} skeleton={<ListSkeleton isInline rowCount={2} />}>
       {(dues) =>
-        (dues.length + assignments.length + teachers.length > 0 || haveAssignmentsFailed) && (
+        (dues.length + assignments.length + teachers.length > 0 || !assignmentsQuery.data) && (
           <Section title={t("parents:home.tasks")}>
             <ListCard>
               {uniqBy(dues, ({ batchId }) => batchId).map((due) => (
@@ -42,15 +44,7 @@ export function WardTasks({ link: { studentId, studentName }, enrollments }: War
               {assignments.slice(0, MAX_ASSIGNMENT_COUNT).map((assignment) => (
                 <PendingAssignmentRow key={assignment.id} assignment={assignment} />
               ))}
-              {haveAssignmentsFailed && (
-                <ListRow
-                  icon="refresh"
-                  tone="warning"
-                  title={t("parents:home.assignmentsFailed")}
-                  subtitle={t("common:retry")}
-                  onPress={assignmentsQuery.refetch}
-                />
-              )}
+              {!assignmentsQuery.data && <PendingAssignmentsStatusRow query={assignmentsQuery} />}
               {teachers.map((teacher) => (
                 <ContactRow
                   key={teacher.id}

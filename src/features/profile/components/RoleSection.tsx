@@ -51,6 +51,12 @@ export function RoleSection() {
           onPress={() => navigation.navigate("Performance", { studentId })}
         />
         <ListRow
+          icon="create-outline"
+          tone="accent"
+          title={t("assignments")}
+          onPress={() => navigation.navigate("StudentAssignments", { studentId })}
+        />
+        <ListRow
           icon="wallet-outline"
           tone="warning"
           title={t("fees")}
