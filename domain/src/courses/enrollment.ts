@@ -22,3 +22,8 @@ export interface Enrollment {
 }
 
 export const enrollments = defineCollection<Enrollment>("enrollments");
+
+/** Whether the student had joined in time for something that ended at `instant`. */
+export function wasActivatedBefore({ activatedAt }: Enrollment, instant: Date): boolean {
+  return activatedAt !== null && activatedAt < instant;
+}

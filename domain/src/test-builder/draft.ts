@@ -6,6 +6,7 @@ import { defineCollection, type ErrorCode } from "../common";
 import {
   applyMarkingPreset,
   createQuestion,
+  getQuestionKind,
   listImageKeys,
   questionFieldsSchema,
   questionSchema,
@@ -98,6 +99,27 @@ export function fromPublishedTest(test: OnlineTest, questions: Question[]): Draf
 /** Gives `question` the marking of `preset`, if the test has one. */
 export function applyDraftMarking(question: Question, preset: MarkingPresetName | null): Question {
   return preset === null ? question : applyMarkingPreset(question, preset);
+}
+
+/** Gives the marking of `preset` to each of `edited` whose kind differs from its kind in `previous`. */
+export function applyMarkingToChangedKinds(
+  previous: Question[],
+  edited: Question[],
+  preset: MarkingPresetName | null,
+): Question[] {
+  const previousKinds = new Map(
+    previous.map((question) => [question.id, getQuestionKind(question)]),
+  );
+  return edited.map((question) =>
+    getQuestionKind(question) === previousKinds.get(question.id)
+      ? question
+      : applyDraftMarking(question, preset),
+  );
+}
+
+/** The questions for a copy of a test, in which a dropped question counts again. */
+export function copyQuestions(questions: Question[]): Question[] {
+  return questions.map((question) => ({ ...question, isDropped: false }));
 }
 
 /** Keeps the wording. The key is cleared unless it is also valid for `kind`. */

@@ -8,4 +8,5 @@ export type TestBuilderErrorCode =
   | "keyCountMismatch"
   | "keyNumberUnknown"
   | "keyNumberRepeated"
+  | "figureNotUploaded"
   | "keyUnreadable";

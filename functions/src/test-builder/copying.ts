@@ -2,6 +2,7 @@ import { addDuration, joinIds } from "@tarang/domain/common";
 import type { Batch } from "@tarang/domain/courses";
 import { onlineTests, testPapers } from "@tarang/domain/online-tests";
 import {
+  copyQuestions,
   fromDraftDocuments,
   fromPublishedTest,
   testDraftPapers,
@@ -50,7 +51,7 @@ function createCopy(source: DraftContent, fromBatch: Batch, toBatch: Batch): Dra
     batchId: toBatch.id,
     opensAt: addDuration(source.opensAt, offset),
     closesAt: addDuration(source.closesAt, offset),
-    questions: source.questions.map((question) => ({ ...question, isDropped: false })),
+    questions: copyQuestions(source.questions),
   };
 }
 

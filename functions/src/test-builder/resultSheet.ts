@@ -1,4 +1,4 @@
-import { enrollments } from "@tarang/domain/courses";
+import { enrollments, wasActivatedBefore } from "@tarang/domain/courses";
 import { attempts } from "@tarang/domain/online-tests";
 import { countsInBatch } from "@tarang/domain/student-performance";
 import type { ResultRow, ResultSheet } from "@tarang/domain/test-builder";
@@ -32,8 +32,8 @@ export async function getResultSheet(
   const absentees = batchEnrollments
     .filter(countsInBatch)
     .filter(
-      ({ studentId, activatedAt }) =>
-        !presentIds.has(studentId) && activatedAt !== null && activatedAt < test.closesAt,
+      (enrollment) =>
+        !presentIds.has(enrollment.studentId) && wasActivatedBefore(enrollment, test.closesAt),
     )
     .map(({ studentId, studentName }) => ({ id: studentId, name: studentName }));
   return {

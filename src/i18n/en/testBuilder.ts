@@ -132,6 +132,7 @@ export const testBuilder = {
       "For an answer with only some of the correct options. Leave it empty to count that as wrong.",
     optional: "Optional",
     solution: "Worked solution",
+    kindChanged: "The earlier answer was cleared",
     addNext: "Add next",
     unfinished: "Unfinished",
     moveUp: "Move up",
@@ -282,5 +283,6 @@ export const testBuilderErrors: Record<TestBuilderErrorCode, string> = {
     "Answers in this key: {{keyCount}}. Questions to fill: {{questionCount}}. Check it, or number the answers, like 1-B 2-C.",
   keyNumberUnknown: "There is no question {{number}}.",
   keyNumberRepeated: "Question {{number}} is in the key twice.",
+  figureNotUploaded: "The figure hasn't finished uploading.",
   keyUnreadable: "“{{key}}” can't be the answer to question {{number}}.",
 };

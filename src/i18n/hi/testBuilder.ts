@@ -130,6 +130,7 @@ export const testBuilder: typeof en.testBuilder = {
     partialHint: "जब केवल कुछ सही विकल्प चुने गए हों। खाली छोड़ने पर ऐसा उत्तर गलत माना जाएगा।",
     optional: "वैकल्पिक",
     solution: "पूरा हल",
+    kindChanged: "पिछला उत्तर हट गया",
     addNext: "एक और जोड़ें",
     unfinished: "अधूरा",
     moveUp: "ऊपर ले जाएँ",
@@ -277,5 +278,6 @@ export const testBuilderErrors: typeof en.testBuilderErrors = {
     "कुंजी में उत्तर: {{keyCount}}। भरने वाले प्रश्न: {{questionCount}}। इसे जाँचें, या उत्तरों के साथ संख्या लिखें, जैसे 1-B 2-C।",
   keyNumberUnknown: "प्रश्न {{number}} मौजूद नहीं है।",
   keyNumberRepeated: "प्रश्न {{number}} कुंजी में दो बार है।",
+  figureNotUploaded: "चित्र अभी पूरा अपलोड नहीं हुआ है।",
   keyUnreadable: "“{{key}}” प्रश्न {{number}} का उत्तर नहीं हो सकता।",
 };

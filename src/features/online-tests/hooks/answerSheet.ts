@@ -6,8 +6,9 @@ import {
   type StartedAttempt,
 } from "@tarang/domain/online-tests";
 import { clamp } from "es-toolkit/math/clamp";
-import { createContext, use, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useAccountStorage } from "../../../lib/accountStorage";
+import { createRequiredContext } from "../../../lib/createRequiredContext";
 import type { QueryState } from "../../../lib/query";
 import { reportError } from "../../../lib/reportError";
 import { getServerNow } from "../../../lib/serverClock";
@@ -107,10 +108,5 @@ export function useAnswerSheet(paper: StartedAttempt, saved: AttemptProgress, de
 export type AnswerSheetState = ReturnType<typeof useAnswerSheet>;
 
 /** Only its readers render on a move or an answer; the screen's frame around them does not. */
-export const AnswerSheetContext = createContext<AnswerSheetState | null>(null);
-
-export function useCurrentSheet(): AnswerSheetState {
-  const sheet = use(AnswerSheetContext);
-  if (!sheet) throw new Error("useCurrentSheet needs an AnswerSheetContext above it");
-  return sheet;
-}
+export const [AnswerSheetContext, useCurrentSheet] =
+  createRequiredContext<AnswerSheetState>("AnswerSheetContext");

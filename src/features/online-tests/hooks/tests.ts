@@ -1,3 +1,4 @@
+import { wasActivatedBefore } from "@tarang/domain/courses";
 import {
   attempts,
   getTestPhase,
@@ -106,8 +107,8 @@ export function useMissedTests(): QueryState<OnlineTest[]> {
       (test) =>
         !data.ownAttempts.some(({ testId }) => testId === test.id) &&
         data.enrollments.some(
-          ({ batchId, activatedAt }) =>
-            batchId === test.batchId && activatedAt !== null && activatedAt < test.closesAt,
+          (enrollment) =>
+            enrollment.batchId === test.batchId && wasActivatedBefore(enrollment, test.closesAt),
         ),
     ),
   );

@@ -10,7 +10,7 @@ async function addFigure() {
   function Question() {
     const [imageKey, setImageKey] = useState(null);
     onRender(imageKey);
-    return <FigureField imageKey={imageKey} onChange={setImageKey} />;
+    return <FigureField imageKey={imageKey} onChange={setImageKey} onPendingChange={() => {}} />;
   }
   const { services } = await renderScreen(Question);
   services.filePicker.pickImages.mockResolvedValueOnce([{ uri: "file:///a", name: "a" }]);

@@ -13,10 +13,12 @@ import { useAction } from "../../../lib/query";
 interface FigureFieldProps {
   imageKey: string | null;
   onChange: (imageKey: string | null) => void;
+  /** A figure is pending from when it is picked until it has been uploaded. */
+  onPendingChange: (isPending: boolean) => void;
 }
 
 /** A picked or edited picture uploads at once, and becomes the figure when that succeeds. */
-export function FigureField({ imageKey, onChange }: FigureFieldProps) {
+export function FigureField({ imageKey, onChange, onPendingChange }: FigureFieldProps) {
   const { t } = useTranslation(["testBuilder", "common"]);
   const initialAttachments = imageKey
     ? [{ fileKey: imageKey, name: t("question.figure"), mime: "image/jpeg", sizeBytes: 0 }]
@@ -40,6 +42,8 @@ export function FigureField({ imageKey, onChange }: FigureFieldProps) {
     if (pickedKey !== imageKey) upload.mutate();
   });
   useEffect(() => uploadIfChanged(), [pickedKey]);
+  const isPending = drafts.isPreparing || pickedKey !== imageKey;
+  useEffect(() => onPendingChange(isPending), [isPending, onPendingChange]);
 
   return (
     <Column gap="sm">

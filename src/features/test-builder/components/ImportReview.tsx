@@ -5,7 +5,7 @@ import {
   upsertQuestion,
   type ImportResult,
 } from "@tarang/domain/test-builder";
-import { useState } from "react";
+import { useState, type Dispatch, type SetStateAction } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Banner,
@@ -26,17 +26,20 @@ import { toLoadedQuery } from "./toLoadedQuery";
 
 interface ImportReviewProps {
   result: ImportResult;
+  /** The questions of `result`, with the changes made in the review. */
+  questions: Question[];
+  setQuestions: Dispatch<SetStateAction<Question[]>>;
   /** How many more questions the test can hold. */
   freeCount: number;
   onAdd: (questions: Question[]) => void;
   onChangeSource: () => void;
 }
 
-export function ImportReview({ result, freeCount, onAdd, onChangeSource }: ImportReviewProps) {
+export function ImportReview(props: ImportReviewProps) {
+  const { result, questions, setQuestions, freeCount, onAdd, onChangeSource } = props;
   const { t } = useTranslation("testBuilder");
-  const [questions, setQuestions] = useState(result.questions);
   const [isPastingKey, setIsPastingKey] = useState(false);
-  const unreadParts = result.errors.filter(({ questionId }) => questionId === null);
+  const unparsedParts = result.errors.filter(({ questionId }) => questionId === null);
   const keylessCount = questions.filter(({ answer }) => answer === "").length;
   const addedCount = Math.min(questions.length, freeCount);
 
@@ -65,7 +68,7 @@ export function ImportReview({ result, freeCount, onAdd, onChangeSource }: Impor
           stats={[
             { label: t("import.readCount"), value: questions.length },
             { label: t("import.keylessCount"), value: keylessCount },
-            { label: t("import.unread"), value: unreadParts.length },
+            { label: t("import.unread"), value: unparsedParts.length },
           ]}
         />
         {result.heading !== "" && (
@@ -89,12 +92,12 @@ export function ImportReview({ result, freeCount, onAdd, onChangeSource }: Impor
           action={{ label: t("keyList.paste"), onPress: () => setIsPastingKey(true) }}
         />
       )}
-      {unreadParts.length > 0 && (
+      {unparsedParts.length > 0 && (
         <Card>
           <Text role="heading" variant="subtitle">
             {t("import.unread")}
           </Text>
-          <ImportErrors errors={unreadParts} />
+          <ImportErrors errors={unparsedParts} />
         </Card>
       )}
     </>

@@ -74,6 +74,7 @@ export function KeyFields(props: QuestionFieldsProps) {
           <Column isFlexible>
             {rangeEnd === null ? (
               <NumberField
+                hasNotation
                 label={t("key.tolerance")}
                 placeholder="0"
                 schema={answerKeySchema.shape.tolerance}

@@ -6,9 +6,9 @@ import {
   type Question,
 } from "@tarang/domain/online-tests";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import { Field, Row, TextField, type FieldProps } from "../../../components/ui";
 import { LetterToggle } from "./LetterToggle";
+import { NOTATION_INPUT_PROPS } from "./notationInput";
 
 const MAX_NUMERIC_KEY_LENGTH = 110;
 
@@ -28,13 +28,7 @@ export function KeyInput({ question, value, onChange, spokenContext, ...field }:
     return (
       <TextField
         {...field}
-        // Neither decimal pad has the "e", "/" or "^" of a key, and that of iOS has no minus sign.
-        keyboardType={Platform.select({
-          ios: "numbers-and-punctuation",
-          default: "visible-password",
-        })}
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...NOTATION_INPUT_PROPS}
         maxLength={MAX_NUMERIC_KEY_LENGTH}
         value={value}
         onChangeText={onChange}

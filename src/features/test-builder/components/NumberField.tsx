@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { TextField, type FieldProps } from "../../../components/ui";
 import { useReportInvalidField } from "../hooks/invalidFields";
+import { NOTATION_INPUT_PROPS } from "./notationInput";
 
 interface NumberFieldProps<Value> extends FieldProps {
   schema: z.ZodType<Value>;
@@ -13,10 +14,12 @@ interface NumberFieldProps<Value> extends FieldProps {
   /** The error for any other text. */
   invalidMessage?: string;
   placeholder?: string;
+  /** Shows a keyboard on which a fraction or an exponent can be typed. */
+  hasNotation?: boolean;
 }
 
 export function NumberField<Value extends number | null>(props: NumberFieldProps<Value>) {
-  const { schema, value, onChange, invalidMessage, ...field } = props;
+  const { schema, value, onChange, invalidMessage, hasNotation, ...field } = props;
   const { t } = useTranslation();
   // The typed text stands for `value` only until that is changed from outside, as by a preset.
   const [typed, setTyped] = useState<{ text: string; value: Value; isValid: boolean } | null>(null);
@@ -36,6 +39,7 @@ export function NumberField<Value extends number | null>(props: NumberFieldProps
     <TextField
       {...field}
       keyboardType="decimal-pad"
+      {...(hasNotation && NOTATION_INPUT_PROPS)}
       maxLength={24}
       value={current?.text ?? String(value ?? "")}
       onChangeText={changeText}

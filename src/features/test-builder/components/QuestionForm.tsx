@@ -7,6 +7,7 @@ import {
 } from "@tarang/domain/online-tests";
 import { applyDraftMarking, changeQuestionKind } from "@tarang/domain/test-builder";
 import { compact } from "es-toolkit/array/compact";
+import { omit } from "es-toolkit/object/omit";
 import { useTranslation } from "react-i18next";
 import { FormulaField } from "../../../components/formula";
 import {
@@ -17,24 +18,37 @@ import {
   SegmentedControl,
 } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
+import { showToast } from "../../../lib/toast";
 import type { EditedTest } from "../api/drafts";
 import { FigureField } from "./FigureField";
 import { KeyFields, type QuestionFieldsProps } from "./KeyFields";
 import { MarkingFields } from "./MarkingFields";
 import { OptionFields } from "./OptionFields";
 
+interface QuestionFormProps extends QuestionFieldsProps {
+  edited: EditedTest;
+  onFigurePendingChange: (isPending: boolean) => void;
+}
+
 export function QuestionForm({
   edited: { content, mode },
+  onFigurePendingChange,
   ...fields
-}: QuestionFieldsProps & { edited: EditedTest }) {
+}: QuestionFormProps) {
   const { question, problems, onChange } = fields;
   const { t } = useTranslation("testBuilder");
   const isLocked = mode === "locked";
   const currentKind = getQuestionKind(question);
 
   function changeKind(kind: QuestionKind) {
-    if (kind !== currentKind)
-      onChange(applyDraftMarking(changeQuestionKind(question, kind), content.markingPreset));
+    if (kind === currentKind) return;
+    const changed = applyDraftMarking(changeQuestionKind(question, kind), content.markingPreset);
+    onChange(changed);
+    const areOptionsCleared = changed.options === null && question.options?.some(Boolean);
+    if (!areOptionsCleared && changed.answer === question.answer) return;
+    showToast(t("question.kindChanged"), {
+      onUndo: () => onChange(omit(question, ["text", "imageKey", "chapter", "solution"])),
+    });
   }
 
   return (
@@ -54,7 +68,11 @@ export function QuestionForm({
         error={describeFieldError(problems.text)}
         onChangeText={(text) => onChange({ text })}
       />
-      <FigureField imageKey={question.imageKey} onChange={(imageKey) => onChange({ imageKey })} />
+      <FigureField
+        imageKey={question.imageKey}
+        onChange={(imageKey) => onChange({ imageKey })}
+        onPendingChange={onFigurePendingChange}
+      />
       <OptionFields {...fields} isLocked={isLocked} />
       <Card>
         <KeyFields {...fields} />

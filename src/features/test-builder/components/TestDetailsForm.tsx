@@ -107,6 +107,7 @@ export function TestDetailsForm({
               <MarkingField content={content} />
               {content.markingPreset === null && (
                 <NumberField
+                  hasNotation
                   label={t("marking.negativeMark")}
                   hint={t("marking.negativeMarkHint")}
                   invalidMessage={t("marking.negativeMarkInvalid")}

@@ -21,7 +21,7 @@ export function useAutoSavedState<T extends object>(initialValue: T, save: (valu
   function change(patch: Partial<T>) {
     latest.current = { value: { ...latest.current.value, ...patch }, isSaved: false };
     setValue(latest.current.value);
-    // An upload may finish after its screen has closed.
+    // A toast's Undo may be pressed after the screen has closed.
     if (!isMounted.current) flush();
   }
 

@@ -1,4 +1,5 @@
 import {
+  copyQuestions,
   testDrafts,
   toDraftDocuments,
   type DraftContent,
@@ -34,13 +35,16 @@ export function useBatchDrafts(batchId: string): QueryState<TestDraft[]> {
   ]);
 }
 
-/** Saves `content` as a new draft. A dropped question counts again in the copy. */
+/** Saves `content` as a new draft. */
 export function useCopyTest() {
   const { database } = useServices();
   const outbox = useOutbox();
   return useAction((content: DraftContent) => {
-    const questions = content.questions.map((question) => ({ ...question, isDropped: false }));
-    const copy = { ...content, id: database.createId(), questions };
+    const copy = {
+      ...content,
+      id: database.createId(),
+      questions: copyQuestions(content.questions),
+    };
     return outbox.put(DRAFT_OUTBOX_KIND, copy.id, copy);
   });
 }

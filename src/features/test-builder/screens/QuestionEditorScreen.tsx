@@ -10,7 +10,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, FieldError, Footer, Header, Row, Screen } from "../../../components/ui";
 import { describeFieldError } from "../../../i18n";
-import { useAppNavigation, type ScreenProps } from "../../../lib/navigation";
+import {
+  useAppNavigation,
+  useUnsavedChangesGuard,
+  type ScreenProps,
+} from "../../../lib/navigation";
 import type { EditedTest } from "../api/drafts";
 import { EditedTestGate } from "../components/EditedTestGate";
 import { QuestionForm } from "../components/QuestionForm";
@@ -61,9 +65,12 @@ function QuestionEditor({ edited, questionId, ...props }: QuestionEditorProps) {
   );
   const [areProblemsShown, setAreProblemsShown] = useState(props.areProblemsShown ?? false);
   const [invalidFieldCount, setInvalidFieldCount] = useState(0);
+  const [isFigurePending, setIsFigurePending] = useState(false);
+  useUnsavedChangesGuard(isFigurePending);
   const problems = findQuestionProblems(question);
   const firstProblem = describeFieldError(
-    problems.text ??
+    (isFigurePending ? "figureNotUploaded" : undefined) ??
+      problems.text ??
       problems.options ??
       Object.values(problems)[0] ??
       (invalidFieldCount > 0 ? "invalidInput" : undefined),
@@ -104,6 +111,7 @@ function QuestionEditor({ edited, questionId, ...props }: QuestionEditorProps) {
           question={question}
           problems={areProblemsShown ? problems : {}}
           onChange={change}
+          onFigurePendingChange={setIsFigurePending}
         />
       </InvalidFieldCountContext>
       <Footer>

@@ -7,7 +7,12 @@ import {
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Header, Screen } from "../../../components/ui";
-import { useUnsavedChangesGuard, type ScreenProps } from "../../../lib/navigation";
+import { useConfirm } from "../../../lib/confirm";
+import {
+  useDiscardRequest,
+  useUnsavedChangesGuard,
+  type ScreenProps,
+} from "../../../lib/navigation";
 import { EditedTestGate } from "../components/EditedTestGate";
 import { ImportReview } from "../components/ImportReview";
 import { ImportSource } from "../components/ImportSource";
@@ -18,6 +23,9 @@ function QuestionImport({ content }: { content: DraftContent }) {
   const { changeQuestions, createId } = useTestEditing(content.id);
   const [text, setText] = useState("");
   const [result, setResult] = useState<ImportResult | null>(null);
+  const [questions, setQuestions] = useState<Question[]>([]);
+  const confirm = useConfirm();
+  const discardRequest = useDiscardRequest();
   const { leaveWithToast } = useUnsavedChangesGuard(text !== "" || result !== null);
 
   function addQuestions(imported: Question[]) {
@@ -29,7 +37,16 @@ function QuestionImport({ content }: { content: DraftContent }) {
     leaveWithToast(t("add.done", { count: added.length }));
   }
 
-  const closeReview = () => setResult(null);
+  function openReview(imported: ImportResult) {
+    setResult(imported);
+    setQuestions(imported.questions);
+  }
+
+  async function closeReview() {
+    const isEdited = questions !== result?.questions;
+    if (!isEdited || (await confirm(discardRequest))) setResult(null);
+  }
+
   return (
     <Screen
       isBannerHidden
@@ -43,12 +60,14 @@ function QuestionImport({ content }: { content: DraftContent }) {
       {result ? (
         <ImportReview
           result={result}
+          questions={questions}
+          setQuestions={setQuestions}
           freeCount={MAX_QUESTION_COUNT - content.questions.length}
           onAdd={addQuestions}
           onChangeSource={closeReview}
         />
       ) : (
-        <ImportSource text={text} onChangeText={setText} onRead={setResult} />
+        <ImportSource text={text} onChangeText={setText} onRead={openReview} />
       )}
     </Screen>
   );

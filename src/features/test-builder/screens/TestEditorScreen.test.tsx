@@ -69,6 +69,31 @@ test("a preset changes the marks of every question", async () => {
   );
 });
 
+test("a pasted key that changes a question's kind gives it the preset's marking", async () => {
+  const pictureQuestion = {
+    ...FORCE_QUESTION,
+    imageKey: "figure",
+    options: ["", "", "", ""],
+    answer: "",
+    marks: 3,
+    penaltyMarks: 1,
+  };
+  const { outbox } = await renderDraft({
+    markingPreset: "jeeAdvanced",
+    questions: [pictureQuestion],
+  });
+  await pressButton("Paste key");
+  await fillField("Answer key", "1-AD");
+
+  await pressButton("Fill in the answers");
+
+  await waitFor(() =>
+    expect(getSavedDraft(outbox)?.questions).toMatchObject([
+      { answer: "AD", marks: 4, penaltyMarks: 2, partialMarks: 1 },
+    ]),
+  );
+});
+
 test("publishing leads to the first unfinished question", async () => {
   const { onNavigate } = await renderDraft({
     questions: [FORCE_QUESTION, { ...POWER_QUESTION, answer: "" }],

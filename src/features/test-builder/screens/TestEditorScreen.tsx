@@ -1,4 +1,5 @@
 import { AppError } from "@tarang/domain/common";
+import { applyMarkingToChangedKinds } from "@tarang/domain/test-builder";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Header, Screen, SegmentedControl } from "../../../components/ui";
@@ -96,7 +97,9 @@ function TestEditor({ edited }: { edited: EditedTest }) {
         questions={content.questions}
         isOpen={isPastingKey}
         onClose={() => setIsPastingKey(false)}
-        onApply={(keyed) => changeQuestions(() => keyed)}
+        onApply={(keyed) =>
+          changeQuestions((all) => applyMarkingToChangedKinds(all, keyed, content.markingPreset))
+        }
       />
     </Screen>
   );

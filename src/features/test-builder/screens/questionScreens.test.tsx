@@ -3,7 +3,7 @@ import { MAX_QUESTION_COUNT } from "@tarang/domain/online-tests";
 import { testDraftPapers, testDrafts } from "@tarang/domain/test-builder";
 import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
-import { fillField, pressButton } from "../../../../tests/support/app/actions";
+import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { TEACHER } from "../../../../tests/support/factories";
 import { SPEED_QUESTION } from "../../../../tests/support/online-tests/factories";
@@ -68,6 +68,47 @@ test("Done stays on a question that the paper has no room for", async () => {
     ),
   ).toBeOnTheScreen();
   expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test("a key that a change of kind cleared comes back with Undo", async () => {
+  await renderForDraft(QuestionEditorScreen);
+  await pressRole("tab", "Single correct");
+
+  await pressButton("Undo");
+
+  expect(await screen.findByLabelText("Correct answer")).toHaveDisplayValue(SPEED_QUESTION.answer);
+});
+
+test("Done stays on a question whose figure is still uploading", async () => {
+  const { services, onNavigate } = await renderForDraft(QuestionEditorScreen);
+  services.filePicker.pickImages.mockResolvedValueOnce([{ uri: "file:///a", name: "a" }]);
+  services.mediaStore.upload.mockReturnValue(new Promise(() => {}));
+  await pressButton("Add a figure");
+  await waitFor(() => expect(services.mediaStore.upload).toHaveBeenCalled());
+
+  await pressButton("Done");
+
+  expect(screen.getByText("The figure hasn't finished uploading.")).toBeOnTheScreen();
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test("a tolerance is typed on the key's keyboard, which has exponents", async () => {
+  await renderForDraft(QuestionEditorScreen);
+
+  const { keyboardType } = (await screen.findByLabelText("Correct answer")).props;
+
+  expect(screen.getByLabelText("Tolerance (±)")).toHaveProp("keyboardType", keyboardType);
+});
+
+test("leaving a review in which a key was set asks first", async () => {
+  await renderForDraft(QuestionImportScreen);
+  await fillField("Or paste your questions", "1. Unit?\n(A) joule\n(B) watt");
+  await pressButton("Review questions");
+  await pressRole("checkbox", /B is correct/);
+
+  await pressButton("Back");
+
+  expect(await screen.findByRole("button", { name: "Keep editing" })).toBeOnTheScreen();
 });
 
 test("the review names the line of text that was not imported", async () => {
