@@ -17,10 +17,10 @@ import {
   type Context,
 } from "../core";
 import { requireOwnedBatch } from "../courses";
+import { collectOfflinePayment } from "./dueAdjustments";
 import { openLedger } from "./enrolling";
 import { findLedger, readDocument, runInTransaction, saveLedger } from "./ledger";
 import { notifyRosterChange } from "./notifying";
-import { collectDue } from "./receipts";
 
 const INVITATION_LIFETIME = { days: 90 };
 const LISTS_PER_TEACHER = { name: "contactList", maxCount: 30, windowMin: 24 * 60 };
@@ -67,11 +67,7 @@ async function acceptInvitation(
     );
     if (!ledger || (existing && existing.enrollment.status !== "pending_payment")) return null;
     for (const due of isPaid ? ledger.dues : []) {
-      collectDue(transactionContext, ledger, due, {
-        method: "prepaid",
-        reference: null,
-        paymentId: null,
-      });
+      collectOfflinePayment(transactionContext, ledger, due, { method: "prepaid", reference: "" });
     }
     saveLedger(transactionContext, ledger);
     return existing ? null : ledger.batch;

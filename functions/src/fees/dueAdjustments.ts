@@ -21,6 +21,11 @@ import {
 } from "./ledger";
 import { collectDue } from "./receipts";
 
+interface OfflinePayment {
+  method: PaymentMethod;
+  reference: string;
+}
+
 type EditDue = (due: FeeDue, ledger: Ledger, context: TransactionContext) => void | Promise<void>;
 
 function editOwnedDue(context: CallerContext, feeDueId: string, edit: EditDue): Promise<void> {
@@ -49,23 +54,33 @@ function findUpiClaim(ledger: Ledger, due: FeeDue, reference: string): Payment |
 }
 
 /** Confirms a claim of the same transfer, which would otherwise count as a second payment. */
+export function collectOfflinePayment(
+  context: TransactionContext,
+  ledger: Ledger,
+  due: FeeDue,
+  { method, reference }: OfflinePayment,
+): void {
+  const canBeClaimed = method === "upi" || method === "prepaid";
+  const claim = canBeClaimed ? findUpiClaim(ledger, due, reference) : undefined;
+  const receiptId = collectDue(context, ledger, due, {
+    method: claim ? "upi" : method,
+    reference: claim?.providerPaymentId ?? (reference || null),
+    paymentId: claim?.id ?? null,
+  });
+  if (!claim) return;
+  const payment = { ...claim, status: "paid", receiptId, paidAt: context.getNow() } as const;
+  writeDocument(context, payments, payment);
+  ledger.unconfirmedPayments = ledger.unconfirmedPayments.filter(({ id }) => id !== claim.id);
+}
+
 export function recordOfflinePayment(
   context: CallerContext,
-  { feeDueId, method, reference }: { feeDueId: string; method: PaymentMethod; reference: string },
+  { feeDueId, ...payment }: OfflinePayment & { feeDueId: string },
 ): Promise<void> {
   return editOwnedDue(context, feeDueId, (due, ledger, transactionContext) => {
     if (due.status === "paid_offline") return;
     assertDueOpen(due);
-    const claim = method === "upi" ? findUpiClaim(ledger, due, reference) : undefined;
-    const receiptId = collectDue(transactionContext, ledger, due, {
-      method,
-      reference: claim?.providerPaymentId ?? (reference || null),
-      paymentId: claim?.id ?? null,
-    });
-    if (!claim) return;
-    const payment = { ...claim, status: "paid", receiptId, paidAt: context.getNow() } as const;
-    writeDocument(transactionContext, payments, payment);
-    ledger.unconfirmedPayments = ledger.unconfirmedPayments.filter(({ id }) => id !== claim.id);
+    collectOfflinePayment(transactionContext, ledger, due, payment);
   });
 }
 

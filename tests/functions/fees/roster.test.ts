@@ -3,18 +3,21 @@ import { addDuration } from "@tarang/domain/common";
 import { batches, enrollments } from "@tarang/domain/courses";
 import {
   batchInvitations,
+  claimUpiPaymentContract,
   inviteStudentsContract,
   moveStudentContract,
   payments,
   receipts,
   removeStudentContract,
   restoreStudentContract,
+  upiAccounts,
 } from "@tarang/domain/fees";
 import { signUp } from "../../../dev/seed/accounts";
 import { contactRecords, getContactId } from "../../../functions/src/auth/contacts";
 import { ACTORS } from "../../support/actors";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
 import { BATCH, buildBatch, buildEnrollment, TEACHER } from "../../support/factories";
+import { UPI_ACCOUNT } from "../../support/fees/factories";
 import { APPLICANT, APPLICANT_ENTRY, createFeeScenario } from "../../support/fees/scenario";
 
 const backend = setUpBackend();
@@ -167,6 +170,17 @@ describe("a pasted contact", () => {
       { method: "prepaid" },
       { method: "prepaid" },
     ]);
+  });
+
+  test("that has already paid has their waiting UPI reference confirmed as that payment", async () => {
+    const reference = "701048291736";
+    await backend.save(upiAccounts, UPI_ACCOUNT);
+    await backend.call(claimUpiPaymentContract, APPLICANT, { feeDueId: await enroll(), reference });
+
+    await inviteApplicant(true);
+
+    expect(await backend.list(payments)).toMatchObject([{ status: "paid" }]);
+    expect(await backend.list(receipts)).toMatchObject([{ method: "upi", reference }]);
   });
 
   test("without an account joins on signing up, in any spelling of the number", async () => {
