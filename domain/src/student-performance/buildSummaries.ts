@@ -26,9 +26,14 @@ export interface BatchMember {
   scoresByTestId: Map<string, TestScore>;
 }
 
-/** A student stays in the figures when the batch ends, but not when the teacher removes them. */
+/**
+ * A student stays in the figures when the batch ends, but not when the teacher removes them, or
+ * undoes the payment that gave them access.
+ */
 export function countsInBatch({ status, activatedAt, removedAt }: Enrollment): boolean {
-  return status === "active" || (activatedAt !== null && removedAt === null);
+  return (
+    status === "active" || (status === "expired" && activatedAt !== null && removedAt === null)
+  );
 }
 
 export function toTestScore(test: RankedTest, attempt?: Attempt): TestScore {

@@ -42,7 +42,7 @@ export const studentPerformanceFeature: Feature = {
     defineUserData({ collection: attentionFlags, ...BY_STUDENT, nameField: "studentName" }),
     defineUserData({ collection: peerGroupMembers, ...BY_STUDENT }),
     defineUserData({ collection: practiceRecords, ...BY_STUDENT }),
-    defineUserData({ collection: performanceSummaries, ...BY_TEACHER }),
+    defineUserData({ collection: performanceSummaries, ...BY_TEACHER, onPurge: "anonymize" }),
     defineUserData({ collection: attentionFlags, ...BY_TEACHER }),
     defineUserData({ collection: batchInsights, ...BY_TEACHER }),
   ],

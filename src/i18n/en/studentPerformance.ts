@@ -107,7 +107,7 @@ export const studentPerformance = {
     intro: "Get one right and it leaves the list. Practice never changes your rank.",
     start: "Start practice",
     byChapter: "By chapter",
-    missedTests: "Tests you missed",
+    missedTests: "Tests you didn't take",
     questionCount_one: "{{count}} question",
     questionCount_other: "{{count}} questions",
     emptyTitle: "Nothing to fix",

@@ -107,7 +107,7 @@ export const studentPerformance: typeof en.studentPerformance = {
     intro: "सही जवाब देते ही सवाल सूची से हट जाता है। अभ्यास से रैंक नहीं बदलती।",
     start: "अभ्यास शुरू करें",
     byChapter: "चैप्टर के हिसाब से",
-    missedTests: "छूटे हुए टेस्ट",
+    missedTests: "जो टेस्ट आपने नहीं दिए",
     questionCount_one: "{{count}} सवाल",
     questionCount_other: "{{count}} सवाल",
     emptyTitle: "सुधारने को कुछ नहीं",

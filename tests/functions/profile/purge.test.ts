@@ -3,6 +3,7 @@ import { addDuration } from "@tarang/domain/common";
 import { payments } from "@tarang/domain/fees";
 import { fileRecords } from "@tarang/domain/files";
 import { PURGE_DELAY_DAYS, requestDeletionContract } from "@tarang/domain/profile";
+import { performanceSummaries } from "@tarang/domain/student-performance";
 import { seedDemoClass } from "../../../dev/seed/demoClass";
 import { createNotebookPhoto, uploadSeedFile } from "../../../dev/seed/files";
 import { ALL_SEED_STEPS } from "../../../dev/seed/steps";
@@ -102,4 +103,14 @@ test("a purged student's payment keeps its amount", async () => {
   expect(await backend.list(payments)).toContainEqual(
     expect.objectContaining({ amountMinor, studentId: "" }),
   );
+});
+
+test("a purged teacher's student keeps their performance", async () => {
+  await fillEveryCollection();
+
+  await deleteAndPurge(await backend.get(users, TEACHER.id));
+
+  expect(await backend.list(performanceSummaries, { studentId: STUDENT.id })).toMatchObject([
+    { teacherId: "" },
+  ]);
 });

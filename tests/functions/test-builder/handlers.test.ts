@@ -121,6 +121,13 @@ describe("the result sheet", () => {
     expect((await getSheet(test)).absentees.map(({ id }) => id)).toEqual(expectedIds);
   });
 
+  test("leaves out a student whose payment was undone", async () => {
+    const test = await saveTest(backend);
+    await backend.save(enrollments, buildEnrollment(CLASSMATE, { status: "pending_payment" }));
+
+    expect((await getSheet(test)).absentees).toEqual([{ id: STUDENT.id, name: STUDENT.name }]);
+  });
+
   test("leaves out a student who joined after the close", async () => {
     const test = await saveTest(backend);
     await backend.save(
