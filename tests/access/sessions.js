@@ -2,6 +2,7 @@ import {
   attendanceRecords,
   attendanceSummaries,
   cancelSessionContract,
+  changeMeetingLinkContract,
   confirmAttendanceContract,
   correctAttendanceContract,
   endSessionContract,
@@ -105,6 +106,9 @@ export const access = {
       allowed: ["teacher"],
     },
     defineCallableRow(updateSessionContract, scheduled, { ...details, scope: "one" }),
+    defineCallableRow(changeMeetingLinkContract, buildLiveSession({ mode: "link" }), {
+      meetingUrl: "https://meet.example.com/abc",
+    }),
     defineCallableRow(cancelSessionContract, scheduled, { scope: "one" }),
     defineCallableRow(startSessionContract, live),
     defineCallableRow(endSessionContract, live),

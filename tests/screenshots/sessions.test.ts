@@ -14,6 +14,7 @@ import {
   tapTab,
   test,
 } from "../support/e2e";
+import { buildLiveSession } from "../support/sessions/factories";
 
 test("a student's classes and a ward's attendance", async ({ backend, openApp }) => {
   const steps = [seedEnrollments, seedParentLinks, seedSessions, seedRecordings];
@@ -68,6 +69,22 @@ test("a teacher's schedule and register", async ({ backend, openApp }) => {
   const registerPage = await openApp(teacher, { name: "Session", params });
   await expectText(registerPage, "Tap a student's status");
   await captureScreen(registerPage, "sessions/register");
+});
+
+test("a class running at a meeting link", async ({ backend, openApp }) => {
+  const { teacher, batch } = await createBatch(backend);
+  const session = buildLiveSession({ id: backend.createId(), mode: "link" }, batch);
+  await backend.save(sessions, session);
+  const page = await openApp(teacher, { name: "Session", params: { sessionId: session.id } });
+  await expectText(page, "Change the meeting link");
+  await captureScreen(page, "sessions/live-link");
+
+  await tapRow(page, "Change the meeting link");
+  await findField(page, "Meeting link").fill("https://meet.example.com/optics");
+  await captureScreen(page, "sessions/change-link");
+
+  await tapButton(page, "Save");
+  await expectText(page, "Link changed");
 });
 
 test("a batch without classes", async ({ backend, openApp }) => {

@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { defineContract, idSchema } from "../common";
-import { seriesScopeSchema, sessionDetailsSchema, sessionPlanSchema } from "./schedule";
+import {
+  meetingLinkFormSchema,
+  seriesScopeSchema,
+  sessionDetailsSchema,
+  sessionPlanSchema,
+} from "./schedule";
 
 export const sessionInputSchema = z.object({ sessionId: idSchema });
 
@@ -14,7 +19,7 @@ export const scheduleSessionsContract = defineContract({
   access: ["teacher"],
   /** A repeated `requestId` creates nothing more. */
   input: sessionPlanSchema.extend({ requestId: z.string().regex(/^[A-Za-z0-9]{1,40}$/) }),
-  output: z.custom<{ sessionIds: string[] }>(),
+  output: z.custom<{ sessionIds: string[]; isRepetition: boolean }>(),
   errors: [...SCHEDULE_ERRORS, "seriesEmpty", "seriesTooLong"],
 });
 
@@ -24,6 +29,15 @@ export const updateSessionContract = defineContract({
   input: sessionDetailsSchema.extend({ sessionId: idSchema, scope: seriesScopeSchema }),
   output: z.void(),
   errors: [...SCHEDULE_ERRORS, "sessionAlreadyStarted"],
+  maxCallsPerHour: 200,
+});
+
+export const changeMeetingLinkContract = defineContract({
+  name: "changeMeetingLink",
+  access: ["teacher"],
+  input: meetingLinkFormSchema.extend({ sessionId: idSchema }),
+  output: z.void(),
+  errors: ["sessionNotLive"],
   maxCallsPerHour: 200,
 });
 

@@ -14,6 +14,8 @@ const meetingUrlSchema = z
   .max(MAX_MEETING_URL_LENGTH)
   .pipe(z.url({ protocol: /^https$/, hostname: z.regexes.domain, error: "invalidMeetingLink" }));
 
+export const meetingLinkFormSchema = z.object({ meetingUrl: meetingUrlSchema });
+
 export const sessionDetailsSchema = z.object({
   title: titleSchema,
   startsAt: z.date(),

@@ -3,6 +3,7 @@ import {
   attendanceRecords,
   attendanceSummaries,
   cancelSessionContract,
+  changeMeetingLinkContract,
   confirmAttendanceContract,
   correctAttendanceContract,
   endSessionContract,
@@ -18,7 +19,7 @@ import { defineCallable, defineTrigger, defineUserData, type Feature } from "../
 import { confirmAttendance, hideDeletedStudent, settlePendingAttendance } from "./attendance";
 import { correctAttendance } from "./attendanceRecords";
 import { closeOverdueSessions, endSession, joinSession, startSession } from "./lifecycle";
-import { cancelSession, scheduleSessions, updateSession } from "./schedule";
+import { cancelSession, changeMeetingLink, scheduleSessions, updateSession } from "./schedule";
 import { announceScheduleChange, sendClassReminders } from "./scheduleNotices";
 
 export { changeOwnedSession, requireOwnedSession } from "./access";
@@ -34,6 +35,7 @@ export const sessionsFeature: Feature = {
   callables: [
     defineCallable(scheduleSessionsContract, scheduleSessions),
     defineCallable(updateSessionContract, updateSession),
+    defineCallable(changeMeetingLinkContract, changeMeetingLink),
     defineCallable(cancelSessionContract, cancelSession),
     defineCallable(startSessionContract, startSession),
     defineCallable(endSessionContract, endSession),

@@ -10,6 +10,7 @@ import {
   sessions,
   shiftSlot,
   type cancelSessionContract,
+  type changeMeetingLinkContract,
   type ScheduleChange,
   type scheduleSessionsContract,
   type SeriesScope,
@@ -95,14 +96,15 @@ export async function scheduleSessions(
     lastChange: index === 0 ? createChange("created", starts.length) : null,
   }));
   const collection = getCollection(context, sessions);
-  await runTransaction(context, async (transaction) => {
-    if ((await transaction.get(collection.doc(`${input.requestId}-0`))).exists) return;
+  const isRepetition = await runTransaction(context, async (transaction) => {
+    if ((await transaction.get(collection.doc(`${input.requestId}-0`))).exists) return true;
     for (const session of planned) {
       transaction.create(collection.doc(session.id), session);
       if (mode === "link") writeMeetingLink(context, transaction, session.id, input.meetingUrl);
     }
+    return false;
   });
-  return { sessionIds: planned.map(({ id }) => id) };
+  return { sessionIds: planned.map(({ id }) => id), isRepetition };
 }
 
 /** `session` first, then the later scheduled sessions of its series if `scope` includes them. */
@@ -162,6 +164,17 @@ export function updateSession(
       });
       if (isLinkChanged) writeMeetingLink(context, transaction, session.id, input.meetingUrl);
     }
+  });
+}
+
+/** Corrects the link of a class that is running at one. `updateSession` does that before the start. */
+export function changeMeetingLink(
+  context: CallerContext,
+  { sessionId, meetingUrl }: z.output<typeof changeMeetingLinkContract.input>,
+): Promise<void> {
+  return changeOwnedSession(context, sessionId, (transaction, session) => {
+    if (session.status !== "live" || session.mode !== "link") throw new AppError("sessionNotLive");
+    writeMeetingLink(context, transaction, sessionId, meetingUrl);
   });
 }
 

@@ -49,6 +49,11 @@ export const sessions = {
       past: "Finished classes show up here with who attended.",
     },
   },
+  liveLink: {
+    change: "Change the meeting link",
+    hint: "Students get it the next time they tap Join.",
+    changed: "Link changed",
+  },
   details: {
     teacher: "Teacher",
     inApp: "Live in Tarang",

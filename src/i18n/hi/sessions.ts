@@ -50,6 +50,11 @@ export const sessions: typeof en.sessions = {
       past: "हो चुकी क्लासें उपस्थिति के साथ यहाँ दिखेंगी।",
     },
   },
+  liveLink: {
+    change: "मीटिंग लिंक बदलें",
+    hint: "छात्रों को यह अगली बार क्लास से जुड़ने पर मिलेगा।",
+    changed: "लिंक बदल गया",
+  },
   details: {
     teacher: "शिक्षक",
     inApp: "Tarang में लाइव",

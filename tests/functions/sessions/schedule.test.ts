@@ -2,6 +2,8 @@ import { addDuration, toCalendarDate } from "@tarang/domain/common";
 import { inboxItems } from "@tarang/domain/notifications";
 import {
   cancelSessionContract,
+  changeMeetingLinkContract,
+  joinSessionContract,
   meetingLinks,
   presences,
   scheduleSessionsContract,
@@ -51,6 +53,13 @@ describe("scheduling", () => {
     await schedule({ repeat: repeatDaily(3) });
 
     expect(await listSessions()).toHaveLength(3);
+  });
+
+  test("a repeated request says that it was one", async () => {
+    const first = await schedule();
+    const second = await schedule({ title: "Torque, revised" });
+
+    expect([first.isRepetition, second.isRepetition]).toEqual([false, true]);
   });
 
   test("a weekly series sends one notice", async () => {
@@ -207,5 +216,27 @@ describe("the class reminder", () => {
     await runReminders({ minutes: 14 });
 
     expect(await listNoticeTitles()).toHaveLength(2);
+  });
+});
+
+describe("changing the link of a running class", () => {
+  const meetingUrl = "https://meet.example.com/corrected";
+  const changeLink = ({ id }) =>
+    backend.call(changeMeetingLinkContract, TEACHER, { sessionId: id, meetingUrl });
+
+  test("gives the new link to a student who joins", async () => {
+    const session = await backend.save(sessions, buildLiveSession({ mode: "link" }));
+
+    await changeLink(session);
+
+    expect(await backend.call(joinSessionContract, STUDENT, { sessionId: session.id })).toEqual({
+      meetingUrl,
+    });
+  });
+
+  test("is refused for a class that runs in the app", async () => {
+    const session = await backend.save(sessions, buildLiveSession({ mode: "call" }));
+
+    expect(await getRejectionCode(changeLink(session))).toBe("sessionNotLive");
   });
 });

@@ -1,11 +1,12 @@
 import type { Session } from "@tarang/domain/sessions";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Avatar,
   Banner,
   Button,
   Footer,
+  ListCard,
   ListRow,
   QueryList,
   Section,
@@ -13,11 +14,13 @@ import {
 import { formatTime } from "../../../lib/format";
 import { useJoinedStudents } from "../hooks/attendance";
 import { useEndSession } from "../hooks/sessionActions";
+import { MeetingLinkSheet } from "./MeetingLinkSheet";
 
 /** The teacher's view of a class that is running at a meeting link. */
 export function JoinedStudentList({ session, header }: { session: Session; header: ReactNode }) {
   const { t } = useTranslation("sessions");
   const { confirmEnd, isEnding } = useEndSession(session);
+  const [isChangingLink, setIsChangingLink] = useState(false);
   return (
     <>
       <QueryList
@@ -25,6 +28,13 @@ export function JoinedStudentList({ session, header }: { session: Session; heade
         header={
           <>
             {header}
+            <ListCard>
+              <ListRow
+                icon="link-outline"
+                title={t("liveLink.change")}
+                onPress={() => setIsChangingLink(true)}
+              />
+            </ListCard>
             <Section title={t("details.joined")} />
           </>
         }
@@ -45,6 +55,11 @@ export function JoinedStudentList({ session, header }: { session: Session; heade
           onPress={confirmEnd}
         />
       </Footer>
+      <MeetingLinkSheet
+        sessionId={session.id}
+        isOpen={isChangingLink}
+        onClose={() => setIsChangingLink(false)}
+      />
     </>
   );
 }

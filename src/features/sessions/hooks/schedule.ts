@@ -1,4 +1,5 @@
 import {
+  changeMeetingLinkContract,
   findOverlaps,
   meetingLinks,
   OPEN_STATUSES,
@@ -39,6 +40,10 @@ export function useUpdateSession() {
     invalidates: [sessions],
     isErrorShownInline: true,
   });
+}
+
+export function useChangeMeetingLink() {
+  return useCallableAction(changeMeetingLinkContract, { isErrorShownInline: true });
 }
 
 /** The teacher's link for a session. `url` is null for one that runs in the app. */

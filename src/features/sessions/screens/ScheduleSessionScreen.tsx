@@ -39,7 +39,7 @@ function createDefaultPlan(batchId: string, hasCalls: boolean): SessionPlan {
 }
 
 function ScheduleForm({ batchId, hasCalls }: { batchId: string; hasCalls: boolean }) {
-  const { t } = useTranslation("sessions");
+  const { t } = useTranslation(["sessions", "common"]);
   const schedule = useScheduleSessions();
   const timetable = useTimetable();
   const { control, formState, handleSubmit } = useSchemaForm(
@@ -58,8 +58,12 @@ function ScheduleForm({ batchId, hasCalls }: { batchId: string; hasCalls: boolea
 
   const submit = handleSubmit((plan) =>
     schedule.mutate(plan, {
-      onSuccess: ({ sessionIds }) =>
-        leaveWithToast(t("form.scheduled", { count: sessionIds.length })),
+      onSuccess: ({ sessionIds, isRepetition }) =>
+        leaveWithToast(
+          isRepetition
+            ? t("common:savedEarlier")
+            : t("form.scheduled", { count: sessionIds.length }),
+        ),
     }),
   );
 

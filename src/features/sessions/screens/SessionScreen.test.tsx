@@ -1,10 +1,10 @@
 import { sessions } from "@tarang/domain/sessions";
 import { screen, waitFor } from "@testing-library/react-native";
-import { pressButton } from "../../../../tests/support/app/actions";
+import { fillField, pressButton } from "../../../../tests/support/app/actions";
 import { MemoryDatabase } from "../../../../tests/support/app/MemoryDatabase";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { TEACHER } from "../../../../tests/support/factories";
-import { buildSession } from "../../../../tests/support/sessions/factories";
+import { buildLiveSession, buildSession } from "../../../../tests/support/sessions/factories";
 import { toastStore } from "../../../lib/toast";
 import { SessionScreen } from "./SessionScreen";
 
@@ -28,4 +28,24 @@ test("a cancellation is confirmed even if the listener reports it before the rep
   await pressButton("Yes, cancel");
 
   await waitFor(() => expect(toastStore.get()?.message).toBe("Cancelled"));
+});
+
+test("the teacher replaces the link of a running class", async () => {
+  const session = buildLiveSession({ mode: "link" });
+  const meetingUrl = "https://meet.example.com/corrected";
+  const changeMeetingLink = jest.fn();
+  await renderScreen(SessionScreen, {
+    user: TEACHER,
+    params: { sessionId: session.id },
+    documents: [[sessions, session]],
+    callables: { changeMeetingLink },
+  });
+  await pressButton("Change the meeting link");
+  await fillField("Meeting link", meetingUrl);
+
+  await pressButton("Save");
+
+  await waitFor(() =>
+    expect(changeMeetingLink).toHaveBeenCalledWith({ sessionId: session.id, meetingUrl }),
+  );
 });
