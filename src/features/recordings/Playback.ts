@@ -79,16 +79,18 @@ export class Playback {
     this.player = null;
   }
 
+  pause(): void {
+    this.player?.pause();
+    this.saveIfMoved();
+    this.update({ isPlaying: false });
+  }
+
   togglePlaying(): void {
     const { isPlaying, positionSec, durationSec } = this.state.get();
-    if (isPlaying) {
-      this.player?.pause();
-      this.saveIfMoved();
-    } else {
-      if (durationSec > 0 && durationSec - positionSec < 1) this.seekTo(0);
-      this.player?.play();
-    }
-    this.update({ isPlaying: !isPlaying });
+    if (isPlaying) return this.pause();
+    if (durationSec > 0 && durationSec - positionSec < 1) this.seekTo(0);
+    this.player?.play();
+    this.update({ isPlaying: true });
   }
 
   seekTo(targetSec: number): void {

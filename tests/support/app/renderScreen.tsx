@@ -1,4 +1,4 @@
-import { NavigationContainer } from "@react-navigation/native";
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { users } from "@tarang/domain/auth";
@@ -72,12 +72,14 @@ export async function renderWithProviders(
 /**
  * Renders a screen, or any component, as a route with `params`. The other options are those of
  * `renderWithProviders`. `onNavigate` in the result receives `{ name, params }` for each screen
- * that is opened.
+ * that is opened, and `openOtherScreen` covers the route with an empty one.
  */
 export async function renderScreen(Component, { params = undefined, ...options } = {}) {
   const onNavigate = jest.fn();
+  const navigationRef = createNavigationContainerRef();
   const result = await renderWithProviders(
     <NavigationContainer
+      ref={navigationRef}
       onUnhandledAction={({ type, payload }) =>
         onNavigate({ name: payload?.name ?? type, params: payload?.params })
       }
@@ -85,10 +87,12 @@ export async function renderScreen(Component, { params = undefined, ...options }
       <ReadFailureScope>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
+          <Stack.Screen name="OtherScreen">{() => null}</Stack.Screen>
         </Stack.Navigator>
       </ReadFailureScope>
     </NavigationContainer>,
     options,
   );
-  return { ...result, onNavigate };
+  const openOtherScreen = () => act(() => navigationRef.navigate("OtherScreen"));
+  return { ...result, onNavigate, openOtherScreen };
 }

@@ -1,14 +1,16 @@
 import { getPlaybackUrlContract } from "@tarang/domain/recordings";
 import type { Session } from "@tarang/domain/sessions";
 import { useEffect, useState } from "react";
+import { useAppNavigation } from "../../../lib/navigation";
 import { subscribeToReconnect } from "../../../lib/network";
 import { useServices } from "../../../services";
 import { Playback } from "../Playback";
 import { useSavedPosition } from "./watchProgress";
 
-/** Plays the recording of `session` while mounted. */
+/** Plays the recording of `session` while mounted, and pauses it under another screen. */
 export function usePlayback(session: Session): Playback {
   const services = useServices();
+  const navigation = useAppNavigation();
   const savedPosition = useSavedPosition(session);
   async function fetchUrl() {
     const { url } = await services.callFunction(getPlaybackUrlContract, { sessionId: session.id });
@@ -28,5 +30,6 @@ export function usePlayback(session: Session): Playback {
       playback.stop();
     };
   }, [playback]);
+  useEffect(() => navigation.addListener("blur", () => playback.pause()), [navigation, playback]);
   return playback;
 }

@@ -16,7 +16,7 @@ const params = { sessionId: "session1" };
 const url = "https://videos.test/class.mp4";
 
 async function renderPlayer() {
-  const { services } = await renderScreen(PlayerScreen, {
+  const { services, openOtherScreen } = await renderScreen(PlayerScreen, {
     params,
     documents: [
       [sessions, buildRecordedSession()],
@@ -27,7 +27,7 @@ async function renderPlayer() {
   await waitFor(() => expect(services.mediaPlayers).toHaveLength(1));
   const [player] = services.mediaPlayers;
   act(() => player.reportStatus());
-  return { services, player };
+  return { services, player, openOtherScreen };
 }
 
 test("skipping forward moves ten seconds from the saved position", async () => {
@@ -36,6 +36,14 @@ test("skipping forward moves ten seconds from the saved position", async () => {
   await userEvent.press(screen.getByRole("button", { name: "Forward 10 seconds" }));
 
   expect(player.seekTo).toHaveBeenLastCalledWith(130);
+});
+
+test("a screen that opens above the player pauses it", async () => {
+  const { player, openOtherScreen } = await renderPlayer();
+
+  openOtherScreen();
+
+  expect(player.pause).toHaveBeenCalled();
 });
 
 test("a chosen speed reaches the player", async () => {
