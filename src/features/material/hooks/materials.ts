@@ -80,7 +80,7 @@ export function useReplaceMaterialFile(material: Material, drafts: AttachmentDra
   });
 }
 
-/** `onRemoved` runs even if the removal has already unmounted the caller. */
+/** `onSuccess` runs even if the removal has already unmounted the caller. */
 export function useRemoveMaterial(onSuccess: () => void) {
   const { database, mediaStore } = useServices();
   return useAction(

@@ -26,6 +26,12 @@ function MaterialFile({ material }: { material: Material }) {
   );
 }
 
+/** `stored` may come from the query cache, and then be older than the saved copy. */
+function getLatest(stored: Material | null | undefined, savedCopy: Material | undefined) {
+  if (stored === undefined) return savedCopy;
+  return stored && savedCopy && savedCopy.updatedAt > stored.updatedAt ? savedCopy : stored;
+}
+
 export function MaterialScreen({ route }: ScreenProps<"Material">) {
   const { t } = useTranslation("material");
   const isTeacher = useAccount().role === "teacher";
@@ -35,7 +41,7 @@ export function MaterialScreen({ route }: ScreenProps<"Material">) {
   const savedCopy = savedMaterials?.find(({ id }) => id === route.params.materialId);
 
   // The saved copy needs no connection, and stays on screen until a newer file has arrived.
-  const latest = query.data === undefined ? savedCopy : query.data;
+  const latest = getLatest(query.data, savedCopy);
   const isOutdated = latest && savedCopy && latest.fileKey !== savedCopy.fileKey;
   const shown = isOutdated ? savedCopy : latest;
 

@@ -1,4 +1,4 @@
-import { AppError } from "@tarang/domain/common";
+import { addDuration, AppError } from "@tarang/domain/common";
 import { batches } from "@tarang/domain/courses";
 import { materials, materialViews } from "@tarang/domain/material";
 import { screen, waitFor } from "@testing-library/react-native";
@@ -6,6 +6,7 @@ import { fillField, pressButton, pressRole } from "../../../../tests/support/app
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, STUDENT, TEACHER } from "../../../../tests/support/factories";
 import { buildMaterial } from "../../../../tests/support/material/factories";
+import { AccountStorage } from "../../../lib/accountStorage";
 import { EditMaterialScreen } from "./EditMaterialScreen";
 import { MaterialScreen } from "./MaterialScreen";
 import { ReplaceMaterialScreen } from "./ReplaceMaterialScreen";
@@ -22,6 +23,17 @@ test("opening material records the view", async () => {
       fileKeys: [MATERIAL.fileKey],
     }),
   );
+});
+
+test("a saved copy that is newer than the cached document is not replaced", async () => {
+  const updatedAt = addDuration(MATERIAL.updatedAt, { days: 1 });
+  const savedCopy = { ...MATERIAL, fileKey: "newerFile", updatedAt };
+  await new AccountStorage(STUDENT.id).writeValue(`saved-material:${MATERIAL.id}`, savedCopy);
+
+  const { services } = await renderScreen(MaterialScreen, OPTIONS);
+
+  await waitFor(() => expect(services.mediaStore.load).toHaveBeenCalledWith(savedCopy.fileKey));
+  expect(services.mediaStore.load).not.toHaveBeenCalledWith(MATERIAL.fileKey);
 });
 
 test("removed material shows as unavailable", async () => {
