@@ -74,3 +74,13 @@ test("clearing removes pinned files too", async () => {
 
   expect([...mockUris]).toEqual([]);
 });
+
+test("clearing removes picked and shared copies, and not the app's assets", async () => {
+  const assetUri = "cache/ExponentAsset-font.ttf";
+  for (const uri of ["cache/ImagePicker/a.jpg", "cache/shared/fees.csv", assetUri])
+    mockUris.add(uri);
+
+  await phoneFileCache.clear();
+
+  expect([...mockUris]).toEqual([assetUri]);
+});

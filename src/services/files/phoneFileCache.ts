@@ -3,6 +3,9 @@ import { MAX_PDF_BYTES } from "@tarang/domain/files";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import type { FileCache } from "./FileServices";
 
+/** Where the pickers, the image compressor and `phoneSharing` leave copies, in the cache directory. */
+const TEMPORARY_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker", "ImageManipulator", "shared"];
+
 function getDirectory(isPinned: boolean): Directory {
   return new Directory(isPinned ? Paths.document : Paths.cache, "files");
 }
@@ -93,7 +96,8 @@ export const phoneFileCache: FileCache = {
 
   clear: () =>
     runAsync(() => {
-      for (const directory of [true, false].map(getDirectory)) {
+      const temporary = TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+      for (const directory of [getDirectory(true), getDirectory(false), ...temporary]) {
         if (directory.exists) directory.delete();
       }
     }),
