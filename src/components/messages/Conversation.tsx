@@ -46,7 +46,13 @@ export function Conversation(props: ConversationProps) {
   const unsent = useUnsentMessages(props.outboxKind, props.threadId, userId);
   // The message outlasts `isOpen`, so that the sheet keeps its rows while it closes.
   const [menu, setMenu] = useState<{ message: Message; isOpen: boolean } | null>(null);
-  const menuActions = useMessageActions(props.collection, menu?.message ?? null);
+  const isDeletable = (message: Message) =>
+    message.authorId === userId && message.id !== firstMessage?.id && !isMessageDeleted(message);
+  const menuActions = useMessageActions(
+    props.collection,
+    menu?.message ?? null,
+    menu !== null && isDeletable(menu.message),
+  );
   const leadingMessages = firstMessage && !history.hasMore ? [firstMessage] : [];
   // Messages written offline stay visible even if the history was never loaded.
   const data = history.data ?? (unsent.messages.length > 0 ? [] : undefined);
@@ -57,9 +63,8 @@ export function Conversation(props: ConversationProps) {
   }
 
   function getMenuOpener(message: ListedMessage) {
-    const isStored = !message.unsent && message.id !== firstMessage?.id;
-    const isDeletable = isStored && message.authorId === userId && !isMessageDeleted(message);
-    return isDeletable ? () => setMenu({ message, isOpen: true }) : undefined;
+    const hasActions = !message.unsent && (Boolean(message.text) || isDeletable(message));
+    return hasActions ? () => setMenu({ message, isOpen: true }) : undefined;
   }
 
   function renderMessages(stored: Message[]) {

@@ -90,7 +90,9 @@ export function MessageBubble(props: MessageBubbleProps) {
           <DeliveryStatus message={message} isOwn={isOwn} />
           {onOpenMenu && (
             <Touchable
-              label={t("actions.open", { time: formatTime(message.createdAt) })}
+              label={t(isOwn ? "actions.open" : "actions.openReceived", {
+                time: formatTime(message.createdAt),
+              })}
               hitSlop={(MIN_TOUCH_SIZE - MENU_ICON_SIZE) / 2}
               onPress={onOpenMenu}
             >

@@ -8,8 +8,12 @@ import { updateDocument, useServices } from "../../services";
 import type { SheetAction } from "../ui";
 import type { Message } from "./Message";
 
-/** What the author can do with a message that is stored in `collection`. */
-export function useMessageActions(collection: Collection<Message>, message: Message | null) {
+/** What can be done with a message in `collection`. Only its author can delete it. */
+export function useMessageActions(
+  collection: Collection<Message>,
+  message: Message | null,
+  isDeletable: boolean,
+) {
   const { t } = useTranslation(["messages", "common"]);
   const confirm = useConfirm();
   const { database } = useServices();
@@ -41,5 +45,5 @@ export function useMessageActions(collection: Collection<Message>, message: Mess
       if (isConfirmed) deleteMessage.mutate(id);
     },
   };
-  return [copyAction, deleteAction];
+  return [copyAction, isDeletable ? deleteAction : null];
 }

@@ -7,8 +7,9 @@ export const messages = {
   photo: "Photo {{number}}",
   deleted: "This message was deleted",
   actions: {
-    title: "Your message",
+    title: "Message",
     open: "Options for your message of {{time}}",
+    openReceived: "Options for the message of {{time}}",
     copy: "Copy text",
     copied: "Text copied",
     delete: "Delete for everyone",

@@ -9,8 +9,9 @@ export const messages: typeof en.messages = {
   photo: "फ़ोटो {{number}}",
   deleted: "यह संदेश मिटा दिया गया",
   actions: {
-    title: "आपका संदेश",
+    title: "संदेश",
     open: "{{time}} के आपके संदेश के विकल्प",
+    openReceived: "{{time}} के संदेश के विकल्प",
     copy: "टेक्स्ट कॉपी करें",
     copied: "टेक्स्ट कॉपी हो गया",
     delete: "सबके लिए मिटाएँ",

@@ -116,10 +116,12 @@ describe("deleting", () => {
     expect(screen.queryByText("Wrong chat")).toBeNull();
   });
 
-  test("is not offered for the other member's message", async () => {
+  test("is not offered for the other member's message, which can only be copied", async () => {
     await renderRoom();
-    await screen.findByText(buildChatMessage().text);
 
-    expect(screen.queryByRole("button", { name: MENU_NAME })).toBeNull();
+    await pressButton(/^Options for the message/);
+
+    expect(await screen.findByRole("button", { name: "Copy text" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Delete for everyone" })).toBeNull();
   });
 });
