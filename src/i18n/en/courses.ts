@@ -80,6 +80,7 @@ export const courses = {
     peerGroups: "Peer groups",
     insights: "Batch insights",
     announce: "Make an announcement",
+    otherBatches: "See this course's batches",
     share: "Share a link to this batch",
     shareMessage: "Join {{batch}} ({{course}}) on Tarang Physics: {{link}}",
     copy: "Copy material and tests",

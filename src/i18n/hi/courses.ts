@@ -80,6 +80,7 @@ export const courses: typeof en.courses = {
     peerGroups: "साथी समूह",
     insights: "बैच का विश्लेषण",
     announce: "घोषणा करें",
+    otherBatches: "इस कोर्स के बैच देखें",
     share: "इस बैच का लिंक शेयर करें",
     shareMessage: "Tarang Physics पर {{batch}} ({{course}}) से जुड़ें: {{link}}",
     copy: "सामग्री और टेस्ट कॉपी करें",

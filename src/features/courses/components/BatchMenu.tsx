@@ -96,6 +96,11 @@ function StudentBatchMenu({ batch }: { batch: Batch }) {
           icon: "calendar-outline",
           onPress: () => navigation.navigate("Attendance", params),
         },
+        {
+          label: t("batchMenu.otherBatches"),
+          icon: "library-outline",
+          onPress: () => navigation.navigate("Course", { courseId: batch.courseId }),
+        },
         shareAction,
       ]}
     />
