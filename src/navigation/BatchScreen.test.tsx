@@ -24,5 +24,5 @@ test("returning to the batch with a tab parameter selects that tab", async () =>
 
   await pressButton("All classes");
 
-  expect(await screen.findByRole("tab", { name: "Classes" })).toBeSelected();
+  expect(await screen.findByRole("tab", { name: "Sessions" })).toBeSelected();
 });

@@ -85,7 +85,7 @@ export const common = {
     profile: "Profile",
   },
   batchTabs: {
-    sessions: "Classes",
+    sessions: "Sessions",
     material: "Material",
     assignments: "Assignments",
     tests: "Tests",
