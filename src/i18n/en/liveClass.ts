@@ -110,7 +110,7 @@ export const liveClass = {
     removeOption: "Remove the last option",
     open: "Ask the class",
     close: "End poll and show results",
-    dismiss: "Hide results",
+    dismiss: "Hide poll",
     voted: "Answer sent. Results show when the poll ends.",
     yourAnswer: "Your answer",
     votes_one: "{{count}} vote",

@@ -111,7 +111,7 @@ export const liveClass: typeof en.liveClass = {
     removeOption: "आखिरी विकल्प हटाएँ",
     open: "क्लास से पूछें",
     close: "पोल खत्म कर नतीजे दिखाएँ",
-    dismiss: "नतीजे छिपाएँ",
+    dismiss: "पोल छिपाएँ",
     voted: "जवाब भेज दिया। पोल खत्म होने पर नतीजे दिखेंगे।",
     yourAnswer: "आपका जवाब",
     votes_one: "{{count}} वोट",

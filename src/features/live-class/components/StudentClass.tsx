@@ -1,16 +1,17 @@
 import { MIN_CHAT_INTERVAL_SEC } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ScreenMargin } from "../../../components/ui";
 import { useFullScreen } from "../../../lib/fullScreen";
 import { useAppNavigation } from "../../../lib/navigation";
 import type { CallService } from "../../../services/live-class/CallService";
+import { spacing } from "../../../theme";
 import { useClassRoom } from "../../sessions";
 import { useAudioOnly, useCall, useCallAudio } from "../hooks/call";
 import { useSpeakerMicrophone, type SpeakerMicrophone } from "../hooks/devices";
 import { useOwnHand } from "../hooks/hands";
-import { useLatestPoll } from "../hooks/polls";
+import { useVisiblePoll } from "../hooks/polls";
 import { StudentComposer } from "./ChatComposer";
 import { ChatStrip } from "./ChatStrip";
 import { ClassLayout } from "./ClassLayout";
@@ -18,6 +19,8 @@ import { ControlBar, ControlButton, LoudspeakerButton } from "./Controls";
 import { HandBanner } from "./HandBanner";
 import { Stage } from "./Stage";
 import { StudentPoll } from "./StudentPoll";
+
+const MIN_HEIGHT_FOR_POLL_AND_CHAT = 700;
 
 const HAND_LABEL_KEYS = {
   lowered: "controls.raiseHand",
@@ -50,7 +53,9 @@ export function StudentClass({ session, callService }: StudentClassProps) {
   const audio = useCallAudio();
   const connection = useCall(session.id, callService);
   const room = useClassRoom(session).data;
-  const poll = useLatestPoll(session).data?.poll;
+  const { poll, hidePoll } = useVisiblePoll(session);
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_POLL_AND_CHAT;
+  const isChatCovered = isShortScreen && poll !== undefined;
   const { hand, isHandKnown, toggleHand } = useOwnHand(session.id);
   const microphone = useSpeakerMicrophone(connection, hand);
   const { isAudioOnly, toggleAudioOnly } = useAudioOnly(connection.call);
@@ -131,14 +136,29 @@ export function StudentClass({ session, callService }: StudentClassProps) {
               microphone={microphone}
             />
           )}
-          {poll && <StudentPoll key={poll.id} poll={poll} />}
+          {poll && (
+            <StudentPoll
+              key={poll.id}
+              poll={poll}
+              isCoveringChat={isChatCovered}
+              onHide={hidePoll}
+            />
+          )}
         </ScreenMargin>
       </ScrollView>
-      <ChatStrip session={session} />
-      <StudentComposer
-        session={session}
-        intervalSec={room?.chatIntervalSec ?? MIN_CHAT_INTERVAL_SEC}
-      />
+      {/* It stays mounted, so that a typed message survives. */}
+      <View style={isChatCovered ? styles.hidden : styles.chat}>
+        <ChatStrip session={session} />
+        <StudentComposer
+          session={session}
+          intervalSec={room?.chatIntervalSec ?? MIN_CHAT_INTERVAL_SEC}
+        />
+      </View>
     </ClassLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  chat: { flexGrow: 1, gap: spacing.sm },
+  hidden: { display: "none" },
+});

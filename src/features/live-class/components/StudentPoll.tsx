@@ -1,17 +1,21 @@
 import type { ClassPoll } from "@tarang/domain/live-class";
 import { chunk } from "es-toolkit/array/chunk";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, IconButton, Pill, Row, Text } from "../../../components/ui";
 import { spacing } from "../../../theme";
 import { useOwnVote } from "../hooks/polls";
 import { PollResults } from "./PollResults";
 
-export function StudentPoll({ poll }: { poll: ClassPoll }) {
+interface StudentPollProps {
+  poll: ClassPoll;
+  /** An open poll can be hidden only where it covers the chat. */
+  isCoveringChat: boolean;
+  onHide: () => void;
+}
+
+export function StudentPoll({ poll, isCoveringChat, onHide }: StudentPollProps) {
   const { t } = useTranslation("liveClass");
   const { chosenIndex, castVote } = useOwnVote(poll.id);
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (isDismissed) return null;
   const hasVoted = chosenIndex !== null;
   const buttons = poll.options.map((option, index) => (
     <Button
@@ -31,14 +35,9 @@ export function StudentPoll({ poll }: { poll: ClassPoll }) {
         <Text isFlexible variant="subtitle">
           {poll.question}
         </Text>
-        <Pill label={t(poll.voteCounts ? "poll.results" : "poll.label")} />
-        {poll.voteCounts && (
-          <IconButton
-            variant="plain"
-            icon="close"
-            label={t("poll.dismiss")}
-            onPress={() => setIsDismissed(true)}
-          />
+        {!isCoveringChat && <Pill label={t(poll.voteCounts ? "poll.results" : "poll.label")} />}
+        {(poll.voteCounts !== null || isCoveringChat) && (
+          <IconButton variant="plain" icon="close" label={t("poll.dismiss")} onPress={onHide} />
         )}
       </Row>
       {poll.voteCounts ? (

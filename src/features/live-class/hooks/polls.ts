@@ -8,6 +8,7 @@ import {
   type PollDraft,
 } from "@tarang/domain/live-class";
 import type { Session } from "@tarang/domain/sessions";
+import { useState } from "react";
 import { useCreateWithStableId } from "../../../lib/newId";
 import { mapQuery, useAction, useLiveList } from "../../../lib/query";
 import { setDocument, useServices } from "../../../services";
@@ -30,6 +31,15 @@ export function useLatestPoll({ id, batchId }: Session) {
     { isTransient: true },
   );
   return mapQuery(query, ([poll]) => ({ poll }));
+}
+
+/** The latest poll, unless the student has hidden it. A hidden poll returns with its results. */
+export function useVisiblePoll(session: Session) {
+  const poll = useLatestPoll(session).data?.poll;
+  const [hidden, setHidden] = useState<ClassPoll>();
+  const isHidden =
+    poll?.id === hidden?.id && Boolean(poll?.voteCounts) === Boolean(hidden?.voteCounts);
+  return { poll: isHidden ? undefined : poll, hidePoll: () => setHidden(poll) };
 }
 
 export function useOwnVote(pollId: string) {
