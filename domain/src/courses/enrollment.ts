@@ -17,6 +17,8 @@ export interface Enrollment {
   joinedAt: Date;
   /** When it first became active. Attendance counts from here. */
   activatedAt: Date | null;
+  /** Present while the payment or waiver that activated it is undone. `activatedAt` stays. */
+  isActivationUndone?: true;
   /** Set while the teacher has removed the student; `status` is then `expired`. */
   removedAt: Date | null;
 }

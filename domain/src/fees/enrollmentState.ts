@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit/object/omit";
 import { hasBatchEnded, type Batch, type Enrollment } from "../courses";
 import { getNextReminderAt, isSettled, type FeeDue } from "./feeDue";
 import type { Payment, RefundReason } from "./payment";
@@ -13,7 +14,8 @@ export function deriveEnrollment(
   const hasExpired = enrollment.removedAt !== null || hasBatchEnded(batch, now);
   const runningStatus = isActivated ? "active" : "pending_payment";
   return {
-    ...enrollment,
+    ...omit(enrollment, ["isActivationUndone"]),
+    ...(!isActivated && enrollment.activatedAt !== null && { isActivationUndone: true }),
     batchName: batch.name,
     courseTitle: batch.courseTitle,
     status: hasExpired ? "expired" : runningStatus,

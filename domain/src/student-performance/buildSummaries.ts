@@ -30,10 +30,10 @@ export interface BatchMember {
  * A student stays in the figures when the batch ends, but not when the teacher removes them, or
  * undoes the payment that gave them access.
  */
-export function countsInBatch({ status, activatedAt, removedAt }: Enrollment): boolean {
-  return (
-    status === "active" || (status === "expired" && activatedAt !== null && removedAt === null)
-  );
+export function countsInBatch(enrollment: Enrollment): boolean {
+  const { status, activatedAt, removedAt, isActivationUndone } = enrollment;
+  if (status !== "expired") return status === "active";
+  return activatedAt !== null && removedAt === null && !isActivationUndone;
 }
 
 export function toTestScore(test: RankedTest, attempt?: Attempt): TestScore {

@@ -7,6 +7,7 @@ import {
   waiveDueContract,
 } from "@tarang/domain/fees";
 import { addDuration } from "@tarang/domain/common";
+import { countsInBatch } from "@tarang/domain/student-performance";
 import { ACTORS } from "../../support/actors";
 import { getRejectionCode, setUpBackend } from "../../support/backend";
 import { BATCH, TEACHER } from "../../support/factories";
@@ -67,6 +68,20 @@ describe("the teacher's word", () => {
     await recordCash(feeDueId);
 
     expect((await getEnrollment()).activatedAt).toEqual(activatedAt);
+  });
+
+  test.each([
+    ["undone does not count", false],
+    ["undone and given again counts", true],
+  ])("%s the student in the figures of the ended batch", async (_description, isGivenAgain) => {
+    const feeDueId = await enroll();
+    await recordCash(feeDueId);
+    await reopenDue(feeDueId);
+    if (isGivenAgain) await recordCash(feeDueId);
+
+    const ended = { ...(await getEnrollment()), status: "expired" };
+
+    expect(countsInBatch(ended)).toBe(isGivenAgain);
   });
 
   test("undone for a later instalment leaves the enrollment active", async () => {
