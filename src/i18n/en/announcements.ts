@@ -1,6 +1,8 @@
 export const announcements = {
   title: "Announcement",
   new: "New announcement",
+  postedEarlier:
+    "Your earlier try had been posted. It now has your text, but keeps its batches and link.",
   posted: "Announcement posted",
   allBatches: "All my batches",
   kinds: {

@@ -54,6 +54,8 @@ export const assignments = {
     marksLocked: "Fixed, because grading has started.",
     post: "Post assignment",
     posted: "Assignment posted",
+    postedEarlier:
+      "Your earlier try had been posted. It now has your edits, but stays in the same batch.",
     saved: "Changes saved",
     deleteTitle: "Delete this assignment?",
     deleteMessage:

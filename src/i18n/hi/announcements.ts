@@ -3,6 +3,7 @@ import type * as en from "../en/announcements";
 export const announcements: typeof en.announcements = {
   title: "घोषणा",
   new: "नई घोषणा",
+  postedEarlier: "आपकी पिछली कोशिश पोस्ट हो चुकी थी। उसमें आपका नया संदेश आ गया है, पर बैच और लिंक वही रहेंगे।",
   posted: "घोषणा भेज दी गई",
   allBatches: "मेरे सभी बैच",
   kinds: { update: "अपडेट", exam: "परीक्षा", special: "विशेष आयोजन", session: "क्लास", course: "कोर्स" },

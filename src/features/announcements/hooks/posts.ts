@@ -24,15 +24,17 @@ export function useCreatePost() {
   const postId = useNewId();
   return useAction(async ({ batchIds, isForAllBatches, link, ...content }: NewPost) => {
     const post = { ...content, isForAllBatches, link, postId, teacherId: userId };
-    await Promise.all(
+    const repetitions = await Promise.all(
       batchIds.map(async (batchId) => {
         const id = joinIds(postId, batchId);
         const fields = { ...post, batchId, createdAt: serverTimestamp() };
         const isRepetition = await createOnce(announcements, id, fields);
         // The rules count an edit under the post's id, and a creation under the document's.
         if (isRepetition) await commitCounted(postId, updateDocument(announcements, id, content));
+        return isRepetition;
       }),
     );
+    return { isRepetition: repetitions.includes(true) };
   });
 }
 

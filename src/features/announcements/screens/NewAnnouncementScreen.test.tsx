@@ -66,7 +66,7 @@ test("a retry after a lost response keeps what was corrected in between", async 
 
   await pressButton("Post announcement");
 
-  await screen.findByText("Announcement posted");
+  await screen.findByText(/earlier try had been posted/);
   expect(database.readList({ collection: announcements })).toMatchObject([
     { body: "No class on Tuesday." },
   ]);

@@ -43,7 +43,8 @@ function Composer({ batches, initialBatchId }: ComposerProps) {
     setAudience(nextAudience);
   }
 
-  const finishPosting = () => leaveWithToast(t("posted"));
+  const finishPosting = ({ isRepetition }: { isRepetition: boolean }) =>
+    leaveWithToast(t(isRepetition ? "postedEarlier" : "posted"));
 
   const submit = form.handleSubmit((content) => {
     const batchIds = isForAllBatches ? batches.map(({ id }) => id) : [audience];

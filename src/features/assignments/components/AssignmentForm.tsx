@@ -76,7 +76,10 @@ export function AssignmentForm({ existing, batchId }: AssignmentFormProps) {
   const save = useSaveAssignment(existing, drafts.uploadAll);
   const saveLabel = t(existing ? "common:save" : "editor.post");
 
-  const closeEditor = () => leaveWithToast(t(existing ? "editor.saved" : "editor.posted"));
+  function closeEditor({ isRepetition }: { isRepetition: boolean }) {
+    const postedMessage = t(isRepetition ? "editor.postedEarlier" : "editor.posted");
+    leaveWithToast(existing ? t("editor.saved") : postedMessage);
+  }
 
   return (
     <>

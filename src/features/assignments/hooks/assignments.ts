@@ -49,7 +49,8 @@ export function useSaveAssignment(
       const remindAt = getAssignmentReminderTime(details.dueAt, getServerNow());
       if (existing) {
         const patch = isEqual(existing.dueAt, details.dueAt) ? content : { ...content, remindAt };
-        return commitCounted(existing.id, updateDocument(assignments, existing.id, patch));
+        await commitCounted(existing.id, updateDocument(assignments, existing.id, patch));
+        return { isRepetition: false };
       }
       const editableFields = { ...content, remindAt };
       const fixedFields = {
@@ -58,7 +59,13 @@ export function useSaveAssignment(
         hasGrades: false,
         createdAt: serverTimestamp(),
       };
-      await createOnce(assignments, newId, { ...editableFields, ...fixedFields }, editableFields);
+      const isRepetition = await createOnce(
+        assignments,
+        newId,
+        { ...editableFields, ...fixedFields },
+        editableFields,
+      );
+      return { isRepetition };
     },
     { isErrorShownInline: true },
   );

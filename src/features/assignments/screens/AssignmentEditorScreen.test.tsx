@@ -30,7 +30,7 @@ test("a retry after a lost response keeps what was corrected in between", async 
 
   await pressButton("Retry");
 
-  await screen.findByText("Assignment posted");
+  await screen.findByText(/earlier try had been posted/);
   expect(database.readList({ collection: assignments })).toMatchObject([
     { brief: "Solve problems 1 to 8." },
   ]);
