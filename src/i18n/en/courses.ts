@@ -25,6 +25,9 @@ export const courses = {
     about: "About this course",
     chooseBatch: "Choose your batch",
     batches: "Batches",
+    closedTitle: "Admissions are closed",
+    closedMessage:
+      "This course isn't taking new students now. Anyone already in a batch keeps their seat.",
     noOpenBatch: "No batch is open for enrollment right now. Check back soon.",
     openBatch: "Open my batch",
     payToJoin: "Pay to join",

@@ -25,6 +25,8 @@ export const courses: typeof en.courses = {
     about: "इस कोर्स के बारे में",
     chooseBatch: "अपना बैच चुनें",
     batches: "बैच",
+    closedTitle: "दाखिले बंद हैं",
+    closedMessage: "इस कोर्स में अभी नए छात्र नहीं लिए जा रहे। जो पहले से बैच में हैं, उनकी सीट बनी रहेगी।",
     noOpenBatch: "अभी किसी बैच में दाखिला खुला नहीं है। कुछ समय बाद देखें।",
     openBatch: "मेरा बैच खोलें",
     payToJoin: "जुड़ने के लिए भुगतान करें",

@@ -1,6 +1,8 @@
+import { AppError } from "@tarang/domain/common";
 import { batches, courses, enrollments } from "@tarang/domain/courses";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { pressRole } from "../../../../tests/support/app/actions";
+import { MemoryDatabase } from "../../../../tests/support/app/MemoryDatabase";
 import { renderScreen } from "../../../../tests/support/app/renderScreen";
 import { BATCH, buildBatch, buildEnrollment, COURSE } from "../../../../tests/support/factories";
 import { CourseScreen } from "./CourseScreen";
@@ -42,4 +44,13 @@ test("a deleted course shows that it is unavailable", async () => {
   await renderScreen(CourseScreen, { params: { courseId: "gone" } });
 
   expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
+});
+
+test("a course that left the catalogue says that admissions are closed", async () => {
+  const database = new MemoryDatabase();
+  database.setError(new AppError("forbidden"));
+
+  await renderScreen(CourseScreen, { params: { courseId: COURSE.id }, services: { database } });
+
+  expect(await screen.findByText("Admissions are closed")).toBeOnTheScreen();
 });
