@@ -1,6 +1,7 @@
 import { AppError } from "@tarang/domain/common";
 import { isPdf, type Attachment, type FileKind } from "@tarang/domain/files";
 import { sumBy } from "es-toolkit/math/sumBy";
+import { omit } from "es-toolkit/object/omit";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect, useRef, useState } from "react";
 import { Store, useStore } from "../../lib/store";
@@ -171,7 +172,11 @@ export function useAttachmentDrafts(options: DraftOptions) {
     /** The file at which the last `uploadAll` stopped. */
     failedFileKey,
     pick: (source: AttachmentSource) => pickFiles(source).catch(showErrorToast),
-    addImage: (uri: string) => addFiles([{ uri, name: "photo.jpg" }], createImageDraft),
+    /** The file at `uri` may be deleted afterwards, so an edit starts from the cached copy. */
+    addImage: (uri: string) =>
+      addFiles([{ uri, name: "photo.jpg" }], async (image) =>
+        omit(await createImageDraft(image), ["original"]),
+      ),
     edit: (fileKey: string, edit: ImageEdit) => prepare(() => editImage(fileKey, edit)),
     move: (fileKey: string, offset: -1 | 1) => {
       const reordered = [...store.get()];

@@ -1,7 +1,7 @@
 import { useReducer, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
-import { captureRef, type CaptureOptions } from "react-native-view-shot";
+import { captureRef, releaseCapture, type CaptureOptions } from "react-native-view-shot";
 import { useAction } from "../../lib/query";
 import { PEN_COLORS } from "../../theme";
 import { FullScreenModal } from "../attachments";
@@ -16,7 +16,7 @@ const CAPTURE_OPTIONS: CaptureOptions = { format: "jpg", quality: 0.95, useRende
 
 interface DrawingEditorProps {
   fileKey: string;
-  /** Receives a marked copy of the photo. If it rejects, the editor stays open. */
+  /** Receives a marked copy of the photo, which is deleted afterwards. If it rejects, the editor stays open. */
   onSave: (uri: string) => Promise<unknown>;
   onClose: () => void;
 }
@@ -30,7 +30,10 @@ export function DrawingEditor({ fileKey, onSave, onClose }: DrawingEditorProps) 
   const exportRef = useRef<View>(null);
   const hasStrokes = drawing.strokes.length > 0;
   const save = useAction(async () => {
-    if (hasStrokes) await onSave(await captureRef(exportRef, CAPTURE_OPTIONS));
+    if (hasStrokes) {
+      const uri = await captureRef(exportRef, CAPTURE_OPTIONS);
+      await onSave(uri).finally(() => releaseCapture(uri));
+    }
     onClose();
   });
 
