@@ -16,7 +16,7 @@ const CAPTURE_OPTIONS: CaptureOptions = { format: "jpg", quality: 0.95, useRende
 
 interface DrawingEditorProps {
   fileKey: string;
-  /** Receives a marked copy of the photo, which is deleted afterwards. If it rejects, the editor stays open. */
+  /** Receives a temporary marked copy of the photo. If it rejects, the editor stays open. */
   onSave: (uri: string) => Promise<unknown>;
   onClose: () => void;
 }

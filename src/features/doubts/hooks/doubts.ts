@@ -44,7 +44,7 @@ interface NewDoubt {
   question: QuotedQuestion | null;
 }
 
-/** A retry writes the same document. A posted doubt cannot be edited, so a repetition changes nothing. */
+/** A retry uses the same id, and changes nothing if the doubt has been posted already. */
 export function useAskDoubt(uploadImages: () => Promise<Attachment[]>) {
   const { userId } = useAccount();
   const getAuthorName = useAuthorName();

@@ -6,7 +6,7 @@ import { ScreenMargin } from "../../../components/ui";
 import { useFullScreen } from "../../../lib/fullScreen";
 import { useAppNavigation } from "../../../lib/navigation";
 import type { CallService } from "../../../services/live-class/CallService";
-import { spacing } from "../../../theme";
+import { MIN_TOUCH_SIZE } from "../../../theme";
 import { useClassRoom } from "../../sessions";
 import { useAudioOnly, useCall, useCallAudio } from "../hooks/call";
 import { useSpeakerMicrophone, type SpeakerMicrophone } from "../hooks/devices";
@@ -146,9 +146,11 @@ export function StudentClass({ session, callService }: StudentClassProps) {
           )}
         </ScreenMargin>
       </ScrollView>
-      {/* It stays mounted, so that a typed message survives. */}
-      <View style={isChatCovered ? styles.hidden : styles.chat}>
+      {/* Both stay mounted, so that the listener and a typed message survive. */}
+      <View style={isChatCovered ? styles.hidden : styles.chatStrip}>
         <ChatStrip session={session} />
+      </View>
+      <View style={isChatCovered && styles.hidden}>
         <StudentComposer
           session={session}
           intervalSec={room?.chatIntervalSec ?? MIN_CHAT_INTERVAL_SEC}
@@ -159,6 +161,6 @@ export function StudentClass({ session, callService }: StudentClassProps) {
 }
 
 const styles = StyleSheet.create({
-  chat: { flexGrow: 1, gap: spacing.sm },
+  chatStrip: { flex: 1, minHeight: MIN_TOUCH_SIZE },
   hidden: { display: "none" },
 });
