@@ -76,16 +76,19 @@ export class MemoryDatabase {
     return unsubscribe;
   }
 
-  /** The next commit is stored but times out, and the rules refuse its repetition. */
-  loseNextResponse() {
+  /** The next commit is stored but fails. As in the rules, its document cannot be created again. */
+  dropNextCommitResponse() {
     const { commit } = this;
     this.commit = jest
-      .fn(commit)
+      .fn(async (write, ...otherWrites) => {
+        const isStored = this.collections[write.collectionName]?.[write.id] !== undefined;
+        if (write.operation === "set" && isStored) throw new AppError("forbidden");
+        await commit(write, ...otherWrites);
+      })
       .mockImplementationOnce(async (...writes) => {
         await commit(...writes);
         throw new AppError("unreachable");
-      })
-      .mockRejectedValueOnce(new AppError("forbidden"));
+      });
   }
 
   createId = () => `id${++this.idCount}`;

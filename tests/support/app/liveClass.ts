@@ -1,4 +1,4 @@
-import { addDuration, AppError } from "@tarang/domain/common";
+import { addDuration } from "@tarang/domain/common";
 import { classMessages } from "@tarang/domain/live-class";
 import { sessions } from "@tarang/domain/sessions";
 import { act, screen, waitFor } from "@testing-library/react-native";
@@ -40,20 +40,6 @@ export async function renderConnected(options = {}) {
 export async function sendMessage(text) {
   await fillField("Message the class", text);
   await pressButton("Send");
-}
-
-/** The next commit is stored but fails. As in the rules, a stored message cannot be written again. */
-export function dropNextCommitResponse(database) {
-  const { commit } = database;
-  database.commit = jest
-    .fn(async (message, ...otherWrites) => {
-      if (database.readDocument(classMessages, message.id)) throw new AppError("forbidden");
-      await commit(message, ...otherWrites);
-    })
-    .mockImplementationOnce(async (...writes) => {
-      await commit(...writes);
-      throw new AppError("unreachable");
-    });
 }
 
 export const listMessageTexts = (database) =>

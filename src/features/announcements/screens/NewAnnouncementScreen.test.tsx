@@ -58,7 +58,7 @@ test("a failed post keeps the draft", async () => {
 
 test("a retry after a lost response keeps what was corrected in between", async () => {
   const { database } = await renderComposer([BATCH]);
-  database.loseNextResponse();
+  database.dropNextCommitResponse();
   await fillContent();
   await pressButton("Post announcement");
   await screen.findByText(/Couldn't reach Tarang/);

@@ -21,7 +21,7 @@ test("a retry after a lost response keeps what was corrected in between", async 
     user: TEACHER,
     params: { batchId: BATCH.id },
   });
-  database.loseNextResponse();
+  database.dropNextCommitResponse();
   await fillField("Title", "Rolling motion");
   await fillField("Brief", "Solve problems 1 to 5.");
   await pressButton("Post assignment");

@@ -49,7 +49,7 @@ test("a failed save shows the reason and keeps the text", async () => {
 
 test("a retry of a save whose response was lost opens the course", async () => {
   const { database, onNavigate } = await renderScreen(NewCourseScreen, { user: TEACHER });
-  database.loseNextResponse();
+  database.dropNextCommitResponse();
   submitCourse("2000");
   await screen.findByText(/Couldn't reach Tarang/);
 

@@ -50,7 +50,7 @@ test("a failed upload keeps the photo, and Retry posts the doubt", async () => {
 
 test("a retry after a lost response says that the first try was posted", async () => {
   const { database } = await renderForm();
-  database.loseNextResponse();
+  database.dropNextCommitResponse();
   await fillField("Your question", "Why do beats occur?");
   await pressButton("Send to teacher");
 

@@ -7,7 +7,6 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "../../../../tests/support/app/actions";
 import {
   DENIED,
-  dropNextCommitResponse,
   expectText,
   listMessageTexts,
   live,
@@ -160,7 +159,7 @@ describe("a student", () => {
   test("posts a message once when retrying after a lost response", async () => {
     const documents = [[classRooms, buildRoom(live, { chatIntervalSec: 0 })]];
     const { database } = await renderConnected({ documents });
-    dropNextCommitResponse(database);
+    database.dropNextCommitResponse();
     await sendMessage("Why static?");
     await expectText(/Couldn't reach Tarang/);
 

@@ -3,7 +3,6 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { fillField, pressButton, pressRole } from "../../../../tests/support/app/actions";
 import {
   DENIED,
-  dropNextCommitResponse,
   expectText,
   listMessageTexts,
   renderClass,
@@ -56,7 +55,7 @@ describe("the teacher's chat", () => {
 
   test("posts a message once when retried after a lost response", async () => {
     const { database } = await renderChat();
-    dropNextCommitResponse(database);
+    database.dropNextCommitResponse();
     await sendMessage("Open page 12");
     await expectText(/Couldn't reach Tarang/);
 
@@ -68,7 +67,7 @@ describe("the teacher's chat", () => {
 
   test("posts a message that was edited after a lost response", async () => {
     const { database } = await renderChat();
-    dropNextCommitResponse(database);
+    database.dropNextCommitResponse();
     await sendMessage("Open page 12");
     await expectText(/Couldn't reach Tarang/);
 
